@@ -1,0 +1,54 @@
+import { windowFrom } from './days.js';
+
+// A fortnight is one number with two bits for each day of the window: morning, then afternoon.
+
+const SLOT_BY_BITS = [null, 'am', 'pm', 'all'];
+const bitsOf = (slot) => SLOT_BY_BITS.indexOf(slot ?? null);
+
+/** None, morning, afternoon, all day, and round again. */
+export const nextSlot = (slot) => SLOT_BY_BITS[(bitsOf(slot) + 1) % SLOT_BY_BITS.length];
+
+/** The part of a day that both slots cover, or null. */
+export const sharedSlot = (one, other) => SLOT_BY_BITS[bitsOf(one) & bitsOf(other)];
+
+export const slotAt = (fortnight, dayIndex) => SLOT_BY_BITS[(fortnight >> (2 * dayIndex)) & 3];
+
+/** Packs `{ date, slot }` days, leaving out those outside the window. */
+export function fortnightOf(days, today) {
+  const dates = windowFrom(today);
+  return days
+    .filter(({ date }) => dates.includes(date))
+    .reduce((bits, { date, slot }) => bits | (bitsOf(slot) << (2 * dates.indexOf(date))), 0);
+}
+
+export function countBits(bits) {
+  let count = 0;
+  for (let rest = bits; rest; rest &= rest - 1) count += 1;
+  return count;
+}
+
+/** A rider's free days at one resort: each mark, and all day on a trip's unmarked dates. */
+export function freeDaysOf({ marks, trips }, today) {
+  return windowFrom(today).flatMap((date) => {
+    const slot = marks.find((mark) => mark.date === date)?.slot;
+    if (slot) return [{ date, slot }];
+    const visiting = trips.some((trip) => trip.startDate <= date && date <= trip.endDate);
+    return visiting ? [{ date, slot: 'all', visiting }] : [];
+  });
+}
+
+/** The `{ resortId, date, slot }` that two calendars have in common, in the first one's order. */
+export function sharedHalfDays(mine, theirs) {
+  return mine.flatMap(({ resortId, date, slot }) => {
+    const their = theirs.find((day) => day.date === date && day.resortId === resortId);
+    const shared = sharedSlot(slot, their?.slot);
+    return shared ? [{ resortId, date, slot: shared }] : [];
+  });
+}
+
+/** Of two edits to one day the later wins. A tie goes by slot, so arrival order never matters. */
+export function supersedes(edit, earlier) {
+  if (!earlier) return true;
+  const lead = new Date(edit.editedAt) - new Date(earlier.editedAt);
+  return lead ? lead > 0 : bitsOf(edit.slot) > bitsOf(earlier.slot);
+}
