@@ -1,0 +1,49 @@
+import { http } from './http';
+import { invalidate, queryClient } from './queryClient';
+import { onServerEvent } from './socket';
+
+function nullBeforeOnboarding(failure) {
+  if (failure.code === 'onboarding_needed') return null;
+  throw failure;
+}
+
+export const meQuery = {
+  queryKey: ['me'],
+  queryFn: ({ signal }) => http.get('/me', { signal }).catch(nullBeforeOnboarding),
+  meta: { essential: true },
+};
+
+export const badgesQuery = {
+  queryKey: ['badges'],
+  queryFn: ({ signal }) => http.get('/me/badges', { signal }),
+};
+
+export const aboutQuery = { queryKey: ['about'], queryFn: () => http.get('/about') };
+
+export const cachedMe = () => queryClient.getQueryData(meQuery.queryKey);
+
+export const requestCode = (body) => http.post('/auth/code', body);
+
+export const verifyCode = (body) => http.post('/auth/verify', body);
+
+export const verifyApple = (body) => http.post('/auth/apple', body);
+
+export const revokeToken = (token) => http.post('/auth/sign-out', undefined, { token });
+
+export const createProfile = (profile) => http.post('/me', profile);
+
+export const changeProfile = (change) => http.patch('/me', change);
+
+export const deleteAccount = () => http.delete('/me');
+
+onServerEvent('me:update', () => queryClient.invalidateQueries());
+
+for (const name of [
+  'request:update',
+  'message:new',
+  'message:removed',
+  'chat:update',
+  'chat:read',
+]) {
+  onServerEvent(name, () => invalidate(badgesQuery.queryKey));
+}

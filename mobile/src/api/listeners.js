@@ -1,0 +1,16 @@
+// These modules listen to the socket or define an outbox, so they load at launch and not with the
+// first screen that uses them.
+
+// Accounts
+import './accounts';
+import './purge';
+
+// Calendar and Find
+
+// Requests
+
+// Chats
+
+// Nearby
+
+// Notices

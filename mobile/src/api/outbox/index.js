@@ -1,0 +1,69 @@
+import { randomUUID } from 'expo-crypto';
+import { useShallow } from 'zustand/react/shallow';
+
+import { isOnline } from '../connectivity';
+import { Failure } from '../failure';
+import { dispatch, isInFlight, kinds } from './courier';
+import { allItems, appendItem, patchItems, removeItem, useOutboxStore } from './store';
+
+const NOT_STORED = 'That could not be saved on this device. Free some space and try again.';
+
+/**
+ * Declares a kind of write that is stored first and sent when it can be.
+ *
+ * - `send(payload)` makes the call, and must be safe to repeat. The payload has a `clientId`.
+ * - `laneOf(payload)` names the lane. Items of one lane go in order.
+ * - `merge(waiting, added)` folds a new payload into one that is not yet on its way.
+ * - `wait` is how many milliseconds of quiet to leave for more to merge.
+ * - `onSent(answer, payload)` and `onRefused(failure, payload)` are told the outcome.
+ * - `keepsRefused` leaves a refused item in the list until it is retried or discarded.
+ */
+export function defineOutbox(kind, options) {
+  const { laneOf, merge, wait } = options;
+  kinds.set(kind, options);
+
+  const inLane = (items, lane) =>
+    items.filter((item) => item.kind === kind && (lane === undefined || item.lane === lane));
+
+  /** Resolves once the write is on disk. */
+  async function add(payload) {
+    const lane = laneOf(payload);
+    const last = merge && inLane(allItems(), lane).at(-1);
+    if (last && last.state !== 'refused' && !isInFlight(last)) {
+      dispatch(last, { wait });
+      return patchItems((item) => item === last, { payload: merge(last.payload, payload) });
+    }
+
+    const id = randomUUID();
+    const item = {
+      id,
+      kind,
+      lane,
+      payload: { clientId: id, ...payload },
+      queuedAt: new Date().toISOString(),
+      state: isOnline() ? 'sending' : 'failed',
+      failure: null,
+    };
+    await appendItem(item).catch(() => {
+      removeItem(id).catch(() => {});
+      throw new Failure({ code: 'not_stored', message: NOT_STORED });
+    });
+    dispatch(item, { wait });
+  }
+
+  function retry(id) {
+    const item = allItems().find((queued) => queued.id === id);
+    if (!item) return;
+    if (item.state === 'refused') patchItems((queued) => queued === item, { state: 'failed' });
+    dispatch(item, { urged: true });
+  }
+
+  /** The items of one lane, or of all. With `select`, re-renders only when its result changes. */
+  function useItems(lane, select = (items) => items) {
+    return useOutboxStore(useShallow(({ items }) => select(inLane(items, lane))));
+  }
+
+  return { add, retry, discard: removeItem, items: (lane) => inLane(allItems(), lane), useItems };
+}
+
+export const useUnsentCount = () => useOutboxStore(({ items }) => items.length);

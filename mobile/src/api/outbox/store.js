@@ -1,0 +1,17 @@
+import { createAccountStore } from '../accountStorage';
+
+// An item is `{ id, kind, lane, payload, queuedAt, state, failure }`, oldest first. Its state is
+// `sending`, `failed` (it will be tried again by itself) or `refused` (it will not).
+export const useOutboxStore = createAccountStore('outbox', { items: [] });
+
+export const allItems = () => useOutboxStore.getState().items;
+
+/** Shows the change at once, and resolves when it is on disk. */
+const change = (revise) => useOutboxStore.setState({ items: revise(allItems()) });
+
+export const appendItem = (item) => change((items) => [...items, item]);
+
+export const removeItem = (id) => change((items) => items.filter((item) => item.id !== id));
+
+export const patchItems = (matches, patch) =>
+  change((items) => items.map((item) => (matches(item) ? { ...item, ...patch } : item)));

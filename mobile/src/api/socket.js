@@ -1,0 +1,82 @@
+import { SECOND } from '@ski-buddy/rules';
+import { io } from 'socket.io-client';
+
+import { SERVER_URL } from '../config/serverUrl';
+import { createSignal } from '../utils/signal';
+import { isOnline, noteAnswer, noteSilence } from './connectivity';
+import { Failure, unreachable } from './failure';
+import { CALL_TIMEOUT } from './http';
+import { expireToken } from './session';
+
+const BACKOFF = { reconnectionDelay: SECOND / 2, reconnectionDelayMax: 15 * SECOND };
+const TURNED_AWAY_WAIT = 2 * SECOND;
+
+const events = createSignal();
+const connections = createSignal();
+let socket = null;
+let turnedAwayTimer;
+
+/** Listens to a server event, across reconnects and sign-ins. Returns the way to stop. */
+export const onServerEvent = (name, listener) =>
+  events.subscribe((event) => event.name === name && listener(event.payload));
+
+/** Runs on every connect, the first included: events may have been missed before it. */
+export const onSocketConnect = connections.subscribe;
+
+/** Connects without waiting out the backoff. */
+export function reconnectNow() {
+  if (socket && !socket.connected) socket.disconnect().connect();
+}
+
+// Socket.IO retries a lost connection by itself, but not one that the server refused or closed.
+function retryIfTurnedAway() {
+  clearTimeout(turnedAwayTimer);
+  if (socket && !socket.active) turnedAwayTimer = setTimeout(reconnectNow, TURNED_AWAY_WAIT);
+}
+
+export function openSocket(token) {
+  socket = io(SERVER_URL, {
+    ...BACKOFF,
+    auth: { token },
+    transports: ['websocket'],
+    timeout: CALL_TIMEOUT,
+    forceNew: true,
+  });
+  socket.onAny((name, payload) => events.emit({ name, payload }));
+  socket.on('connect', () => {
+    noteAnswer();
+    connections.emit();
+  });
+  socket.on('connect_error', (error) => {
+    if (error.data?.code === 'signed_out') expireToken(token);
+    retryIfTurnedAway();
+  });
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io client disconnect') return;
+    noteSilence();
+    retryIfTurnedAway();
+  });
+}
+
+export function closeSocket() {
+  clearTimeout(turnedAwayTimer);
+  socket?.offAny().disconnect();
+  socket = null;
+}
+
+/** Emits an event and resolves to its acknowledgement, or rejects with a Failure. */
+export async function callSocket(name, payload) {
+  const used = socket;
+  if (!used || (!used.connected && !isOnline())) throw unreachable();
+  const answer = await used
+    .timeout(CALL_TIMEOUT)
+    .emitWithAck(name, payload)
+    .catch(() => {
+      // A connection that swallows calls is dead, though it can look open for a long while.
+      if (used.connected) used.io.engine.close();
+      throw unreachable();
+    });
+  if (answer.error?.code === 'signed_out') expireToken(used.auth.token);
+  if (answer.error) throw new Failure(answer.error);
+  return answer;
+}

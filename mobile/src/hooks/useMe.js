@@ -1,0 +1,45 @@
+import { TIERS } from '@ski-buddy/rules';
+import { useQuery } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+
+import { badgesQuery, changeProfile, createProfile, deleteAccount, meQuery } from '../api/accounts';
+import { uploadPhoto } from '../api/photos';
+import { queryClient } from '../api/queryClient';
+import { useAccount } from '../context/account';
+import { useWrite } from './useWrite';
+
+const NO_BADGES = { requests: 0, chats: 0 };
+
+/** The signed-in rider, on any screen behind onboarding. */
+export const useMe = () => useAccount().me;
+
+/** What the rider's tier allows. */
+export const usePerks = () => TIERS[useMe().tier];
+
+export const useBadges = () => useQuery(badgesQuery).data ?? NO_BADGES;
+
+function useProfileWrite(write, { onSuccess, ...options } = {}) {
+  return useWrite(write, {
+    ...options,
+    async onSuccess(me, input) {
+      await queryClient.cancelQueries(meQuery);
+      queryClient.setQueryData(meQuery.queryKey, me);
+      return onSuccess?.(me, input);
+    },
+  });
+}
+
+const createInThisZone = (profile) =>
+  createProfile({ timeZone: getCalendars()[0].timeZone, ...profile });
+
+export const useCreateMe = (options) => useProfileWrite(createInThisZone, options);
+
+export const useChangeMe = (options) => useProfileWrite(changeProfile, options);
+
+export function useDeleteMe(options) {
+  const { signOut } = useAccount();
+  // The server ends the session before it answers, so this cannot wait for `onSuccess`.
+  return useWrite(() => deleteAccount().then(signOut), options);
+}
+
+export const usePhotoUpload = (options) => useWrite(uploadPhoto, options);

@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { http } from '../api/http';
+
+// Tabs and stacked screens stay mounted. These rest while hidden and refetch on coming back.
+
+export function useScreenQuery(options) {
+  return useQuery({ ...options, subscribed: useIsFocused() });
+}
+
+/** The rows of all pages. A list that shifted between two pages can repeat one. */
+const rowsOf = (pages) => [
+  ...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
+];
+
+/** Reads a `{ items, nextCursor }` list from `path`, a page at a time. */
+export function usePagedList({ path, params, ...options }) {
+  const query = useInfiniteQuery({
+    queryFn: ({ pageParam, signal }) =>
+      http.get(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = query;
+
+  return {
+    data,
+    items: data ? rowsOf(data.pages) : [],
+    firstPage: data?.pages[0],
+    error,
+    isPending,
+    isFetchingNextPage,
+    refetch,
+    loadMore() {
+      if (hasNextPage && !isFetchingNextPage) fetchNextPage();
+    },
+  };
+}

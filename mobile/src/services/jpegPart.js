@@ -1,0 +1,1 @@
+export const jpegPart = async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' });

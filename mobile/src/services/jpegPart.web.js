@@ -1,0 +1,1 @@
+export const jpegPart = async (uri) => (await fetch(uri)).blob();

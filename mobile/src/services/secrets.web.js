@@ -1,0 +1,2 @@
+// A browser has no keychain, so secrets go in the origin's own storage.
+export { default as secrets } from '@react-native-async-storage/async-storage';
