@@ -46,7 +46,6 @@ function catchUp() {
 export function launch() {
   const stops = [
     watchConnectivity(),
-    keepCacheStored(),
     stopCourier,
     useSessionStore.subscribe(({ session }, before) => !session && before.session && leave()),
     onOnlineChange((online) => (online ? catchUp() : markAllFailed())),
@@ -56,7 +55,8 @@ export function launch() {
       dispatchAll();
     }),
   ];
-  resumeStoredSession();
+  // Storing starts only now, or the still empty cache could overwrite the stored one.
+  resumeStoredSession().then(() => stops.push(keepCacheStored()));
   return () => stops.forEach((stop) => stop());
 }
 

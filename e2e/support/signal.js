@@ -1,0 +1,61 @@
+const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
+
+// A phone holds its own code, so the app's files stay reachable whatever the signal.
+const isAppFile = (url) => url.pathname.startsWith('/app/');
+
+/** Stands between a browser and the server, and returns the controls of its signal. */
+export async function controlSignal(context) {
+  let state = 'good';
+  const sockets = new Set();
+  const held = new Set();
+
+  await context.route(
+    (url) => !LOOPBACK.includes(url.hostname) || !isAppFile(url),
+    async (route) => {
+      const { hostname } = new URL(route.request().url());
+      if (!LOOPBACK.includes(hostname) || state === 'cut') return route.abort();
+      if (state === 'good') return route.continue();
+      held.add(route);
+      if (state === 'deaf') await route.fetch().catch(() => {});
+    },
+  );
+
+  await context.routeWebSocket(/.*/, (page) => {
+    if (!LOOPBACK.includes(new URL(page.url()).hostname) || state === 'cut') return page.close();
+    const server = page.connectToServer();
+    sockets.add(page).add(server);
+    page.onMessage((frame) => state !== 'hanging' && server.send(frame));
+    server.onMessage((frame) => state === 'good' && page.send(frame));
+  });
+
+  /** Ends every call and socket that is open. The page may have given up on some already. */
+  async function dropAll() {
+    const endings = [
+      ...[...held].map((call) => call.abort()),
+      ...[...sockets].map((s) => s.close()),
+    ];
+    held.clear();
+    sockets.clear();
+    await Promise.allSettled(endings);
+  }
+
+  return {
+    /** Calls fail at once and the socket drops. */
+    async cut() {
+      state = 'cut';
+      await dropAll();
+    },
+    /** Calls and socket frames go nowhere, and nothing says so. */
+    hang() {
+      state = 'hanging';
+    },
+    /** Calls and socket frames reach the server, but nothing comes back. */
+    loseAnswers() {
+      state = 'deaf';
+    },
+    async restore() {
+      state = 'good';
+      await dropAll();
+    },
+  };
+}

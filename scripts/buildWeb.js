@@ -1,0 +1,3 @@
+import { buildWebIfStale } from './lib/webApp.js';
+
+buildWebIfStale();

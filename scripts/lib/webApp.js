@@ -1,0 +1,48 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+import { announce, expo, MOBILE, ROOT, run } from './run.js';
+
+export const DIST = path.join(MOBILE, 'dist');
+const STAMP = path.join(DIST, '.sources');
+
+const NOT_SOURCES = /^(\..*|android|dist|ios|node_modules|tests)$/;
+const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf)$/;
+
+export const filesIn = (folder, skipped = /^\./) =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !skipped.test(name))
+    .flatMap((entry) => {
+      const file = path.join(folder, entry.name);
+      return entry.isDirectory() ? filesIn(file, skipped) : [file];
+    });
+
+function hashOfSources() {
+  const sources = [MOBILE, path.join(ROOT, 'rules')].flatMap((dir) => filesIn(dir, NOT_SOURCES));
+  const hash = createHash('sha256');
+  for (const file of [path.join(ROOT, 'package-lock.json'), ...sources.sort()]) {
+    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+function compress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+}
+
+export function buildWebIfStale() {
+  const sources = hashOfSources();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
+
+  announce('Building the web app (a minute or two the first time)');
+  // Progress goes to stderr, since `npm pack` prints the tarball's name on stdout for scripts.
+  run(...expo(['export', '--platform', 'web'], { stdio: ['ignore', 2, 2] }));
+  filesIn(DIST)
+    .filter((file) => COMPRESSIBLE.test(file))
+    .forEach(compress);
+  writeFileSync(STAMP, sources);
+}
