@@ -20,8 +20,8 @@ function runExpo(args, options) {
   assert.equal(status, 0, stdout + stderr);
 }
 
-// Expo ships the Hermes compiler for Linux on x64 only.
-const skip = process.platform === 'linux' && process.arch !== 'x64';
+const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
+const skip = lacksCompiler && 'On Linux the Hermes compiler is built for x64 only.';
 
 test('the iOS and Android bundles compile to Hermes bytecode', { skip }, () => {
   const output = path.join(scratch, 'export');
