@@ -1,1 +1,2 @@
+export { default as ErrorBoundary } from '../src/screens/shell/CrashScreen';
 export { default } from '../src/screens/shell/RootLayout';

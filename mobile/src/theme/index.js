@@ -1,32 +1,43 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
+import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import palette from './palette.json';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export const corners = { sm: 10, md: 14, lg: 18, xl: 24, dialog: 28, band: 34, pill: 999 };
 export const sizes = { target: 44, control: 54, tabBar: 76, dialog: 420, column: 480 };
 
-export const faces = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-};
+const REGULAR = 'Inter_400Regular';
+const SEMIBOLD = 'Inter_600SemiBold';
+const BOLD = 'Inter_700Bold';
 
-const lettering = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
-
-export const type = {
-  title: { ...lettering(faces.bold, 30, 36), letterSpacing: -0.5 },
-  heading: { ...lettering(faces.bold, 20, 26), letterSpacing: -0.2 },
-  subheading: lettering(faces.bold, 16, 22),
-  body: lettering(faces.regular, 15, 23),
-  strong: lettering(faces.semibold, 15, 23),
-  label: lettering(faces.semibold, 14, 19),
-  small: lettering(faces.regular, 13, 19),
-  caption: lettering(faces.semibold, 12, 16),
-  overline: { ...lettering(faces.bold, 12, 16), letterSpacing: 1.8, textTransform: 'uppercase' },
+// Face, size, line height, and the rest.
+const TEXT_STYLES = {
+  title: [BOLD, 30, 36, { letterSpacing: -0.5 }],
+  heading: [BOLD, 20, 26, { letterSpacing: -0.2 }],
+  subheading: [BOLD, 16, 22],
+  body: [REGULAR, 15, 23],
+  strong: [SEMIBOLD, 15, 23],
+  label: [SEMIBOLD, 14, 19],
+  small: [REGULAR, 13, 19],
+  caption: [SEMIBOLD, 12, 16],
+  overline: [BOLD, 12, 16, { letterSpacing: 1.8, textTransform: 'uppercase' }],
   // Under 16, a phone's browser zooms in on the field.
-  input: { fontFamily: faces.regular, fontSize: 16 },
+  input: [REGULAR, 16, 22],
 };
+
+export function lettering(variant, maxScale = Infinity) {
+  const [fontFamily, size, height, rest] = TEXT_STYLES[variant];
+  const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
+  return { fontFamily, fontSize: size * scale, lineHeight: height * scale, ...rest };
+}
+
+export const type = Object.fromEntries(
+  Object.keys(TEXT_STYLES).map((variant) => [variant, lettering(variant)]),
+);
+
+/** Whether the rider's text is so large that rows should become columns. */
+export const useLargeText = () => useWindowDimensions().fontScale * BROWSER_TEXT_SCALE >= 1.4;
 
 /** A ground and the ink that reads on it, by colour name. */
 export const tones = {
@@ -48,6 +59,9 @@ function themeFor(scheme) {
 }
 
 const THEMES = { light: themeFor('light'), dark: themeFor('dark') };
+
+/** 24, or 16 where the screen is narrow. */
+export const useGutter = () => (useWindowDimensions().width < 375 ? space.lg : space.xxl);
 
 export const useTheme = () => THEMES[useColorScheme()] ?? THEMES.light;
 

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, space } from '../theme';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+/** A row of a menu or a list. `start` and `end` replace the icon tile and the chevron. */
+export function ListRow({ title, detail, icon, tone, start, end, ...props }) {
+  const Box = props.onPress ? Tappable : View;
+  const chevron = props.onPress && <Icon name="chevron-right" size={22} color="inkSoft" />;
+  return (
+    <Box style={styles.row} {...props}>
+      {start ?? (icon && <IconTile icon={icon} tone={tone} size={40} />)}
+      <Column grow>
+        <Words variant="strong" color={tone === 'alarm' ? 'alarmInk' : 'ink'}>
+          {title}
+        </Words>
+        {detail ? (
+          <Words variant="small" color="inkSoft">
+            {detail}
+          </Words>
+        ) : null}
+      </Column>
+      {end === undefined ? chevron : end}
+    </Box>
+  );
+}
+
+/** A row that is one of several choices, with a radio button or a tick box. */
+export function ChoiceRow({ selected, multiple, ...props }) {
+  const [on, off] = multiple
+    ? ['checkbox-marked', 'checkbox-blank-outline']
+    : ['check-circle', 'circle-outline'];
+  return (
+    <ListRow
+      role={multiple ? 'checkbox' : 'radio'}
+      aria-checked={selected}
+      end={
+        <Icon name={selected ? on : off} size={24} color={selected ? 'actionEdge' : 'outline'} />
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.control,
+    paddingVertical: space.sm,
+  },
+});

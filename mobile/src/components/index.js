@@ -1,0 +1,50 @@
+export { announce } from './announce';
+export { Avatar } from './Avatar';
+export { Badge, ProBadge } from './Badge';
+export { Button } from './Button';
+export { Callout } from './Callout';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { ChipGroup } from './ChipGroup';
+export { Column } from './Column';
+export { CountDot } from './CountDot';
+export { Field, Problem } from './forms/Field';
+export {
+  BoundField,
+  ChipsField,
+  DayField,
+  PickerField,
+  SwitchField,
+  TimeField,
+} from './forms/fields';
+export { PickerBox } from './forms/PickerBox';
+export { ResortField } from './forms/ResortField';
+export { SelectBox } from './forms/SelectBox';
+export { TextBox } from './forms/TextBox';
+export { TextField } from './forms/TextField';
+export { useLeaveGuard } from './forms/useLeaveGuard';
+export { useSchemaForm } from './forms/useSchemaForm';
+export { HalfDayTile, SlotMark } from './HalfDayTile';
+export { Icon } from './Icon';
+export { IconTile } from './IconTile';
+export { goBack, PushedScreen } from './layout/PushedScreen';
+export { TabScreen } from './layout/TabScreen';
+export { ChoiceRow, ListRow } from './ListRow';
+export { ActionMenu, MenuButton } from './overlays/ActionMenu';
+export { confirm } from './overlays/confirm';
+export { Dialog } from './overlays/Dialog';
+export { PickerSheet, SearchSheet } from './overlays/PickerSheet';
+export { Sheet } from './overlays/Sheet';
+export { hideToast, showToast } from './overlays/toast';
+export { PagedList } from './PagedList';
+export { ResortSheet, whereIs } from './ResortSheet';
+export { RiderIdentity } from './RiderIdentity';
+export { RoundButton } from './RoundButton';
+export { Row } from './Row';
+export { Section } from './Section';
+export { Segments } from './Segments';
+export { Spinner } from './Spinner';
+export { EmptyState, ErrorState, LoadingState, QueryState } from './States';
+export { SwitchRow } from './SwitchRow';
+export { Tappable } from './Tappable';
+export { Words } from './Words';

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+
+import { createStyles, useGutter, useLargeText } from '../../theme';
+import { Column } from '../Column';
+import { Row } from '../Row';
+import { Words } from '../Words';
+
+const OVERLAP = 28;
+
+/** The navy top of a tab. With `overlap`, the card that follows rides up onto it. */
+export function Band({ overline, title, actions, overlap = true, children }) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  return (
+    <View
+      style={[
+        styles.band,
+        overlap ? styles.overlapped : styles.clear,
+        { paddingHorizontal: useGutter() },
+      ]}
+    >
+      <Row style={largeText && styles.stacked}>
+        <Column grow={!largeText} gap="xs">
+          {overline ? (
+            <Words variant="overline" color="onBandWarm" maxScale={1.5}>
+              {overline}
+            </Words>
+          ) : null}
+          <Words variant="title" color="onBand" level={1}>
+            {title}
+          </Words>
+        </Column>
+        <Row style={styles.actions}>{actions}</Row>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, corners, space }) => ({
+  band: {
+    gap: space.lg,
+    paddingTop: space.xl,
+    borderBottomLeftRadius: corners.band,
+    borderBottomRightRadius: corners.band,
+    backgroundColor: colors.band,
+  },
+  overlapped: { paddingBottom: space.xl + OVERLAP, marginBottom: -OVERLAP },
+  clear: { paddingBottom: space.xxl, marginBottom: space.lg },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  actions: { justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+
+/**
+ * Props for a screen's frame. Arriving names the browser's tab and moves focus into the screen;
+ * coming back returns it to where it was.
+ */
+export function useArrival(title) {
+  const current = useIsFocused();
+  const frame = useRef(null);
+  const lastFocused = useRef(null);
+
+  useEffect(() => {
+    if (current) document.title = title ? `${title} · Ski Buddy` : 'Ski Buddy';
+  }, [current, title]);
+
+  useEffect(() => {
+    if (!current || frame.current.contains(document.activeElement)) return;
+    const target = lastFocused.current?.isConnected ? lastFocused.current : frame.current;
+    target.focus({ preventScroll: true });
+  }, [current]);
+
+  return {
+    ref: frame,
+    tabIndex: -1,
+    onFocus(event) {
+      if (frame.current?.contains(event.target)) lastFocused.current = event.target;
+    },
+    // Tabs that are not showing stay in the page, where the keyboard would reach them.
+    style: { outlineStyle: 'none', visibility: current ? 'visible' : 'hidden' },
+  };
+}

@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../theme';
+
+/** A tap closes the overlay. It is no control: keyboards and screen readers have the buttons. */
+export function Scrim({ onPress }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    />
+  );
+}

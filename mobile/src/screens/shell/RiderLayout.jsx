@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+
+import { useMe } from '../../hooks/useMe';
+import { useStackOptions } from './useStackOptions';
+
+/** Hooks that run for as long as a rider is signed in belong here. */
+function RiderStack() {
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}
+
+/** Every screen below can count on `useMe()`, even in the moment of signing out. */
+export default function RiderLayout() {
+  return useMe() ? <RiderStack /> : null;
+}

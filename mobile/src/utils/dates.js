@@ -1,0 +1,52 @@
+import { daysBetween, noonOf } from '@ski-buddy/rules';
+import { getCalendars, getLocales } from 'expo-localization';
+
+// Days are 'YYYY-MM-DD' and times 'HH:mm'. Order and wording follow the phone's locale.
+
+const [{ languageTag }] = getLocales();
+const [{ firstWeekday, uses24hourClock }] = getCalendars();
+
+function formatter(options, toDate) {
+  const format = new Intl.DateTimeFormat(languageTag, options);
+  return (value) => format.format(toDate(value));
+}
+
+const dayFormatter = (options) => formatter(options, noonOf);
+
+/** 0 for Monday to 6 for Sunday, like `weekdayOf`. The phone counts from 1 for Sunday. */
+export const FIRST_WEEKDAY = firstWeekday ? (firstWeekday + 5) % 7 : 0;
+
+/** Saturday 14 February */
+export const longDay = dayFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+/** Sat 14 Feb */
+export const shortDay = dayFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+/** 14 Feb */
+export const dayAndMonth = dayFormatter({ day: 'numeric', month: 'short' });
+/** 14 February 2027 */
+export const dayWithYear = dayFormatter({ day: 'numeric', month: 'long', year: 'numeric' });
+export const longWeekday = dayFormatter({ weekday: 'long' });
+export const shortWeekday = dayFormatter({ weekday: 'short' });
+export const dayNumber = (day) => String(noonOf(day).getDate());
+
+export const dayRange = (first, last) =>
+  first === last ? dayAndMonth(first) : `${dayAndMonth(first)} – ${dayAndMonth(last)}`;
+
+const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Yesterday, Today or Tomorrow, and any other day in the given format. */
+export const relativeDay = (day, today, format = shortDay) =>
+  NEAR_DAYS[daysBetween(today, day)] ?? format(day);
+
+/** A Date that shows this time on the phone, for pickers and formatters. */
+export const dateAtTime = (time) => new Date(`2000-01-01T${time}:00`);
+
+const CLOCK = {
+  hour: 'numeric',
+  minute: '2-digit',
+  ...(uses24hourClock && { hourCycle: 'h23' }),
+};
+
+/** 9:30 or 9:30 AM, from 'HH:mm'. */
+export const clockTime = formatter(CLOCK, dateAtTime);
+/** The same from an instant, on the phone's clock. */
+export const timeOfInstant = formatter(CLOCK, (instant) => new Date(instant));
