@@ -1,4 +1,5 @@
 // Draws the app's icons: two peaks side by side under a half-day sun. Run it after a change.
+import { Buffer } from 'node:buffer';
 import { join } from 'node:path';
 
 import sharp from 'sharp';
@@ -15,8 +16,8 @@ const MARK = `
     <path d="M158 756 408 316 658 756Z" fill="${band}" stroke="${band}" stroke-width="96"/>
     <path d="M158 756 408 316 658 756Z" fill="${onBand}" stroke="${onBand}" stroke-width="44"/>
     <g fill="none" stroke-width="24">
-      <path d="M392 462C470 530 312 566 352 640S420 716 362 780" stroke="${band}"/>
-      <path d="M440 452C526 540 372 570 408 630S484 716 424 780" stroke="${action}"/>
+      <path d="M392 462C470 530 312 566 352 630S400 690 366 728" stroke="${band}"/>
+      <path d="M440 452C526 540 372 570 412 624S464 690 428 732" stroke="${action}"/>
     </g>
   </g>`;
 
