@@ -1,6 +1,6 @@
 // The words for the values in rules/vocabulary.js.
 
-export const SPORT_LABELS = { ski: 'Ski', snowboard: 'Snowboard', both: 'Ski and snowboard' };
+export const SPORT_LABELS = { ski: 'Ski', snowboard: 'Snowboard', both: 'Ski & board' };
 export const SPORT_ICONS = { ski: 'ski', snowboard: 'snowboard', both: 'snowflake' };
 
 export const ABILITY_LABELS = {
