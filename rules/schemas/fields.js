@@ -43,7 +43,7 @@ export const lineField = (label, bounds) =>
 export const blankable = (field) => field.nullish().transform((value) => value || null);
 
 export const choiceField = (options, error = `Choose one of: ${options.join(', ')}.`) =>
-  z.string({ error }).trim().toLowerCase().pipe(z.enum(options, { error }));
+  z.string({ error }).trim().toLowerCase().meta({ enum: options }).pipe(z.enum(options, { error }));
 
 /** A list without repeats. */
 export const setField = (item) =>

@@ -1,0 +1,118 @@
+import { mayMarkAt, Refusal, supersedes, todayIn, windowFrom } from '../../rules/index.js';
+import { markIdOf } from '../models/calendar.js';
+import { loadCalendars } from './calendars.js';
+import { requireResort, resortView } from './resorts.js';
+import { flagPlansOn } from './ridePlans.js';
+import { relist } from './rosters.js';
+import { actingAs } from './transactions.js';
+
+async function loadMarks({ db }, userId, resortId, today) {
+  const marks = await db.Availability.find({ userId, resortId, date: { $gte: today } });
+  return new Map(marks.map((mark) => [mark.date, mark]));
+}
+
+function windowView(me, resortId, today, marks, now) {
+  const shown = mayMarkAt(me, resortId, now);
+  const slotOn = (date) => (shown && marks.get(date)?.slot) || null;
+  return { resortId, today, days: windowFrom(today).map((date) => ({ date, slot: slotOn(date) })) };
+}
+
+export async function showAvailability(world, me, { resortId = me.homeResortId }) {
+  const now = world.clock.now();
+  const today = todayIn((await requireResort(world, resortId)).timeZone, now);
+  return windowView(me, resortId, today, await loadMarks(world, me._id, resortId, today), now);
+}
+
+/** My free days at every resort, trip days included. */
+export async function showOwnCalendar(world, me) {
+  const { days, resortIds } = (await loadCalendars(world, [me])).get(me._id);
+  const ids = [...new Set([...resortIds, ...days.map((day) => day.resortId)])];
+  const resorts = await world.catalogue.including(ids);
+  return { calendar: days, resorts: ids.map((id) => resortView(resorts.get(id))) };
+}
+
+/** An edit without a time was made after whatever is stored, and none was made in the future. */
+function timeOf({ editedAt }, stored, now) {
+  const justNow = new Date(Math.max(now, +(stored?.editedAt ?? 0) + 1));
+  return editedAt && new Date(editedAt) <= now ? new Date(editedAt) : justNow;
+}
+
+async function applyEdits(tx, me, resort, edits) {
+  const now = tx.clock.now();
+  const resortId = resort.id;
+  const today = todayIn(resort.timeZone, now);
+  const inWindow = ({ date }) => windowFrom(today).includes(date);
+  // Clearing is allowed anywhere, so a rider can always take back what others might see.
+  if (edits.some(({ slot }) => slot) && !mayMarkAt(me, resortId, now)) {
+    throw new Refusal('limit_resort');
+  }
+
+  const before = await loadMarks(tx, me._id, resortId, today);
+  const marks = new Map(before);
+  for (const { date, slot, ...edit } of edits.filter(inWindow)) {
+    const mark = { date, slot, editedAt: timeOf(edit, marks.get(date), now) };
+    if (supersedes(mark, marks.get(date))) marks.set(date, mark);
+  }
+  const written = [...marks.values()].filter((mark) => mark !== before.get(mark.date));
+  const changed = written.filter(({ date, slot }) => slot !== (before.get(date)?.slot ?? null));
+
+  if (written.length > 0) {
+    await tx.db.Availability.bulkWrite(
+      written.map((mark) => ({
+        updateOne: {
+          filter: { _id: markIdOf(me._id, resortId, mark.date) },
+          update: { ...mark, userId: me._id, resortId },
+          upsert: true,
+        },
+      })),
+    );
+  }
+  if (changed.length > 0) {
+    await relist(tx, me._id, [resortId]);
+    tx.live.tell([me._id], 'calendar:update', { resortId });
+  }
+
+  const rejected = edits
+    .filter((edit) => !inWindow(edit))
+    .map(({ date }) => ({ date, code: 'outside_window' }));
+  return { changed, answer: { ...windowView(me, resortId, today, marks, now), rejected } };
+}
+
+function spreadNews(world, me, resort, changed) {
+  if (changed.length === 0) return;
+  world.background.run(() => flagPlansOn(world, me, resort.id, changed));
+  world.background.run(() => world.alertOn({ rider: me, resort, marks: changed }));
+}
+
+export async function saveAvailability(world, me, { resortId, days }) {
+  const resort = await requireResort(world, resortId);
+  // Every save at a resort writes to its roster log, so they queue instead of conflicting.
+  const { changed, answer } = await world.queues.acquire(`roster:${resortId}`, () =>
+    actingAs(world, [me._id], (tx, current) => applyEdits(tx, current, resort, days)),
+  );
+  spreadNews(world, me, resort, changed);
+  return answer;
+}
+
+/** Moves my marks from a former home resort to the present one. Days marked there stay. */
+export async function moveMarksHome(world, { _id }, { fromResortId }) {
+  const from = await requireResort(world, fromResortId, 'fromResortId');
+
+  return actingAs(world, [_id], async (tx, me) => {
+    const now = tx.clock.now();
+    const home = await requireResort(world, me.homeResortId);
+    const marksAt = ({ id, timeZone }) => loadMarks(tx, _id, id, todayIn(timeZone, now));
+    const atHome = await marksAt(home);
+    const moving = from.id === home.id ? [] : [...(await marksAt(from)).values()];
+    const marked = moving.filter(({ slot }) => slot).map(({ date, slot }) => ({ date, slot }));
+
+    await applyEdits(
+      tx,
+      me,
+      from,
+      marked.map(({ date }) => ({ date, slot: null })),
+    );
+    const unmarkedAtHome = marked.filter(({ date }) => !atHome.get(date)?.slot);
+    return (await applyEdits(tx, me, home, unmarkedAtHome)).answer;
+  });
+}

@@ -1,0 +1,95 @@
+import { Refusal, spendRate } from '../../rules/index.js';
+import { messageIdOf } from '../models/chat.js';
+import { byId } from '../models/record.js';
+import { inBatches } from '../services/batches.js';
+import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.js';
+import { nameOf } from './riderViews.js';
+import { inTransaction } from './transactions.js';
+
+const SENDER_FIELDS = { status: 1, displayName: 1, hiddenIds: 1, rooms: 1, 'tallies.messages': 1 };
+
+export const messageView = ({ _id, chatId, seq, clientId, senderId, text, createdAt }, sender) => ({
+  id: _id,
+  chatId,
+  seq,
+  clientId,
+  sender: { id: senderId, displayName: nameOf(sender) },
+  text,
+  createdAt,
+});
+
+/** Checks one message, numbers it, and notes its effects on the batch's chats and senders. */
+function admit(tx, draft, { senders, chats, stored, fresh }) {
+  const now = tx.clock.now();
+  const sender = senders.get(draft.senderId);
+  const chat = chats.get(draft.chatId);
+  if (sender?.status !== 'active') throw new Refusal('signed_out');
+  if (!isMember(sender, chat)) throw new Refusal('not_found');
+  if (stored.has(draft._id)) return messageView(stored.get(draft._id), sender);
+  if (!isOpen(chat)) throw new Refusal('chat_closed');
+  sender.tallies.messages = spendRate(sender.tallies.messages, tx.rates.messages, now);
+
+  chat.lastSeq += 1;
+  chat.activeAt = now;
+  const message = { ...draft, seq: chat.lastSeq, createdAt: now };
+  if (isDirect(chat)) {
+    const partnerId = partnerIdIn(chat, sender);
+    chat.lastMessage = message;
+    chat.lastSentAt[sender._id] = now;
+    chat.unread[partnerId] = (chat.unread[partnerId] ?? 0) + 1;
+  } else {
+    message.inRoom = true;
+  }
+  stored.set(message._id, message);
+  fresh.push(message);
+
+  const view = messageView(message, sender);
+  tellChat(tx, chat, sender, 'message:new', view);
+  return view;
+}
+
+const setOn = (_id, $set) => ({ updateOne: { filter: { _id }, update: { $set } } });
+
+async function storeAll(tx, drafts) {
+  const idsOf = (messages, field) => [...new Set(messages.map((message) => message[field]))];
+  const load = async (model, field, fields) =>
+    byId(await model.find({ _id: { $in: idsOf(drafts, field) } }, fields));
+  const senders = await load(tx.db.User, 'senderId', SENDER_FIELDS);
+  const chats = await load(tx.db.Chat, 'chatId', { lastMessage: 0, plan: 0 });
+  const stored = await load(tx.db.Message, '_id');
+  const fresh = [];
+
+  const results = drafts.map((draft) => {
+    try {
+      return admit(tx, draft, { senders, chats, stored, fresh });
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  });
+  if (fresh.length === 0) return results;
+
+  // A block, suspension or ending writes to these same records, so it lands before or after.
+  await tx.db.Chat.bulkWrite(
+    idsOf(fresh, 'chatId').map((id) => {
+      const { lastSeq, activeAt, lastMessage = null, lastSentAt, unread } = chats.get(id);
+      return setOn(id, { lastSeq, activeAt, lastMessage, lastSentAt, unread });
+    }),
+  );
+  await tx.db.User.bulkWrite(
+    idsOf(fresh, 'senderId').map((id) =>
+      setOn(id, { 'tallies.messages': senders.get(id).tallies.messages }),
+    ),
+  );
+  await tx.db.Message.insertMany(fresh, { lean: true });
+  return results;
+}
+
+/** Stores and delivers messages in the order they arrive. Those that arrive together share a commit. */
+export const createDelivery = (world) =>
+  inBatches((drafts) => inTransaction(world, (tx) => storeAll(tx, drafts)));
+
+export function sendMessage(world, senderId, input) {
+  const draft = { ...input, senderId };
+  return world.deliver({ _id: messageIdOf(draft), ...draft });
+}

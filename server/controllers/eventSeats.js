@@ -1,0 +1,57 @@
+import { LIFETIMES } from '../../rules/index.js';
+import { postNotices } from './notices.js';
+
+const RUNNING = ['open', 'full'];
+
+export const pastBefore = (now) => new Date(now - LIFETIMES.event);
+export const stillOn = (now) => ({ state: { $in: RUNNING }, startsAt: { $gt: pastBefore(now) } });
+
+export const eventStateAt = ({ state, startsAt }, now) =>
+  RUNNING.includes(state) && startsAt <= pastBefore(now) ? 'past' : state;
+
+export const isOn = (event, now) => RUNNING.includes(eventStateAt(event, now));
+
+/** Saves a change to an event that is on, and tells everyone who had or has a seat. */
+export async function saveEvent({ db, live }, event, change) {
+  const { attendeeIds, capacity } = { ...event, ...change };
+  const update = { state: attendeeIds.length < capacity ? 'open' : 'full', ...change };
+  await db.Event.updateOne({ _id: event._id }, update);
+  live.tell([...event.attendeeIds, ...attendeeIds], 'event:update', {
+    id: event._id,
+    state: update.state,
+  });
+  return { ...event, ...update };
+}
+
+export function noticeToGuests(tx, { _id, hostId, attendeeIds }, kind, text) {
+  const guestIds = attendeeIds.filter((id) => id !== hostId);
+  const notice = { kind, text, aboutId: hostId, eventId: _id };
+  return postNotices(
+    tx,
+    guestIds.map((riderId) => ({ ...notice, riderId })),
+  );
+}
+
+export async function callOff(tx, event) {
+  await noticeToGuests(tx, event, 'event_cancelled', `“${event.title}” was cancelled.`);
+  return saveEvent(tx, event, { state: 'cancelled' });
+}
+
+export const giveUpSeat = (tx, event, riderId) =>
+  saveEvent(tx, event, { attendeeIds: event.attendeeIds.filter((id) => id !== riderId) });
+
+/** Takes a rider out of the events that match, and cancels those of them that the rider hosts. */
+export async function leaveEvents(tx, riderId, filter) {
+  const theirs = { ...filter, attendeeIds: riderId, ...stillOn(tx.clock.now()) };
+  for (const event of await tx.db.Event.find(theirs)) {
+    await (event.hostId === riderId ? callOff(tx, event) : giveUpSeat(tx, event, riderId));
+  }
+}
+
+export async function closePastEvents({ db, live, clock }) {
+  const ended = { state: { $in: RUNNING }, startsAt: { $lte: pastBefore(clock.now()) } };
+  let event;
+  while ((event = await db.Event.findOneAndUpdate(ended, { state: 'past' }))) {
+    live.tell(event.attendeeIds, 'event:update', { id: event._id, state: 'past' });
+  }
+}

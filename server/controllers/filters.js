@@ -1,0 +1,27 @@
+import { filtersInUse, perksOf, Refusal, usesPaidFilters } from '../../rules/index.js';
+import { ageOf } from './riderViews.js';
+
+const overlaps = (wanted, held) => held.some((value) => wanted.includes(value));
+
+const TESTS = {
+  ability: (wanted, rider) => wanted.includes(rider.ability),
+  sport: (wanted, rider) => rider.sport === 'both' || wanted.includes(rider.sport),
+  minAge: (years, rider, now) => ageOf(rider, now) >= years,
+  maxAge: (years, rider, now) => ageOf(rider, now) <= years,
+  gender: (wanted, rider) => wanted.includes(rider.gender),
+  language: (wanted, rider) => overlaps(wanted, rider.languages),
+  interest: (wanted, rider) => overlaps(wanted, rider.interests),
+  passId: (wanted, rider) => overlaps(wanted, rider.passIds),
+  nationality: (wanted, rider) => wanted.includes(rider.nationality),
+  minExperience: (years, rider) => (rider.experience ?? 0) >= years,
+};
+
+/** A test of whether a rider passes every filter. */
+export function matcherFor(filters, now) {
+  const tests = filtersInUse(filters).map((name) => TESTS[name].bind(null, filters[name]));
+  return (rider) => tests.every((test) => test(rider, now));
+}
+
+export function requireAllowedFilters(me, filters, now) {
+  if (usesPaidFilters(filters) && !perksOf(me, now).allFilters) throw new Refusal('limit_filters');
+}

@@ -1,0 +1,67 @@
+import { NOT_HIDDEN } from '../models/chat.js';
+import { announceChat, isDirect, tellChat } from './chatAccess.js';
+import { eventStateAt } from './eventSeats.js';
+import { countUnread } from './history.js';
+import { announceRequest } from './requestStates.js';
+import { relistEverywhere } from './rosters.js';
+
+async function refreshDigest(tx, chat) {
+  const lastMessage = await tx.db.Message.findOne({ chatId: chat._id, ...NOT_HIDDEN }).sort({
+    seq: -1,
+  });
+  const unread = {};
+  for (const id of chat.memberIds) {
+    unread[id] = await countUnread(tx, chat._id, id, chat.readSeq[id] ?? 0);
+  }
+  await tx.db.Chat.updateOne({ _id: chat._id }, { lastMessage, unread });
+  announceChat(tx, chat);
+}
+
+async function setMessageHidden(tx, { targetId }, hidden) {
+  const { chatId, seq } = await tx.db.Message.findOneAndUpdate(
+    { _id: targetId },
+    { [hidden ? '$addToSet' : '$pull']: { hiddenBy: 'moderator' } },
+  );
+  const chat = await tx.db.Chat.findById(chatId);
+  const [event, payload] = hidden
+    ? ['message:removed', { chatId, seq }]
+    : ['chat:update', { id: chatId }];
+  tellChat(tx, chat, { hiddenIds: [] }, event, payload);
+  if (isDirect(chat)) await refreshDigest(tx, chat);
+}
+
+async function setEventHidden(tx, { targetId }, hidden) {
+  const event = await tx.db.Event.findOneAndUpdate({ _id: targetId }, { hidden });
+  const state = hidden ? 'cancelled' : eventStateAt(event, tx.clock.now());
+  tx.live.tell(event.attendeeIds, 'event:update', { id: targetId, state });
+}
+
+async function setNoteHidden(tx, { requestId }, noteHidden) {
+  const request = await tx.db.Request.findOneAndUpdate({ _id: requestId }, { noteHidden });
+  if (request?.state === 'pending') announceRequest(tx, request);
+}
+
+async function setPhotosHidden(tx, { targetId, evidence: { photoIds } }, hidden) {
+  const change = hidden
+    ? { $addToSet: { hiddenPhotoIds: { $each: photoIds } } }
+    : { $pull: { hiddenPhotoIds: { $in: photoIds } } };
+  await tx.db.User.updateOne({ _id: targetId, deletedAt: null }, change);
+  await relistEverywhere(tx, targetId);
+  tx.live.tell([targetId], 'me:update', {});
+}
+
+const SETTERS = {
+  message: setMessageHidden,
+  event: setEventHidden,
+  note: setNoteHidden,
+  photos: setPhotosHidden,
+};
+
+/** What "hide content" means for a report. For a rider it is their note, or else their photos. */
+export function contentOf({ targetType, evidence }) {
+  if (targetType !== 'user') return targetType;
+  return evidence.note ? 'note' : 'photos';
+}
+
+export const setContentHidden = (tx, report, hidden) =>
+  SETTERS[contentOf(report)](tx, report, hidden);

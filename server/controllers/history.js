@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { NOT_HIDDEN } from '../models/chat.js';
+import { cutPage, positionOf } from '../models/pages.js';
+import { isDirect, requireChat } from './chatAccess.js';
+import { messageView } from './delivery.js';
+import { digestRooms } from './rooms.js';
+import { actingAs } from './transactions.js';
+import { loadRiders, messagesVisibleTo } from './visibility.js';
+
+const BOUND = z.union([z.object({ after: z.int() }), z.object({ before: z.int() })]);
+
+/** Oldest first. The cursor goes on in the direction asked for: newer for `after`, else older. */
+export async function listMessages(world, me, { id, limit, cursor, ...bound }) {
+  await requireChat(world, me, id);
+  const { after, before = Number.MAX_SAFE_INTEGER } = positionOf(cursor, BOUND) ?? bound;
+  const forward = after !== undefined;
+
+  const rows = await world.db.Message.find({
+    chatId: id,
+    seq: forward ? { $gt: after } : { $lt: before },
+    ...messagesVisibleTo(me),
+  })
+    .sort({ seq: forward ? 1 : -1 })
+    .limit(limit + 1);
+  const { items, nextCursor } = cutPage(rows, limit, ({ seq }) =>
+    forward ? { after: seq } : { before: seq },
+  );
+  const senders = await loadRiders(
+    world,
+    items.map((row) => row.senderId),
+    'displayName',
+  );
+
+  const oldestFirst = forward ? items : items.reverse();
+  return {
+    items: oldestFirst.map((row) => messageView(row, senders.get(row.senderId))),
+    nextCursor,
+  };
+}
+
+export const countUnread = ({ db }, chatId, riderId, readSeq) =>
+  db.Message.countDocuments({
+    chatId,
+    seq: { $gt: readSeq },
+    senderId: { $ne: riderId },
+    ...NOT_HIDDEN,
+  });
+
+export const readSeqOf = (me, chat) =>
+  isDirect(chat) ? (chat.readSeq[me._id] ?? 0) : me.rooms[chat._id];
+
+async function saveDirectPosition(tx, me, chat, seq) {
+  const unread = seq < chat.lastSeq ? await countUnread(tx, chat._id, me._id, seq) : 0;
+  await tx.db.Chat.updateOne(
+    { _id: chat._id },
+    { [`readSeq.${me._id}`]: seq, [`unread.${me._id}`]: unread },
+  );
+  return unread;
+}
+
+async function saveRoomPosition(tx, me, room, seq) {
+  await tx.db.User.updateOne({ _id: me._id }, { [`rooms.${room._id}`]: seq });
+  const digests = await digestRooms(tx, { ...me, rooms: { [room._id]: seq } }, [room]);
+  return digests.get(room._id)?.unread ?? 0;
+}
+
+/** The read position only moves forward, so devices agree whichever reports last. */
+export const markRead = (world, { _id }, { id, seq: claimed }) =>
+  actingAs(world, [_id], async (tx, me) => {
+    const chat = await requireChat(tx, me, id);
+    const seq = Math.max(readSeqOf(me, chat), Math.min(claimed, chat.lastSeq));
+    const unread = await (isDirect(chat) ? saveDirectPosition : saveRoomPosition)(
+      tx,
+      me,
+      chat,
+      seq,
+    );
+    const position = { chatId: id, seq, unread };
+    tx.live.tell([_id], 'chat:read', position);
+    return position;
+  });

@@ -1,0 +1,113 @@
+import { MODERATOR_ACTIONS, Refusal } from '../../rules/index.js';
+import { pageByDate } from '../models/pages.js';
+import { byId } from '../models/record.js';
+import { reinstate, suspend } from './accountStatus.js';
+import { contentOf, setContentHidden } from './hiddenContent.js';
+import { nameOf } from './riderViews.js';
+import { withRiders } from './transactions.js';
+import { loadRiders } from './visibility.js';
+
+async function viewReports(world, reports) {
+  const accusedIds = reports.map((report) => report.accusedId);
+  const [riders, counts] = await Promise.all([
+    loadRiders(world, [...accusedIds, ...reports.map((report) => report.reporterId)]),
+    world.db.Report.aggregate([
+      { $match: { accusedId: { $in: accusedIds } } },
+      { $group: { _id: '$accusedId', count: { $sum: 1 } } },
+    ]).then(byId),
+  ]);
+  const party = (id) => ({
+    id,
+    displayName: nameOf(riders.get(id)),
+    status: riders.get(id)?.status ?? 'deleted',
+  });
+
+  return reports.map((report) => ({
+    id: report._id,
+    targetType: report.targetType,
+    content: contentOf(report),
+    reason: report.reason,
+    text: report.text,
+    evidence: report.evidence,
+    reporter: party(report.reporterId),
+    accused: party(report.accusedId),
+    otherReports: counts.get(report.accusedId).count - 1,
+    state: report.state,
+    actions: report.actions,
+    log: report.log,
+    createdAt: report.createdAt,
+  }));
+}
+
+/** Open reports oldest first, and handled ones newest first. */
+export async function listReports(world, _session, { state, ...page }) {
+  const order = { createdAt: state === 'open' ? 1 : -1 };
+  const { items, nextCursor } = await pageByDate(world.db.Report, { state }, order, page);
+  return { items: await viewReports(world, items), nextCursor };
+}
+
+/** The accused's account, and each account that they have made since deleting it. */
+async function accountIdsOf({ db }, accusedId) {
+  const rider = await db.User.findById(accusedId, 'successorId');
+  if (!rider) return [];
+  return [accusedId, ...(rider.successorId ? await accountIdsOf({ db }, rider.successorId) : [])];
+}
+
+// An undo leaves the effect in force while another report still holds it.
+const EFFECTS = {
+  dismiss: () => {},
+  async hide(tx, report, inForce) {
+    const { _id, accusedId, targetId, requestId } = report;
+    const others = await tx.db.Report.find({
+      _id: { $ne: _id },
+      accusedId,
+      targetId,
+      actions: 'hide',
+    });
+    const isSame = (other) =>
+      contentOf(other) === contentOf(report) &&
+      (contentOf(report) !== 'note' || other.requestId === requestId);
+    if (inForce || !others.some(isSame)) await setContentHidden(tx, report, inForce);
+  },
+  async suspend(tx, { _id }, inForce, accounts) {
+    const accusedId = { $in: accounts.map((rider) => rider._id) };
+    const held = await tx.db.Report.exists({ _id: { $ne: _id }, accusedId, actions: 'suspend' });
+    for (const rider of accounts) {
+      if (inForce) await suspend(tx, rider);
+      else if (!held) await reinstate(tx, rider);
+    }
+  },
+};
+
+function stateAfter(actions) {
+  if (actions.length === 0) return 'open';
+  return actions.some((action) => action !== 'dismiss') ? 'actioned' : 'dismissed';
+}
+
+async function setAction(world, moderator, { id, action }, inForce) {
+  const found =
+    MODERATOR_ACTIONS.includes(action) && (await world.db.Report.findById(id, 'accusedId'));
+  if (!found) throw new Refusal('not_found');
+
+  const accountIds = await accountIdsOf(world, found.accusedId);
+  const saved = await withRiders(world, accountIds, async (tx, ...accounts) => {
+    const report = await tx.db.Report.findById(id);
+    if (report.actions.includes(action) === inForce) return report;
+    await EFFECTS[action](tx, report, inForce, accounts);
+
+    const actions = report.actions
+      .filter((other) => other !== action)
+      .concat(inForce ? action : []);
+    const entry = { action, undo: !inForce, by: moderator.email, at: tx.clock.now() };
+    return tx.db.Report.findOneAndUpdate(
+      { _id: id },
+      { actions, state: stateAfter(actions), $push: { log: entry } },
+      { returnDocument: 'after' },
+    );
+  });
+  return (await viewReports(world, [saved]))[0];
+}
+
+export const takeAction = (world, moderator, input) => setAction(world, moderator, input, true);
+
+export const undoAction = (world, moderator, input) => setAction(world, moderator, input, false);

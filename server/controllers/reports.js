@@ -1,0 +1,110 @@
+import { LIFETIMES, Refusal, spendRate } from '../../rules/index.js';
+import { pageOfList } from '../models/pages.js';
+import { pairOf } from '../models/record.js';
+import { isDirect, isMember, partnerIdIn } from './chatAccess.js';
+import { nameOf, shownPhotoIds } from './riderViews.js';
+import { actingAs, createOnce, insertRecord, saveTally } from './transactions.js';
+import { loadRiders } from './visibility.js';
+
+const MESSAGES_IN_EVIDENCE = 30;
+
+const found = (record) => record ?? Promise.reject(new Refusal('not_found'));
+
+/** The latest messages of a direct chat, up to a number, oldest first. */
+async function conversationIn({ db }, chat, accusedId, upToSeq = chat.lastSeq) {
+  const messages = await db.Message.find({ chatId: chat._id, seq: { $lte: upToSeq } })
+    .sort({ seq: -1 })
+    .limit(MESSAGES_IN_EVIDENCE);
+  return messages.reverse().map(({ senderId, text, createdAt }) => ({
+    byAccused: senderId === accusedId,
+    text,
+    createdAt,
+  }));
+}
+
+// Each copies what was reported. None asks who may see whom: a block is no shield.
+const GATHER = {
+  async user(world, me, { targetId, requestId }) {
+    const { db, photoFiles } = world;
+    const rider = await found(await db.User.findById(targetId));
+    const request =
+      requestId &&
+      (await found(await db.Request.findOne({ _id: requestId, fromId: targetId, toId: me._id })));
+    const chat = await db.Chat.findOne({ pair: pairOf(me._id, targetId) });
+    const photoIds = rider.deletedAt ? [] : shownPhotoIds(rider);
+    const photos = await Promise.all(photoIds.map((id) => photoFiles.read(id, 'small')));
+    return {
+      accusedId: targetId,
+      photoIds,
+      photos: photos.map((bytes) => `data:image/jpeg;base64,${bytes.toString('base64')}`),
+      note: request?.note ?? undefined,
+      meetPoint: (chat?.plan?.proposedBy === targetId && chat.plan.meetPoint) || undefined,
+      conversation: chat ? await conversationIn(world, chat, targetId) : [],
+    };
+  },
+
+  async message(world, me, { targetId }) {
+    const { chatId, senderId, seq, text } = await found(await world.db.Message.findById(targetId));
+    const chat = await world.db.Chat.findById(chatId);
+    if (!isMember(me, chat)) throw new Refusal('not_found');
+    const conversation = isDirect(chat) ? await conversationIn(world, chat, senderId, seq) : [];
+    return { accusedId: senderId, message: text, conversation };
+  },
+
+  async event({ db }, _me, { targetId }) {
+    const { hostId, title, meetPoint } = await found(await db.Event.findById(targetId));
+    return { accusedId: hostId, title, meetPoint };
+  },
+};
+
+export async function fileReport(world, caller, { clientId, ...report }) {
+  const { accusedId, ...copy } = await GATHER[report.targetType](world, caller, report);
+  if (accusedId === caller._id) throw Refusal.ofField('targetId', 'You cannot report yourself.');
+  const displayName = nameOf(await world.db.User.findById(accusedId, 'displayName'));
+  const evidence = JSON.parse(JSON.stringify({ displayName, ...copy }));
+
+  const { isNew, record } = await actingAs(world, [caller._id], (tx, me) =>
+    createOnce(tx.db.Report, me._id, clientId, async (clientKey) => {
+      const now = tx.clock.now();
+      await saveTally(tx, me, 'reports', spendRate(me.tallies.reports, tx.rates.reports, now));
+      const parties = { reporterId: me._id, accusedId };
+      return insertRecord(tx.db.Report, {
+        ...report,
+        ...parties,
+        evidence,
+        createdAt: now,
+        clientKey,
+      });
+    }),
+  );
+  return { isNew, answer: { id: record._id } };
+}
+
+/** Everyone who asked me or wrote to me lately, even if they have since blocked me or left. */
+export async function listPastContacts(world, me, page) {
+  const since = new Date(world.clock.now() - LIFETIMES.evidence);
+  const [requests, chats] = await Promise.all([
+    world.db.Request.find({ toId: me._id, createdAt: { $gt: since } }).sort({ createdAt: 1 }),
+    world.db.Chat.find({ memberIds: me._id, activeAt: { $gt: since } }, 'memberIds lastSentAt'),
+  ]);
+
+  const contacts = new Map(
+    requests.map(({ _id, fromId, createdAt }) => [fromId, { requestId: _id, at: createdAt }]),
+  );
+  for (const chat of chats) {
+    const id = partnerIdIn(chat, me);
+    const at = chat.lastSentAt[id];
+    const { requestId = null, at: askedAt = since } = contacts.get(id) ?? {};
+    if (at > askedAt) contacts.set(id, { requestId, at });
+  }
+
+  const latestFirst = [...contacts].sort(([, one], [, other]) => other.at - one.at);
+  const { items, nextCursor } = pageOfList(latestFirst, page);
+  const riders = await loadRiders(
+    world,
+    items.map(([id]) => id),
+    'displayName',
+  );
+  const view = ([id, contact]) => ({ id, displayName: nameOf(riders.get(id)), ...contact });
+  return { items: items.map(view), nextCursor };
+}

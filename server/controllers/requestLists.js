@@ -1,0 +1,66 @@
+import { dailyReset, perksOf, usedOf } from '../../rules/index.js';
+import { pageByDate } from '../models/pages.js';
+import { COMMON_GROUND_FIELDS } from '../models/user.js';
+import { commonGroundOf, loadCalendars } from './calendars.js';
+import { expiryOf, overdue, stateSeenBy, stillPending } from './requestStates.js';
+import { resortView } from './resorts.js';
+import { cardOf } from './riderViews.js';
+import { withVisibleRiders } from './visibility.js';
+
+const BOXES = {
+  incoming: (riderId, now) => ({ toId: riderId, ...stillPending(now) }),
+  outgoing: (riderId, now) => ({ fromId: riderId, ...stillPending(now) }),
+  closed: (riderId, now) => ({
+    fromId: riderId,
+    voided: null,
+    $or: [{ state: { $in: ['declined', 'expired'] } }, overdue(now)],
+  }),
+};
+
+export const countIncoming = ({ db, clock }, me) =>
+  db.Request.countDocuments(BOXES.incoming(me._id, clock.now()));
+
+export function requestAllowanceOf(me, now) {
+  const tally = me.tallies.requestsToday;
+  const used = usedOf(tally, now);
+  const { requestsPerDay } = perksOf(me, now);
+  return {
+    leftToday: requestsPerDay === Infinity ? null : Math.max(0, requestsPerDay - used),
+    resetsAt: used ? tally.resetAt : dailyReset(tally, me.timeZone, now),
+  };
+}
+
+/** Each `{ row, rider }` as I may see it. */
+export async function viewRequests(world, me, entries) {
+  const now = world.clock.now();
+  const [calendars, resorts] = await Promise.all([
+    loadCalendars(world, [me, ...entries.map(({ rider }) => rider)]),
+    world.catalogue.including(entries.flatMap(({ row }) => row.ride?.resortId ?? [])),
+  ]);
+
+  return entries.map(({ row: request, rider }) => ({
+    id: request._id,
+    state: stateSeenBy(me._id, request, now),
+    rider: cardOf(rider, now),
+    note: request.noteHidden ? null : request.note,
+    ride: request.ride,
+    resort: request.ride && resortView(resorts.get(request.ride.resortId)),
+    commonGround: commonGroundOf(me, rider, calendars),
+    createdAt: request.createdAt,
+    expiresAt: expiryOf(request),
+  }));
+}
+
+export async function listRequests(world, me, { box, ...page }) {
+  const now = world.clock.now();
+  const filter = BOXES[box](me._id, now);
+  const { items, nextCursor } = await pageByDate(world.db.Request, filter, { createdAt: -1 }, page);
+  const otherIdOf = ({ fromId, toId }) => (fromId === me._id ? toId : fromId);
+  const entries = await withVisibleRiders(world, me, items, otherIdOf, COMMON_GROUND_FIELDS);
+
+  return {
+    items: await viewRequests(world, me, entries),
+    nextCursor,
+    ...requestAllowanceOf(me, now),
+  };
+}

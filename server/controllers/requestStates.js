@@ -1,0 +1,94 @@
+import { LIFETIMES, LIMITS } from '../../rules/index.js';
+import { pairOf } from '../models/record.js';
+
+/** Only a pending request moves. Time makes the fourth move, to `expired`. */
+export const MOVES = {
+  accept: { by: 'toId', to: 'accepted' },
+  decline: { by: 'toId', to: 'declined' },
+  withdraw: { by: 'fromId', to: 'withdrawn' },
+};
+
+const NO_STANDING = { state: 'none' };
+
+export const expiryOf = ({ createdAt }) => new Date(+createdAt + LIFETIMES.request);
+
+const expiryCutoff = (now) => new Date(now - LIFETIMES.request);
+export const stillPending = (now) => ({ state: 'pending', createdAt: { $gt: expiryCutoff(now) } });
+export const overdue = (now) => ({ state: 'pending', createdAt: { $lte: expiryCutoff(now) } });
+
+export const stateAt = (request, now) =>
+  request.state === 'pending' && expiryOf(request) <= now ? 'expired' : request.state;
+
+/** The sender cannot tell a decline from an expiry. */
+export function stateSeenBy(riderId, request, now) {
+  const state = stateAt(request, now);
+  const wentUnaccepted = state === 'declined' || state === 'expired';
+  return wentUnaccepted && riderId === request.fromId ? 'not_accepted' : state;
+}
+
+export function announceRequest({ live, clock }, request) {
+  for (const riderId of [request.fromId, request.toId]) {
+    const state = stateSeenBy(riderId, request, clock.now());
+    live.tell([riderId], 'request:update', { id: request._id, state, chatId: request.chatId });
+  }
+}
+
+/** Ends a pending request and tells both riders. Does nothing if it has already ended. */
+export async function settle(world, { _id }, state, fields) {
+  const settled = await world.db.Request.findOneAndUpdate(
+    { _id, state: 'pending' },
+    { $set: { state, ...fields }, ...(state !== 'accepted' && { $unset: { livePair: 1 } }) },
+    { returnDocument: 'after' },
+  );
+  if (settled) announceRequest(world, settled);
+}
+
+/** Closes a rider's pending requests without a word, and takes them off every list. */
+export async function voidRequests({ db }, riderId, onlyWithId) {
+  const other = (field) => (onlyWithId ? { [field]: onlyWithId } : {});
+  const closeAs = (state, filter) =>
+    db.Request.updateMany(
+      { ...filter, state: 'pending' },
+      { $set: { state, voided: true }, $unset: { livePair: 1 } },
+    );
+  await closeAs('withdrawn', { fromId: riderId, ...other('toId') });
+  await closeAs('declined', { toId: riderId, ...other('fromId') });
+}
+
+/** Where I stand with a rider, from our pending or connected request if there is one. */
+export function standingOf(me, request, now) {
+  const state = request && stateAt(request, now);
+  if (state === 'accepted') return { state: 'chatting', chatId: request.chatId };
+  if (state !== 'pending') return NO_STANDING;
+  return { state: request.fromId === me._id ? 'asked' : 'waiting', requestId: request._id };
+}
+
+/** A function from each of these riders' ids to where I stand with them. */
+export async function standingsWith({ db, clock }, me, riderIds) {
+  const livePair = { $in: riderIds.map((id) => pairOf(me._id, id)) };
+  const requests =
+    riderIds.length > 0 ? await db.Request.collection.find({ livePair }).toArray() : [];
+  const now = clock.now();
+  return (id) =>
+    standingOf(
+      me,
+      requests.find(({ fromId, toId }) => fromId === id || toId === id),
+      now,
+    );
+}
+
+/** When I may next ask the rider with whom I have had these requests, or null if I may now. */
+export function askAgainAt(me, requests, now) {
+  const mine = requests
+    .filter((request) => request.fromId === me._id)
+    .sort((one, other) => other.createdAt - one.createdAt);
+  const waitsFrom = [
+    ...mine.filter(({ state }) => state === 'declined').map(({ createdAt }) => createdAt),
+    ...requests
+      .filter(({ endedBy }) => endedBy && endedBy !== me._id)
+      .map(({ endedAt }) => endedAt),
+    mine[LIMITS.asksPerRider - 1]?.createdAt ?? 0,
+  ];
+  const allowedAt = Math.max(...waitsFrom) + LIFETIMES.askAgainWait;
+  return allowedAt > now ? new Date(allowedAt) : null;
+}

@@ -1,0 +1,139 @@
+import { perksOf, Refusal, sharedHalfDays, spendRate, withOneMore } from '../../rules/index.js';
+import { pairOf } from '../models/record.js';
+import { loadCalendars } from './calendars.js';
+import { openDirectChat } from './connections.js';
+import { mailIfAway } from './mails.js';
+import { requestAllowanceOf, viewRequests } from './requestLists.js';
+import {
+  announceRequest,
+  askAgainAt,
+  MOVES,
+  overdue,
+  settle,
+  standingOf,
+  stateAt,
+} from './requestStates.js';
+import { checkRide } from './ridePlans.js';
+import { actingAs, createOnce, insertRecord } from './transactions.js';
+import { requireVisible } from './visibility.js';
+
+const REFUSAL_BY_STANDING = {
+  asked: 'already_pending',
+  waiting: 'request_waiting',
+  chatting: 'already_connected',
+};
+
+const MAY_ASK = {
+  everyone: () => true,
+  nobody: () => false,
+  women: (_world, sender) => sender.gender === 'woman',
+  async shared_half_day(world, sender, recipient) {
+    const calendars = await loadCalendars(world, [sender, recipient]);
+    const [theirs, ours] = [sender, recipient].map(({ _id }) => calendars.get(_id).days);
+    return sharedHalfDays(theirs, ours).length > 0;
+  },
+};
+
+async function checkHistory(tx, me, pair, now) {
+  const requests = await tx.db.Request.find({ pair });
+  const live = requests.find((request) => request.livePair);
+  const standing = standingOf(me, live, now);
+  if (standing.state !== 'none') {
+    const { state, ...whereToGo } = standing;
+    throw new Refusal(REFUSAL_BY_STANDING[state], whereToGo);
+  }
+  const allowedAt = askAgainAt(me, requests, now);
+  if (allowedAt) throw new Refusal('ask_later', { askAgainAt: allowedAt });
+  if (live) await settle(tx, live, 'expired');
+}
+
+async function countRequest(tx, me, now) {
+  const { leftToday, resetsAt } = requestAllowanceOf(me, now);
+  if (leftToday === 0) throw new Refusal('limit_requests');
+  await tx.db.User.updateOne(
+    { _id: me._id },
+    {
+      'tallies.requestsToday': withOneMore(me.tallies.requestsToday, now, resetsAt),
+      'tallies.requests': spendRate(me.tallies.requests, tx.rates.requests, now),
+    },
+  );
+}
+
+export async function sendRequest(world, caller, { toId, note, ride, clientId }) {
+  if (toId === caller._id) throw Refusal.ofField('toId', 'You cannot ask yourself.');
+
+  // What safety refuses comes before what money could change, so it never opens the Paywall.
+  async function create(tx, me, recipient, clientKey) {
+    const now = tx.clock.now();
+    const pair = pairOf(me._id, toId);
+    await checkHistory(tx, me, pair, now);
+    if (!(await MAY_ASK[recipient.whoCanAsk](world, me, recipient))) {
+      throw new Refusal('not_taking_requests');
+    }
+    if (ride) await checkRide(world, ride, 'ride.');
+    if (note && !perksOf(me, now).note) throw new Refusal('limit_note');
+    await countRequest(tx, me, now);
+
+    const fields = { fromId: me._id, toId, pair, livePair: pair, note, ride, clientKey };
+    const request = await insertRecord(tx.db.Request, { ...fields, createdAt: now });
+    announceRequest(tx, request);
+    tx.background.run(() => mailIfAway(world, recipient, 'request', me));
+    return request;
+  }
+
+  const { isNew, record, rider } = await actingAs(world, [caller._id, toId], async (tx, me, to) => {
+    requireVisible(me, to);
+    const made = await createOnce(tx.db.Request, me._id, clientId, (key) =>
+      create(tx, me, to, key),
+    );
+    if (made.record.toId !== toId) {
+      throw Refusal.ofField('clientId', 'That clientId was used for a request to another rider.');
+    }
+    return { ...made, rider: to };
+  });
+  const [answer] = await viewRequests(world, caller, [{ row: record, rider }]);
+  return { isNew, answer };
+}
+
+/** Runs `work` with both riders held, if the move is this caller's to make. */
+async function withOwnMove(world, caller, id, { by }, work) {
+  const found = await world.db.Request.findOne({ _id: id, [by]: caller._id });
+  if (!found) throw new Refusal('not_found');
+  const otherId = by === 'toId' ? found.fromId : found.toId;
+
+  return actingAs(world, [caller._id, otherId], async (tx, me, other) => {
+    requireVisible(me, other);
+    return work(tx, await tx.db.Request.findById(id), me, other);
+  });
+}
+
+function requirePending(request, now) {
+  if (stateAt(request, now) !== 'pending') throw new Refusal('not_pending');
+}
+
+export const acceptRequest = (world, caller, { id }) =>
+  withOwnMove(world, caller, id, MOVES.accept, async (tx, request, me, sender) => {
+    if (request.state === 'accepted') return { chatId: request.chatId };
+    requirePending(request, tx.clock.now());
+    const chatId = await openDirectChat(tx, request);
+    await settle(tx, request, MOVES.accept.to, { chatId });
+    tx.background.run(() => mailIfAway(world, sender, 'acceptance', me));
+    return { chatId };
+  });
+
+const closingBy =
+  (move) =>
+  (world, caller, { id }) =>
+    withOwnMove(world, caller, id, move, (tx, request) => {
+      requirePending(request, tx.clock.now());
+      return settle(tx, request, move.to);
+    });
+
+export const declineRequest = closingBy(MOVES.decline);
+export const withdrawRequest = closingBy(MOVES.withdraw);
+
+export async function expireRequests(world) {
+  for (const request of await world.db.Request.find(overdue(world.clock.now()), '_id')) {
+    await settle(world, request, 'expired');
+  }
+}

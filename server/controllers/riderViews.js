@@ -1,0 +1,54 @@
+import { ageOn, DELETED_RIDER_NAME, tierOf, todayIn } from '../../rules/index.js';
+
+// Which fields of a rider leave the server. Others get a name, a card or a profile, never more.
+
+export const photoView = (id) => ({ id, url: `/photos/${id}` });
+
+export const shownPhotoIds = ({ photoIds, hiddenPhotoIds }) =>
+  photoIds.filter((id) => !hiddenPhotoIds.includes(id));
+
+export const ageOf = ({ birthDate, timeZone }, now) => ageOn(birthDate, todayIn(timeZone, now));
+
+export const nameOf = (rider) => rider?.displayName ?? DELETED_RIDER_NAME;
+
+export const cardOf = (rider, now) => ({
+  id: rider._id,
+  displayName: rider.displayName,
+  age: ageOf(rider, now),
+  photos: shownPhotoIds(rider).map(photoView),
+  sport: rider.sport,
+  ability: rider.ability,
+  pro: tierOf(rider, now) === 'pro',
+});
+
+export const profileOf = (rider, now) => ({
+  ...cardOf(rider, now),
+  homeResortId: rider.homeResortId,
+  passIds: rider.passIds,
+  languages: rider.languages,
+  interests: rider.interests,
+  nationality: rider.nationality,
+  experience: rider.experience,
+});
+
+/** What only the rider gets. */
+export const ownRecordOf = (me, now) => ({
+  ...profileOf(me, now),
+  email: me.email,
+  birthDate: me.birthDate,
+  gender: me.gender,
+  timeZone: me.timeZone,
+  whoCanAsk: me.whoCanAsk,
+  visibility: me.visibility,
+  fixedPlaceId: me.fixedPlace?.id ?? null,
+  fixedPlace: me.fixedPlace,
+  alertsOn: me.alertsOn,
+  alertFilters: me.alertFilters,
+  mailsOn: me.mailsOn,
+  usualWeek: me.usualWeek,
+  tier: tierOf(me, now),
+  proUntil: me.proUntil,
+  trialUsed: me.trialUsed,
+  sample: Boolean(me.sample),
+  createdAt: me.createdAt,
+});

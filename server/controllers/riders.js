@@ -1,0 +1,45 @@
+import { sharedHalfDays, todayIn } from '../../rules/index.js';
+import { pairOf } from '../models/record.js';
+import { PROFILE_FIELDS } from '../models/user.js';
+import { commonGroundOf, loadCalendars } from './calendars.js';
+import { askAgainAt, standingOf } from './requestStates.js';
+import { resortView } from './resorts.js';
+import { profileOf } from './riderViews.js';
+import { requireVisible } from './visibility.js';
+
+export async function showRider(world, me, { id }) {
+  const [found, requests] = await Promise.all([
+    world.db.User.findById(id, PROFILE_FIELDS),
+    world.db.Request.find({ pair: pairOf(me._id, id) }),
+  ]);
+  const rider = requireVisible(me, found);
+  const calendars = await loadCalendars(world, [me, rider]);
+  const now = world.clock.now();
+
+  const [mine, theirs] = [calendars.get(me._id).days, calendars.get(id).days];
+  const commonGround = commonGroundOf(me, rider, calendars);
+  const resortIds = [
+    ...new Set([
+      rider.homeResortId,
+      ...commonGround.resortIds,
+      ...theirs.map((day) => day.resortId),
+    ]),
+  ];
+  const resorts = await world.catalogue.including(resortIds);
+
+  return {
+    ...profileOf(rider, now),
+    today: todayIn(resorts.get(rider.homeResortId).timeZone, now),
+    calendar: theirs,
+    myCalendar: mine,
+    sharedHalfDays: sharedHalfDays(mine, theirs),
+    commonGround,
+    resorts: resortIds.map((resortId) => resortView(resorts.get(resortId))),
+    standing: standingOf(
+      me,
+      requests.find((request) => request.livePair),
+      now,
+    ),
+    askAgainAt: askAgainAt(me, requests, now),
+  };
+}

@@ -1,0 +1,45 @@
+import { DAY, LIFETIMES, shiftDay, todayIn } from '../../rules/index.js';
+import { staleBefore } from './map.js';
+
+// Every deadline is checked when it is read. These only remove what nobody can reach any more.
+
+const ago = (now, lifetime) => ({ $lte: new Date(now - lifetime) });
+
+export async function dropStalePositions({ db, clock }) {
+  await db.Location.deleteMany({ live: true, updatedAt: { $lt: staleBefore(clock.now()) } });
+}
+
+export async function dropPastMarks({ db, clock, catalogue }) {
+  const now = clock.now();
+  const latestToday = shiftDay(todayIn('UTC', now), 1);
+  const resortIds = await db.Availability.distinct('resortId', { date: { $lt: latestToday } });
+  const resorts = await catalogue.including(resortIds);
+  for (const resortId of resortIds) {
+    const today = todayIn(resorts.get(resortId).timeZone, now);
+    await db.Availability.deleteMany({ resortId, date: { $lt: today } });
+  }
+}
+
+export async function dropExpiredRecords({ db, clock }) {
+  const now = clock.now();
+  await db.Session.deleteMany({ lastUsedAt: ago(now, LIFETIMES.idleSession) });
+  await db.SignInCode.deleteMany({ expiresAt: { $lte: now } });
+  await db.Throttle.deleteMany({ resetAt: { $lte: now } });
+  await db.Notice.deleteMany({ createdAt: ago(now, LIFETIMES.notice) });
+}
+
+export async function forgetDeletedRiders({ db, clock }) {
+  const now = clock.now();
+  // A day early, so that nothing outlasts its 30 days between two runs.
+  const ids = {
+    $in: await db.User.distinct('_id', { deletedAt: ago(now, LIFETIMES.evidence - DAY) }),
+  };
+  await db.Report.deleteMany({ accusedId: ids });
+  await db.Request.deleteMany({ $or: [{ fromId: ids }, { toId: ids }] });
+
+  const forgotten = await db.User.find({ deletedAt: ago(now, LIFETIMES.deletedAccountTrace) });
+  const valuesOf = (field) => ({ $in: forgotten.map((trace) => trace[field]) });
+  await db.AppleLink.deleteMany({ authId: valuesOf('authId') });
+  await db.Block.deleteMany({ blockedId: valuesOf('_id') });
+  await db.User.deleteMany({ _id: valuesOf('_id') });
+}

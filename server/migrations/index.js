@@ -1,0 +1,37 @@
+import { MongoDBStorage, Umzug } from 'umzug';
+
+import { StartupError } from '../services/startupError.js';
+import * as deployment from './001-deployment.js';
+
+// Each works on the driver's collections, never on the models, which will have moved on.
+const MIGRATIONS = { '001-deployment': deployment };
+
+/** Brings the database up to this version, and refuses one that is ahead of it. */
+export async function migrate({ db }) {
+  const storage = new MongoDBStorage({ collection: db.collection('migrations') });
+  const unknown = (await storage.executed()).find((name) => !(name in MIGRATIONS));
+  if (unknown) {
+    throw new StartupError(`This database is from a newer Ski Buddy (${unknown}). Upgrade first.`);
+  }
+
+  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => ({
+    name,
+    up: () => up(db),
+  }));
+  await new Umzug({ migrations, storage, logger: undefined }).up();
+}
+
+/** Ties the database to a mode, so that the fixed code and the samples never meet real riders. */
+export async function claimDeployment({ db }, mode) {
+  const claimed = await db
+    .collection('deployment')
+    .findOneAndUpdate({ _id: 'deployment' }, [{ $set: { mode: { $ifNull: ['$mode', mode] } } }], {
+      returnDocument: 'after',
+    });
+  if (claimed.mode !== mode) {
+    throw new StartupError(
+      `This database was made by "ski-buddy ${claimed.mode}", so "${mode}" will not open it.`,
+    );
+  }
+  return claimed;
+}

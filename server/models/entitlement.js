@@ -1,0 +1,14 @@
+import { PLAN_MONTHS } from '../../rules/index.js';
+import { enumOf, recordSchema, uniqueClientKey } from './record.js';
+
+export const Entitlement = recordSchema(
+  'entitlements',
+  {
+    userId: String,
+    product: enumOf(Object.keys(PLAN_MONTHS)),
+    trial: Boolean,
+    expiresAt: Date,
+    clientKey: String,
+  },
+  [[{ userId: 1, expiresAt: -1 }], uniqueClientKey],
+);

@@ -1,0 +1,16 @@
+import { recordSchema } from './record.js';
+
+export const Resort = recordSchema('resorts', {
+  name: String,
+  aliases: [String],
+  country: String,
+  region: String,
+  lat: Number,
+  lng: Number,
+  timeZone: String,
+  passIds: [String],
+  rank: Number,
+});
+
+/** One document. Every process reloads its resorts when the version moves. */
+export const ResortList = recordSchema('resortList', { version: Number, bundledDigest: String });

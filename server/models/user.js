@@ -1,0 +1,78 @@
+import { ABILITIES, GENDERS, SPORTS, VISIBILITIES, WHO_CAN_ASK } from '../../rules/index.js';
+import { enumOf, orNull, recordSchema, wherePresent } from './record.js';
+
+export const User = recordSchema(
+  'users',
+  {
+    authId: String,
+    email: orNull(String),
+    status: enumOf(['active', 'suspended', 'deleted'], 'active'),
+    createdAt: Date,
+    clientKey: String,
+    sample: Boolean,
+
+    birthDate: String,
+    displayName: String,
+    photoIds: [String],
+    sport: enumOf(SPORTS),
+    ability: enumOf(ABILITIES),
+    gender: enumOf(GENDERS),
+    genderChangedAt: Date,
+    nationality: String,
+    languages: [String],
+    interests: [String],
+    passIds: [String],
+    experience: orNull(Number),
+    homeResortId: String,
+    timeZone: String,
+
+    whoCanAsk: enumOf(WHO_CAN_ASK, 'everyone'),
+    visibility: enumOf(VISIBILITIES, 'hidden'),
+    fixedPlace: orNull(Object),
+    alertsOn: { type: Boolean, default: false },
+    alertFilters: { type: Object, default: () => ({}) },
+    mailsOn: { type: Boolean, default: true },
+    usualWeek: orNull(Object),
+
+    proUntil: orNull(Date),
+    trialUsed: { type: Boolean, default: false },
+    // How much of each allowance is used, by name. See rules/allowances.js.
+    tallies: { type: Object, default: () => ({}) },
+
+    // Everyone on the other side of a block, in either direction, so no read needs a second query.
+    hiddenIds: [String],
+    hiddenPhotoIds: [String],
+    // The read position in each joined room, by chat id.
+    rooms: { type: Object, default: () => ({}) },
+    // Raised by every transaction that concerns the rider, which makes those take turns.
+    revision: { type: Number, default: 0 },
+
+    // These outlive a deletion, so that signing up again sheds neither blocks nor a suspension.
+    suspended: Boolean,
+    deletedAt: Date,
+    successorId: String,
+  },
+  [[{ authId: 1 }, { unique: true }], wherePresent('deletedAt')],
+);
+
+export const CARD_FIELDS = {
+  status: 1,
+  displayName: 1,
+  birthDate: 1,
+  timeZone: 1,
+  photoIds: 1,
+  hiddenPhotoIds: 1,
+  sport: 1,
+  ability: 1,
+  proUntil: 1,
+};
+
+export const COMMON_GROUND_FIELDS = { ...CARD_FIELDS, homeResortId: 1, passIds: 1, interests: 1 };
+
+export const PROFILE_FIELDS = {
+  ...COMMON_GROUND_FIELDS,
+  gender: 1,
+  nationality: 1,
+  languages: 1,
+  experience: 1,
+};

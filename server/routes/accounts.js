@@ -1,0 +1,54 @@
+import {
+  appleSignInSchema,
+  codeCheckSchema,
+  codeRequestSchema,
+  newProfileSchema,
+  profileChangeSchema,
+} from '../../rules/index.js';
+import { deleteAccount } from '../controllers/accountStatus.js';
+import { changeProfile, createProfile, showMe } from '../controllers/profile.js';
+import { signOut } from '../controllers/sessions.js';
+import { sendCode, signInWithApple, signInWithCode } from '../controllers/signIn.js';
+import { id, shape, text, user } from './answers.js';
+
+const signedIn = shape({ token: text, accountId: id, user: user.nullable() });
+
+export const accountRoutes = {
+  'POST /auth/code': {
+    summary: 'Send a sign-in code',
+    access: 'public',
+    input: codeRequestSchema,
+    run: sendCode,
+  },
+  'POST /auth/verify': {
+    summary: 'Sign in with a code',
+    access: 'public',
+    input: codeCheckSchema,
+    answer: signedIn,
+    run: signInWithCode,
+  },
+  'POST /auth/apple': {
+    summary: 'Sign in with Apple. The token must carry the SHA-256 of `nonce`, in hex',
+    access: 'public',
+    input: appleSignInSchema,
+    answer: signedIn,
+    run: signInWithApple,
+  },
+  'POST /auth/sign-out': { summary: 'End this session', access: 'anySession', run: signOut },
+  'POST /me': {
+    summary: 'Create my profile',
+    access: 'account',
+    input: newProfileSchema,
+    answer: user,
+    creates: true,
+    run: createProfile,
+  },
+  'GET /me': { summary: 'My record', answer: user, run: showMe },
+  'PATCH /me': {
+    summary: 'Change my profile or settings',
+    input: profileChangeSchema,
+    answer: user,
+    run: changeProfile,
+  },
+  'DELETE /me': { summary: 'Delete my account', run: deleteAccount },
+};

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { companyQuery, findQuery } from '../../rules/index.js';
+import { findNearbyResorts, findRiders, showCompany } from '../controllers/find.js';
+import { showRider } from '../controllers/riders.js';
+import {
+  calendar,
+  card,
+  commonGround,
+  count,
+  day,
+  flag,
+  instant,
+  listOf,
+  profile,
+  resort,
+  ride,
+  shape,
+  slot,
+  standing,
+} from './answers.js';
+
+const fortnight = count.describe(
+  'Two bits a day from `today` on, lowest first: morning, afternoon',
+);
+
+export const findRoutes = {
+  'GET /find': {
+    summary: 'The riders who are free at a resort on a date',
+    input: findQuery,
+    answer: listOf(
+      card.extend({ slot, visiting: flag, fortnight, matchingSlots: count, standing }),
+      { today: day },
+    ),
+    run: findRiders,
+  },
+  'GET /find/days': {
+    summary: 'How many riders are free on each of the 14 days, and which of my partners are',
+    input: companyQuery,
+    answer: shape({
+      resort,
+      today: day,
+      days: z.array(shape({ date: day, riders: count, am: count, pm: count })),
+      partners: z.array(card.extend({ fortnight })),
+    }),
+    run: showCompany,
+  },
+  'GET /find/nearby': {
+    summary: 'Up to three resorts within 100 km that have riders on a date',
+    input: findQuery,
+    answer: listOf(shape({ resort, km: count, riders: count })),
+    run: findNearbyResorts,
+  },
+  'GET /riders/:id': {
+    summary: 'A rider, with our calendars and common ground',
+    answer: profile.extend({
+      today: day,
+      calendar,
+      myCalendar: calendar,
+      sharedHalfDays: z.array(ride),
+      commonGround,
+      resorts: z.array(resort),
+      standing,
+      askAgainAt: instant.nullable(),
+    }),
+    run: showRider,
+  },
+};

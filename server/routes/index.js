@@ -1,0 +1,45 @@
+import { aboutRoutes } from './about.js';
+import { accountRoutes } from './accounts.js';
+import { billingRoutes } from './billing.js';
+import { calendarRoutes } from './calendar.js';
+import { chatRoutes } from './chats.js';
+import { eventRoutes } from './events.js';
+import { findRoutes } from './find.js';
+import { mapRoutes } from './map.js';
+import { moderationRoutes } from './moderation.js';
+import { noticeRoutes } from './notices.js';
+import { photoRoutes } from './photos.js';
+import { requestRoutes } from './requests.js';
+import { resortRoutes } from './resorts.js';
+import { safetyRoutes } from './safety.js';
+import { tripRoutes } from './trips.js';
+
+const GROUPS = {
+  Find: findRoutes,
+  Calendar: calendarRoutes,
+  Requests: requestRoutes,
+  Chats: chatRoutes,
+  Photos: photoRoutes,
+  Accounts: accountRoutes,
+  Resorts: resortRoutes,
+  Trips: tripRoutes,
+  Map: mapRoutes,
+  Events: eventRoutes,
+  Safety: safetyRoutes,
+  Notices: noticeRoutes,
+  Billing: billingRoutes,
+  Moderation: moderationRoutes,
+  About: aboutRoutes,
+};
+
+/**
+ * Every call of the API. A route is for onboarded riders unless its `access` says otherwise.
+ * `input` checks the query of a GET or else the body, and `answer` describes the reply (none: 204).
+ * A route that `creates` gets `{ isNew, answer }` from its controller, for 201 or 200.
+ */
+export const ROUTES = Object.entries(GROUPS).flatMap(([group, routes]) =>
+  Object.entries(routes).map(([name, route]) => {
+    const [method, path] = name.split(' ');
+    return { name, group, method: method.toLowerCase(), path, access: 'rider', ...route };
+  }),
+);

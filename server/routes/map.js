@@ -1,0 +1,18 @@
+import { mapQuery, positionSchema } from '../../rules/index.js';
+import { listMap, shareLocation } from '../controllers/map.js';
+import { card, flag, listOf, point, shape } from './answers.js';
+
+export const mapRoutes = {
+  'PUT /me/location': {
+    summary: 'Share my position. It is blurred on receipt, and kept only in live mode',
+    access: 'riderSession',
+    input: positionSchema,
+    run: shareLocation,
+  },
+  'GET /map': {
+    summary: 'Riders by the distance of their pin from `origin`',
+    input: mapQuery,
+    answer: listOf(card.extend({ ...point, live: flag }), { origin: shape(point) }),
+    run: listMap,
+  },
+};

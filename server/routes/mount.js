@@ -1,0 +1,61 @@
+import { promisify } from 'node:util';
+
+import express from 'express';
+
+import { LIMITS } from '../../rules/index.js';
+import {
+  requireAccount,
+  requireModerator,
+  requireRiderSession,
+  requireSession,
+} from '../controllers/sessions.js';
+import { ROUTES } from './index.js';
+
+// Each guard returns who is calling, which the controller is handed.
+const GUARDS = {
+  rider: async (world, token) => (await requireRiderSession(world, token)).rider,
+  riderSession: requireRiderSession,
+  account: requireAccount,
+  moderator: requireModerator,
+  anySession: requireSession,
+  public: (_world, _token, request) => ({ networkAddress: request.ip }),
+};
+
+// Whatever the content type says, so that a mislabelled body is never taken for an empty one.
+const readJson = express.json({ limit: LIMITS.bodyBytes, type: () => true });
+
+const tokenOf = (request) => request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+function inputReaderFor({ method, input, readBody = readJson }) {
+  if (!input) return () => ({});
+  if (method === 'get') return (request) => input.parse(request.query);
+  const read = promisify(readBody);
+  return async (request, response) => {
+    await read(request, response);
+    return input.parse(request.body ?? {});
+  };
+}
+
+function senderFor({ send, creates, answer }) {
+  if (send) return send;
+  if (creates) return (response, made) => response.status(made.isNew ? 201 : 200).json(made.answer);
+  return answer
+    ? (response, result) => response.json(result)
+    : (response) => response.status(204).end();
+}
+
+/** Every call goes the same way: guard, validation, controller, reply. */
+export function mountRoutes(app, world) {
+  for (const route of ROUTES) {
+    const guard = GUARDS[route.access];
+    const readInput = inputReaderFor(route);
+    const send = senderFor(route);
+
+    app[route.method](route.path, async (request, response) => {
+      response.setHeader('Cache-Control', 'no-store');
+      const caller = await guard(world, tokenOf(request), request);
+      const input = { ...(await readInput(request, response)), ...request.params };
+      send(response, await route.run(world, caller, input));
+    });
+  }
+}

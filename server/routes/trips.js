@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { pageQuery, tripChangeSchema, tripSchema } from '../../rules/index.js';
+import {
+  changeTrip,
+  createTrip,
+  deleteTrip,
+  listTripCompany,
+  listTrips,
+  showTrip,
+} from '../controllers/trips.js';
+import { card, day, flag, id, listOf, resort, shape, standing } from './answers.js';
+
+const dates = { startDate: day, endDate: day };
+
+const trip = shape({
+  id,
+  resortId: id,
+  resort,
+  ...dates,
+  status: z.enum(['upcoming', 'active', 'past']),
+  readOnly: flag,
+});
+
+export const tripRoutes = {
+  'GET /trips': { summary: 'My trips', input: pageQuery, answer: listOf(trip), run: listTrips },
+  'POST /trips': {
+    summary: 'Plan a trip',
+    input: tripSchema,
+    answer: trip,
+    creates: true,
+    run: createTrip,
+  },
+  'GET /trips/:id': { summary: 'One of my trips', answer: trip, run: showTrip },
+  'PATCH /trips/:id': {
+    summary: 'Change a trip',
+    input: tripChangeSchema,
+    answer: trip,
+    run: changeTrip,
+  },
+  'DELETE /trips/:id': { summary: 'Delete a trip', run: deleteTrip },
+  'GET /trips/:id/riders': {
+    summary: 'The riders whose trips overlap this one, with the dates in common',
+    input: pageQuery,
+    answer: listOf(card.extend({ ...dates, standing })),
+    run: listTripCompany,
+  },
+};

@@ -1,0 +1,31 @@
+const LARGEST_BATCH = 256;
+
+/**
+ * Turns a function over many items into a function over one. One batch runs at a time, and calls
+ * made meanwhile form the next. A call never joins a batch that has begun, so no answer is older
+ * than its question. `handleAll` returns a result or an Error for each item, in order.
+ */
+export function inBatches(handleAll) {
+  const waiting = [];
+  let draining = false;
+
+  async function drain() {
+    while (waiting.length > 0) {
+      const calls = waiting.splice(0, LARGEST_BATCH);
+      const results = await handleAll(calls.map(({ item }) => item)).catch((error) =>
+        calls.map(() => error),
+      );
+      calls.forEach(({ resolve, reject }, index) =>
+        (results[index] instanceof Error ? reject : resolve)(results[index]),
+      );
+    }
+    draining = false;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ item, resolve, reject });
+      if (!draining) setImmediate(drain);
+      draining = true;
+    });
+}

@@ -1,0 +1,25 @@
+const riderChannel = (riderId) => `rider:${riderId}`;
+const sessionChannel = (sessionId) => `session:${sessionId}`;
+const roomChannel = (chatId) => `room:${chatId}`;
+
+export const channelsOf = ({ _id: sessionId, rider }) => [
+  sessionChannel(sessionId),
+  riderChannel(rider._id),
+  ...Object.keys(rider.rooms).map(roomChannel),
+];
+
+/** Reaches connected riders, on whichever server process holds their sockets. */
+export const createLive = (io) => ({
+  tell(riderIds, event, payload) {
+    // Socket.IO reads an empty list as everyone.
+    if (riderIds.length > 0) io.to(riderIds.map(riderChannel)).emit(event, payload);
+  },
+  tellRoom(chatId, exceptRiderIds, event, payload) {
+    io.to(roomChannel(chatId)).except(exceptRiderIds.map(riderChannel)).emit(event, payload);
+  },
+  enterRoom: (riderId, chatId) => io.in(riderChannel(riderId)).socketsJoin(roomChannel(chatId)),
+  leaveRoom: (riderId, chatId) => io.in(riderChannel(riderId)).socketsLeave(roomChannel(chatId)),
+  dropRider: (riderId) => io.in(riderChannel(riderId)).disconnectSockets(),
+  dropSession: (sessionId) => io.in(sessionChannel(sessionId)).disconnectSockets(),
+  isConnected: async (riderId) => (await io.in(riderChannel(riderId)).fetchSockets()).length > 0,
+});

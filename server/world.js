@@ -1,0 +1,45 @@
+import { createHmac } from 'node:crypto';
+
+import AsyncLock from 'async-lock';
+
+import { createAlerts } from './controllers/alerts.js';
+import { createDelivery } from './controllers/delivery.js';
+import { createRosters } from './controllers/rosters.js';
+import { createSessionLookup } from './controllers/sessions.js';
+import { claimDeployment, migrate } from './migrations/index.js';
+import { createCatalogue, seedResorts } from './models/catalogue.js';
+import { openModels } from './models/index.js';
+import { createApple } from './services/apple.js';
+import { createBackground } from './services/background.js';
+import { localStore, noStore } from './services/billing.js';
+import { createPhotoFiles } from './services/photoFiles.js';
+
+/** Brings a database up to date, and returns its models and its secret. */
+export async function prepareDatabase(connection, mode) {
+  await migrate(connection);
+  const { secret } = await claimDeployment(connection, mode);
+  const db = await openModels(connection);
+  await seedResorts(db);
+  return { db, secret };
+}
+
+/** Everything outside itself that a controller may use. It is each controller's first argument. */
+export function createWorld({ secret, ...given }) {
+  const { db, connection, settings, clock, log } = given;
+  const world = {
+    ...given,
+    catalogue: createCatalogue(db),
+    photoFiles: createPhotoFiles(connection),
+    store: settings.mode === 'local' ? localStore : noStore,
+    apple: settings.apple && createApple(settings.apple, clock),
+    background: createBackground(log),
+    queues: new AsyncLock({ maxPending: Infinity }),
+    keyedHash: (value) => createHmac('sha256', secret).update(value).digest('hex').slice(0, 32),
+    lookUpSession: createSessionLookup(db),
+  };
+  return Object.assign(world, {
+    rosterAt: createRosters(world),
+    deliver: createDelivery(world),
+    alertOn: createAlerts(world),
+  });
+}
