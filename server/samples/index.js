@@ -1,0 +1,97 @@
+import { DAY, metresBetween, Refusal, todayIn, windowFrom } from '../../rules/index.js';
+import { saveAvailability } from '../controllers/availability.js';
+import { uploadPhoto } from '../controllers/photos.js';
+import { createProfile } from '../controllers/profile.js';
+import { findResort, searchPlaces } from '../controllers/resorts.js';
+import { authIdOf } from '../controllers/signIn.js';
+import { drawPicture } from './pictures.js';
+import { ACCOUNTS, RESORT_IDS, SAMPLE_RIDERS, sampleSlot } from './riders.js';
+import { addEvents, addRequestsAndChats, addResortLife, addTrips } from './stories.js';
+
+// Samples go through the controllers, so they obey every rule that real riders do.
+
+const PRO_FOR = 3650 * DAY;
+const SPOTS_WITHIN_METRES = 30_000;
+// Older than any real edit, so a day changed while signed in as a sample stays changed.
+const LONG_AGO = new Date(1).toISOString();
+
+async function addRider(world, { email, pro, pictures, profile }) {
+  const authId = authIdOf(world, email);
+  if (await world.db.User.exists({ authId })) return;
+
+  const photoIds = [];
+  for (let scene = 0; scene < pictures; scene += 1) {
+    const upload = { photo: await drawPicture(email, scene), clientId: `sample-${scene}` };
+    photoIds.push((await uploadPhoto(world, { authId }, upload)).answer.id);
+  }
+  const { timeZone } = await findResort(world, profile.homeResortId);
+  const proUntil = pro ? new Date(+world.clock.now() + PRO_FOR) : null;
+  const record = { ...profile, photoIds, timeZone, proUntil, sample: true };
+  await createProfile(world, { authId, email }, record);
+}
+
+async function loadSamples(world) {
+  const riders = await world.db.User.find({ sample: true, status: 'active' });
+  return SAMPLE_RIDERS.flatMap(({ email }) => riders.find((rider) => rider.email === email) ?? []);
+}
+
+const localsAt = (resort, riders) => riders.filter((rider) => rider.homeResortId === resort.id);
+
+async function addStories(world, resorts, todayAt) {
+  const riders = await loadSamples(world);
+  const [home, away] = resorts;
+  await addRequestsAndChats(world, riders, todayAt(home));
+  const paidAccount = riders[ACCOUNTS.findIndex(({ pro }) => pro)];
+  await addTrips(world, [paidAccount, ...localsAt(home, riders).slice(-4)], away.id, todayAt(away));
+  await addTrips(world, localsAt(away, riders).slice(-4), home.id, todayAt(home));
+
+  for (const resort of resorts) {
+    const locals = localsAt(resort, riders);
+    const { items } = await searchPlaces(world, locals[0], { q: '', limit: 12 });
+    const spots = items.filter((place) => metresBetween(place, resort) < SPOTS_WITHIN_METRES);
+    await addResortLife(world, resort, locals, [resort, ...spots]);
+  }
+}
+
+async function bringUpToDate(world, resort, locals, today) {
+  for (const rider of locals) {
+    const days = windowFrom(today)
+      .map((date) => ({ date, slot: sampleSlot(rider.email, date), editedAt: LONG_AGO }))
+      .filter(({ slot }) => slot);
+    await saveAvailability(world, rider, { resortId: resort.id, days });
+  }
+  await addEvents(world, resort, locals, today);
+}
+
+/** Whoever tries the app can block, suspend or change a sample. That must not stop a later start. */
+const unlessRefused = (work) =>
+  work.catch((error) => {
+    if (!(error instanceof Refusal)) throw error;
+  });
+
+/** Adds the samples once, and keeps their days current. Returns what the start-up message names. */
+export async function seedSamples(world, onProgress) {
+  if (world.settings.mode !== 'local') throw new Error('Samples are for local mode only.');
+  const progress = world.connection.db.collection('sampleProgress');
+  const done = (await progress.findOne()) ?? {};
+  const record = (fields) => progress.updateOne({}, { $set: fields }, { upsert: true });
+  const resorts = await Promise.all(RESORT_IDS.map((id) => findResort(world, id)));
+  const todayAt = (resort) => todayIn(resort.timeZone, world.clock.now());
+
+  if (!done.riders) {
+    onProgress(`Adding ${SAMPLE_RIDERS.length} sample riders`);
+    await Promise.all(SAMPLE_RIDERS.map((sample) => addRider(world, sample)));
+    await unlessRefused(addStories(world, resorts, todayAt));
+    await record({ riders: true });
+  }
+
+  const behind = resorts.filter((resort) => done[resort.id] !== todayAt(resort));
+  const riders = behind.length > 0 ? await loadSamples(world) : [];
+  await Promise.all(
+    behind.map(async (resort) => {
+      await unlessRefused(bringUpToDate(world, resort, localsAt(resort, riders), todayAt(resort)));
+      await record({ [resort.id]: todayAt(resort) });
+    }),
+  );
+  return { resortNames: resorts.map(({ name }) => name), accounts: ACCOUNTS };
+}
