@@ -14,9 +14,6 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 20_000,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/Zurich',
     screenshot: 'only-on-failure',
   },
 });
