@@ -9,7 +9,7 @@ export function CountDot({ count, style }) {
   if (!count) return null;
   return (
     <View aria-hidden style={[styles.dot, style]}>
-      <Words variant="caption" color="onAction" maxScale={1.3} numberOfLines={1}>
+      <Words variant="caption" color="onAction" maxScale={1.15} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </Words>
     </View>

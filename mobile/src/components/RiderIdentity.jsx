@@ -32,7 +32,7 @@ export function RiderIdentity({ rider, size = 56, end, onPress, children }) {
           {children}
         </Column>
       </Box>
-      {end}
+      {end ? <View style={largeText && styles.corner}>{end}</View> : null}
     </Row>
   );
 }
@@ -40,6 +40,7 @@ export function RiderIdentity({ rider, size = 56, end, onPress, children }) {
 const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  corner: { position: 'absolute', top: 0, right: 0 },
   lines: { gap: 2 },
   name: { rowGap: 2 },
 });

@@ -1,6 +1,15 @@
 import { unstable_createElement as createElement } from 'react-native-web';
 
+import { lettering } from '../../theme';
 import { useBoxStyles } from './boxStyles';
+
+// A date cannot wrap, so its size is capped to fit a narrow phone.
+const INPUT = {
+  ...lettering('input', 1.6),
+  width: '100%',
+  boxSizing: 'border-box',
+  borderStyle: 'solid',
+};
 
 /** The browser's own input, whose values are already 'YYYY-MM-DD' and 'HH:mm'. */
 export function WhenBox({ mode, label, value, onChange, min, max, invalid }) {
@@ -14,11 +23,6 @@ export function WhenBox({ mode, label, value, onChange, min, max, invalid }) {
     // Without a maximum, the browser takes years of six digits.
     max: max ?? (mode === 'date' ? '9999-12-31' : undefined),
     onChange: (event) => onChange(event.target.value || null),
-    style: [
-      box.box,
-      box.text,
-      { width: '100%', boxSizing: 'border-box', borderStyle: 'solid' },
-      invalid && box.invalid,
-    ],
+    style: [box.box, box.text, INPUT, invalid && box.invalid],
   });
 }

@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors, corners, dark, shadows, sizes }) => ({
     ...shadows.floating,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

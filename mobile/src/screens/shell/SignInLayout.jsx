@@ -1,12 +1,20 @@
 import { Stack } from 'expo-router';
 
+import { useAwaitedCode } from '../../hooks/useAwaitedCode';
 import { useStackOptions } from './useStackOptions';
 
 export default function SignInLayout() {
+  const { restored, sentAt } = useAwaitedCode();
+  const screenOptions = useStackOptions();
+  if (!restored) return null;
   return (
-    <Stack screenOptions={useStackOptions()}>
-      <Stack.Screen name="sign-in" />
-      <Stack.Screen name="code" />
+    <Stack screenOptions={screenOptions}>
+      <Stack.Protected guard={!sentAt}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={Boolean(sentAt)}>
+        <Stack.Screen name="code" />
+      </Stack.Protected>
     </Stack>
   );
 }

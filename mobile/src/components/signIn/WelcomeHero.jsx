@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { Column, Words } from '..';
+import { createStyles } from '../../theme';
+
+const RANGE = require('../../../assets/range.png');
+
+export function WelcomeHero() {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      <Column gap="sm" style={styles.words}>
+        <Words variant="overline" color="onBandWarm">
+          Ski Buddy
+        </Words>
+        <Words variant="title" color="onBand" level={1}>
+          Find someone to ride with
+        </Words>
+        <Words color="onBandSoft">
+          Mark your free days and see who is on your mountain. Chat opens only when you both say
+          yes.
+        </Words>
+      </Column>
+      <Image aria-hidden accessibilityLabel="" source={RANGE} style={styles.range} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, corners, shadows, space }) => ({
+  hero: {
+    overflow: 'hidden',
+    borderRadius: corners.band,
+    backgroundColor: colors.band,
+    ...shadows.card,
+  },
+  words: { padding: space.xxl, paddingBottom: 0 },
+  range: { width: '100%', aspectRatio: 1024 / 480 },
+}));
