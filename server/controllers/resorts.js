@@ -6,19 +6,27 @@ import { createResortSearch } from '../services/resortSearch.js';
 
 export const PASSES = readPasses();
 
-const searchesByEdition = new WeakMap();
+const GEONAMES_CREDIT = {
+  text: 'Towns and villages: GeoNames, CC BY 4.0',
+  url: 'https://www.geonames.org/',
+};
+const OPENSKIMAP_CREDIT = {
+  text: 'Ski areas: © OpenStreetMap contributors, OpenSkiMap.org, Skimap.org and Who’s On First, ODbL',
+  url: 'https://openskimap.org/',
+};
 
-async function latestSearches({ catalogue }) {
-  const edition = await catalogue.latest();
-  if (!searchesByEdition.has(edition)) {
-    const resorts = [...edition.resorts.values()];
-    searchesByEdition.set(edition, {
-      resorts: createResortSearch(resorts),
-      places: createPlaceSearch(resorts),
-    });
-  }
-  return searchesByEdition.get(edition);
+/** Builds something from the resorts when it is first needed, and again once they have changed. */
+function fromLatestResorts(build) {
+  const built = new WeakMap();
+  return async ({ catalogue }) => {
+    const edition = await catalogue.latest();
+    if (!built.has(edition)) built.set(edition, build([...edition.resorts.values()]));
+    return built.get(edition);
+  };
 }
+
+const resortSearchOf = fromLatestResorts(createResortSearch);
+const placeSearchOf = fromLatestResorts(createPlaceSearch);
 
 export const resortView = ({ id, name, country, region, lat, lng, timeZone, passIds }) => ({
   id,
@@ -41,7 +49,8 @@ export async function requireResort(world, id, field = 'resortId') {
 }
 
 export async function requirePlace(world, id) {
-  const place = await (await (await latestSearches(world)).places).placeById(id);
+  const places = await placeSearchOf(world);
+  const place = await places.placeById(id);
   if (!place) throw Refusal.ofField('fixedPlaceId', 'We do not know that place.');
   return place;
 }
@@ -53,17 +62,18 @@ export async function showResort(world, _session, { id }) {
 }
 
 export async function searchResorts(world, _session, { q, ...page }) {
-  const { resorts } = await latestSearches(world);
-  return mapPage(pageOfList(await resorts(q), page), resortView);
+  const search = await resortSearchOf(world);
+  return mapPage(pageOfList(search(q), page), resortView);
 }
 
 export async function searchPlaces(world, me, { q, ...page }) {
-  const places = await (await latestSearches(world)).places;
+  const places = await placeSearchOf(world);
   return pageOfList(await places.search(q, await findResort(world, me.homeResortId)), page);
 }
 
 export const listPasses = (_world, _session, page) => pageOfList(PASSES, page);
 
-export const dataCredits = async () => [
-  { text: 'Towns and villages: GeoNames, CC BY 4.0', url: 'https://www.geonames.org/' },
-];
+export async function dataCredits({ catalogue }) {
+  const { hasImports } = await catalogue.latest();
+  return hasImports ? [GEONAMES_CREDIT, OPENSKIMAP_CREDIT] : [GEONAMES_CREDIT];
+}

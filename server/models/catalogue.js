@@ -20,16 +20,32 @@ export async function seedResorts(db) {
   );
 }
 
+/** Adds all of these resorts or none, and leaves alone any that is there already. */
+export const addImportedResorts = (connection, db, resorts) =>
+  connection.transaction(async (session) => {
+    await db.Resort.bulkWrite(
+      resorts.map(({ id, ...resort }) => ({
+        updateOne: { filter: { _id: id }, update: { $setOnInsert: resort }, upsert: true },
+      })),
+      { session },
+    );
+    await db.ResortList.updateOne(
+      { _id: LIST_ID },
+      { hasImports: true, $inc: { version: 1 } },
+      { session },
+    );
+  });
+
 /** Every resort, held in memory. */
 export function createCatalogue(db) {
   let edition = { version: null, resorts: new Map() };
 
   const latest = inBatches(async (callers) => {
-    const { version } = await db.ResortList.findById(LIST_ID);
+    const { version, hasImports } = await db.ResortList.findById(LIST_ID);
     if (version !== edition.version) {
-      const records = await db.Resort.find().sort({ rank: 1 });
+      const records = await db.Resort.find().select('-sources').sort({ rank: 1 });
       const resorts = new Map(records.map(({ _id: id, ...resort }) => [id, { id, ...resort }]));
-      edition = { version, resorts };
+      edition = { version, hasImports, resorts };
     }
     return callers.map(() => edition);
   });
@@ -38,7 +54,7 @@ export function createCatalogue(db) {
     latest,
     /** All resorts by id. Asks the database only if one of these ids is unknown. */
     async including(ids) {
-      const known = ids.every((id) => edition.resorts.has(id));
+      const known = edition.version !== null && ids.every((id) => edition.resorts.has(id));
       return (known ? edition : await latest()).resorts;
     },
   };
