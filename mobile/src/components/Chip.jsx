@@ -36,7 +36,12 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={locked ? `${label}, part of Pro` : undefined}
-      style={[styles.chip, { backgroundColor: colors[ground], borderColor: colors[edge] }, style]}
+      style={[
+        styles.chip,
+        selected && !icon && styles.ticked,
+        { backgroundColor: colors[ground], borderColor: colors[edge] },
+        style,
+      ]}
       {...props}
     >
       {startIcon && <Icon name={startIcon} size={18} color={ink} />}
@@ -56,9 +61,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 18,
     paddingVertical: space.xs,
     borderRadius: corners.xl,
     borderWidth: 1,
   },
+  // The tick takes its room from the padding, so that chips stay put under a thumb.
+  ticked: { gap: 2, paddingLeft: 6, paddingRight: 10 },
 });

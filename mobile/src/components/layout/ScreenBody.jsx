@@ -16,7 +16,9 @@ export function ScreenBody({ top, list, bottomSpace, onRefresh, children, ...scr
     <>
       {top}
       {children ? (
-        <View style={{ gap: space.lg, paddingHorizontal: gutter, paddingBottom: space.lg }}>
+        <View
+          style={{ flexGrow: 1, gap: space.lg, paddingHorizontal: gutter, paddingBottom: space.lg }}
+        >
           {children}
         </View>
       ) : null}
@@ -30,7 +32,7 @@ export function ScreenBody({ top, list, bottomSpace, onRefresh, children, ...scr
       bottomOffset={ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <RefreshControl {...refresh} />}
-      contentContainerStyle={{ paddingBottom: bottomSpace }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomSpace }}
       {...scroll}
     >
       {content}

@@ -54,7 +54,9 @@ export function StepPage({
           </Column>
           {children}
         </Card>
-        <Column gap="sm">{buttons}</Column>
+        <Column gap="sm" style={styles.buttons}>
+          {buttons}
+        </Column>
       </ScreenBody>
     </ScreenFrame>
   );
@@ -63,6 +65,7 @@ export function StepPage({
 const useStyles = createStyles(({ colors, corners }) => ({
   top: { paddingVertical: space.md },
   side: { width: sizes.target, height: 46 },
+  buttons: { marginTop: 'auto' },
   card: { gap: space.xl },
   dot: {
     width: 8,

@@ -1,6 +1,6 @@
-import { COUNTRY_NAMES, DAY, LANGUAGE_NAMES, LIFETIMES, LIMITS } from '@ski-buddy/rules';
+import { ABILITIES, COUNTRY_NAMES, DAY, LANGUAGE_NAMES, LIFETIMES, LIMITS } from '@ski-buddy/rules';
 
-import { BoundField, ChipsField, PickerField, ResortField, TextField } from '..';
+import { BoundField, ChipsField, ChoiceRow, Column, PickerField, ResortField, TextField } from '..';
 import {
   ABILITY_LABELS,
   GENDER_LABELS,
@@ -15,6 +15,13 @@ import { PhotoGrid } from './PhotoGrid';
 // `sources` comes from useProfileSources.
 
 const byLabel = (one, other) => one.label.localeCompare(other.label);
+
+const ABILITY_HINTS = {
+  beginner: 'Learning to turn on gentle slopes',
+  intermediate: 'Linking turns on most groomed runs',
+  advanced: 'Any marked run, at speed',
+  expert: 'Steeps and off piste, in any snow',
+};
 
 const SPORTS = optionsOf(SPORT_LABELS).map((sport) => ({
   ...sport,
@@ -33,6 +40,22 @@ function passOptions(passes, resort) {
       label: pass.name,
       detail: works(pass) && `Covers ${resort.name}`,
     }));
+}
+
+function AbilityRows({ label, value, onChange }) {
+  return (
+    <Column role="radiogroup" aria-label={label}>
+      {ABILITIES.map((ability) => (
+        <ChoiceRow
+          key={ability}
+          title={ABILITY_LABELS[ability]}
+          detail={ABILITY_HINTS[ability]}
+          selected={ability === value}
+          onPress={() => onChange(ability)}
+        />
+      ))}
+    </Column>
+  );
 }
 
 export function IdentityFields({ control, sources }) {
@@ -63,13 +86,7 @@ export function RidingFields({ control }) {
   return (
     <>
       <ChipsField control={control} name="sport" label="Sport" options={SPORTS} />
-      <ChipsField
-        control={control}
-        name="ability"
-        label="Ability"
-        hint="Beginners keep to easy runs, intermediates link turns on most, advanced riders take any marked run, and experts any terrain."
-        options={optionsOf(ABILITY_LABELS)}
-      />
+      <BoundField as={AbilityRows} control={control} name="ability" label="Ability" />
     </>
   );
 }

@@ -29,11 +29,15 @@ export function WelcomeHero() {
 
 const useStyles = createStyles(({ colors, corners, shadows, space }) => ({
   hero: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    borderWidth: 1,
+    borderColor: colors.hairline,
     overflow: 'hidden',
     borderRadius: corners.band,
     backgroundColor: colors.band,
     ...shadows.card,
   },
-  words: { padding: space.xxl, paddingBottom: 0 },
+  words: { flexGrow: 1, justifyContent: 'center', padding: space.xxl, paddingBottom: 0 },
   range: { width: '100%', aspectRatio: 1024 / 480 },
 }));

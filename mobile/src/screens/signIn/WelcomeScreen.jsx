@@ -56,7 +56,7 @@ export default function WelcomeScreen() {
             control={form.control}
             name="email"
             label="E-mail address"
-            hint="New or returning, we send you a code. No password."
+            hint="We send you a code. No password needed."
             placeholder="name@example.com"
             inputMode="email"
             autoComplete="email"

@@ -1,0 +1,67 @@
+import { PICTURE } from '../../server/tests/support/riders.js';
+
+// The steps of a new rider, through the app's own screens.
+
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+export const codeInput = (page) => page.getByLabel('6-digit code');
+
+export async function askForCode(page, email) {
+  await page.getByLabel('E-mail address').fill(email);
+  await press(page, 'Send code');
+  await codeInput(page).waitFor();
+}
+
+export async function signIn(page, email) {
+  await askForCode(page, email);
+  await codeInput(page).fill('123456');
+}
+
+export async function addPhotos(page, ...buffers) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Add photos');
+  const files = buffers.map((buffer) => ({ name: 'me.jpg', mimeType: 'image/jpeg', buffer }));
+  await (await chooser).setFiles(files);
+}
+
+/** Opens the picker behind a field, searches it, and takes the first match. */
+export async function pick(page, field, name) {
+  await page.getByRole('button', { name: `${field}:` }).click();
+  const sheet = page.getByRole('dialog', { name: field });
+  await sheet.getByRole('textbox').or(sheet.getByRole('searchbox')).fill(name);
+  await sheet.getByText(name).first().click();
+}
+
+/** Goes through every step of onboarding. `onStep` runs once each step is filled in. */
+export async function onboard(page, { name, resort = 'Zermatt', gender = 'Woman', onStep }) {
+  const choose = (label) => page.getByRole('radio', { name: label }).first().click();
+  async function next(label = 'Continue') {
+    await onStep?.();
+    await press(page, label);
+  }
+
+  await page.getByLabel('Birth date').fill('1995-02-10');
+  await next();
+
+  await page.getByLabel('Your name').fill(name);
+  await addPhotos(page, PICTURE);
+  await page.getByRole('button', { name: 'Main photo' }).waitFor();
+  await next();
+
+  await choose('Ski');
+  await choose('Advanced');
+  await next();
+
+  await pick(page, 'Home resort', resort);
+  await next();
+
+  await page.getByRole('checkbox', { name: 'Powder' }).click();
+  await next();
+
+  await choose(gender);
+  await pick(page, 'Nationality', 'Switzerland');
+  await next();
+
+  await next('Not now');
+  await page.getByRole('tab', { name: 'Find' }).waitFor();
+}
