@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback. It can be stopped, and started again on the same port. */
+export async function startInbox() {
+  const mails = [];
+  let smtp;
+
+  async function listen(port) {
+    smtp = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData: (stream, { envelope }, done) =>
+        simpleParser(stream).then((mail) => {
+          mails.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
+          done();
+        }, done),
+    });
+    // A sender that is killed resets its connection.
+    smtp.on('error', () => {});
+    await once(smtp.listen(port, '127.0.0.1'), 'listening');
+    return smtp.server.address().port;
+  }
+
+  const port = await listen(0);
+  const mailsTo = (email) => mails.filter(({ recipients }) => recipients.includes(email));
+
+  return {
+    /** The settings that `serve` needs, for mail to arrive here. */
+    environment: {
+      SMTP_URL: `smtp://127.0.0.1:${port}`,
+      MAIL_FROM: 'Ski Buddy <hello@example.com>',
+      PUBLIC_URL: 'https://ski.example.com',
+      HOST: '127.0.0.1',
+      MODERATOR_EMAILS: 'moderator@example.com',
+    },
+    mailsTo,
+    codeFor: (email) =>
+      mailsTo(email)
+        .map(({ subject }) => subject.match(/^\d{6}/)?.[0])
+        .findLast(Boolean),
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+    restart: () => listen(port),
+  };
+}
