@@ -6,6 +6,7 @@ import './accounts';
 import './purge';
 
 // Calendar and Find
+import './marks';
 
 // Requests
 

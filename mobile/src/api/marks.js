@@ -1,0 +1,91 @@
+import { createAccountStore } from './accountStorage';
+import { http } from './http';
+import { defineOutbox } from './outbox';
+import { invalidate, queryClient } from './queryClient';
+import { reportFailure } from './reportFailure';
+import { onServerEvent } from './socket';
+import { storeCacheNow } from './storedCache';
+
+/** How long after a tap the next one still joins the same write. */
+export const BURST_MS = 700;
+
+/** My free days at every resort, as the server last told them. */
+export const ownCalendarQuery = {
+  queryKey: ['availability', 'everywhere'],
+  queryFn: ({ signal }) => http.get('/me/calendar', { signal }),
+  meta: { essential: true },
+};
+
+/** Edits that the server did not keep, `{ date, why }`, until the rider has read about them. */
+export const useLostEdits = createAccountStore('lost-edits', { edits: [] });
+
+const refetchMarks = () => invalidate(['availability'], ['find'], ['riders']);
+
+const onDate = (days, date) => days.findLast((day) => day.date === date);
+
+function keepSaved({ resortId, days }) {
+  const marks = days.filter(({ slot }) => slot).map((day) => ({ ...day, resortId }));
+  const stands = (day) => day.resortId !== resortId || (day.visiting && !onDate(marks, day.date));
+  queryClient.setQueryData(
+    ownCalendarQuery.queryKey,
+    (own) => own && { ...own, calendar: [...own.calendar.filter(stands), ...marks] },
+  );
+  // The edit is about to leave the outbox, so a restart must find it here.
+  storeCacheNow();
+}
+
+function noteLostEdits(answer, sent) {
+  const lost = sent.days.flatMap(({ date, slot }) => {
+    if (onDate(answer.rejected, date)) return [{ date, why: 'slipped' }];
+    return onDate(answer.days, date).slot === slot ? [] : [{ date, why: 'overruled' }];
+  });
+  if (lost.length > 0) useLostEdits.setState(({ edits }) => ({ edits: [...edits, ...lost] }));
+}
+
+export const markOutbox = defineOutbox('marks', {
+  laneOf: ({ resortId }) => resortId,
+  wait: BURST_MS,
+  merge: (waiting, added) => ({
+    ...waiting,
+    days: [...waiting.days.filter(({ date }) => !onDate(added.days, date)), ...added.days],
+  }),
+  send: ({ resortId, days }) => http.put('/me/availability', { resortId, days }),
+  onSent(answer, sent) {
+    keepSaved(answer);
+    noteLostEdits(answer, sent);
+    refetchMarks();
+  },
+  onRefused: (failure) => reportFailure(failure),
+});
+
+let lastEditAt = 0;
+
+/** Sets `{ date, slot }` days at a resort, and clears those whose slot is null. Works offline. */
+export function queueMarks(resortId, days) {
+  // The later edit wins, so two from this phone must never tie or swap.
+  lastEditAt = Math.max(Date.now(), lastEditAt + 1);
+  const editedAt = new Date(lastEditAt).toISOString();
+  markOutbox
+    .add({ resortId, days: days.map(({ date, slot }) => ({ date, slot, editedAt })) })
+    .catch((failure) => reportFailure(failure));
+}
+
+/** The latest unsent edit to a day, among one resort's outbox items. */
+export const unsentEditOn = (items, date) =>
+  onDate(
+    items.flatMap(({ payload }) => payload.days),
+    date,
+  );
+
+export const savedMarkOn = (calendar, resortId, date) =>
+  calendar.find((day) => day.resortId === resortId && day.date === date && !day.visiting)?.slot ??
+  null;
+
+/** My mark as it shows now: an unsent edit, or else what is saved. */
+export function markOn(resortId, date) {
+  const unsent = unsentEditOn(markOutbox.items(resortId), date);
+  const own = queryClient.getQueryData(ownCalendarQuery.queryKey);
+  return unsent ? unsent.slot : savedMarkOn(own?.calendar ?? [], resortId, date);
+}
+
+onServerEvent('calendar:update', refetchMarks);
