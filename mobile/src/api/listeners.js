@@ -9,6 +9,9 @@ import './purge';
 import './marks';
 
 // Requests
+import './requestOutbox';
+import './requests';
+import './safety';
 
 // Chats
 

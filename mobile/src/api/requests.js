@@ -1,0 +1,63 @@
+import { REQUEST_BOXES, SECOND } from '@ski-buddy/rules';
+
+import { reviseRows } from './cachedLists';
+import { Failure } from './failure';
+import { http } from './http';
+import { defineOutbox } from './outbox';
+import { invalidate } from './queryClient';
+import { onServerEvent } from './socket';
+import { noteStanding, refreshStandings } from './standings';
+
+export const UNDO_TIME = 6 * SECOND;
+
+export const requestBox = (box) => ({
+  queryKey: ['requests', box],
+  path: '/requests',
+  params: { box },
+});
+
+export const refreshRequests = () => Promise.all([invalidate(['requests']), refreshStandings()]);
+
+function dropRequest(id) {
+  for (const box of REQUEST_BOXES) {
+    reviseRows(requestBox(box).queryKey, (rows) => rows.filter((request) => request.id !== id));
+  }
+}
+
+function settleLocally({ id, rider }, standing = { state: 'none' }) {
+  dropRequest(id);
+  noteStanding(rider.id, standing);
+}
+
+export async function acceptRequest(request) {
+  const { chatId } = await http.post(`/requests/${request.id}/accept`);
+  settleLocally(request, { state: 'chatting', chatId });
+  return chatId;
+}
+
+export async function withdrawRequest(request) {
+  await http.post(`/requests/${request.id}/withdraw`);
+  settleLocally(request);
+}
+
+/** A decline waits here while it can be undone, so it also survives bad signal and a restart. */
+export const declineOutbox = defineOutbox('decline', {
+  laneOf: ({ id }) => id,
+  async send({ id, undoUntil }) {
+    const retryAfter = (undoUntil - Date.now()) / SECOND;
+    if (retryAfter > 0) throw new Failure({ code: 'too_soon', retryAfter });
+    return http.post(`/requests/${id}/decline`);
+  },
+  onSent: (_answer, request) => settleLocally(request),
+  // It had ended already, perhaps by this very call if its first answer was lost.
+  onRefused: (_failure, { id }) => dropRequest(id),
+});
+
+export const declineRequest = ({ id, rider }) =>
+  declineOutbox.add({ id, rider: { id: rider.id }, undoUntil: Date.now() + UNDO_TIME });
+
+export function undoDecline(requestId) {
+  for (const { id } of declineOutbox.items(requestId)) declineOutbox.discard(id);
+}
+
+onServerEvent('request:update', refreshRequests);

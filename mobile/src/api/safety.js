@@ -1,0 +1,31 @@
+import { SECOND } from '@ski-buddy/rules';
+
+import { http } from './http';
+import { defineOutbox } from './outbox';
+import { purgeRider } from './purge';
+
+const PATIENCE = 4 * SECOND;
+
+const putBlock = (riderId, config) => http.put(`/blocks/${riderId}`, undefined, config);
+
+const blockOutbox = defineOutbox('block', {
+  laneOf: ({ riderId }) => riderId,
+  send: ({ riderId }) => putBlock(riderId),
+  onSent: (_answer, { riderId }) => purgeRider(riderId),
+});
+
+/** Hides the rider on this phone even without signal. Resolves to `sent` or `queued`. */
+export async function blockRider(riderId) {
+  let outcome = 'sent';
+  try {
+    await putBlock(riderId, { timeout: PATIENCE });
+  } catch (failure) {
+    if (!failure.retryable) throw failure;
+    await blockOutbox.add({ riderId });
+    outcome = 'queued';
+  }
+  await purgeRider(riderId);
+  return outcome;
+}
+
+export const fileReport = (report) => http.post('/reports', report);

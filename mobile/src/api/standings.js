@@ -1,0 +1,22 @@
+import { invalidate, queryClient } from './queryClient';
+
+// Every kind of answer in which a rider comes with where I stand with them.
+const KEYS_WITH_STANDING = [['find'], ['riders'], ['trips']];
+
+function withStanding(value, riderId, standing) {
+  if (value === null || typeof value !== 'object') return value;
+  if (value.id === riderId && value.standing) return { ...value, standing };
+  const revise = (part) => withStanding(part, riderId, standing);
+  return Array.isArray(value)
+    ? value.map(revise)
+    : Object.fromEntries(Object.entries(value).map(([key, part]) => [key, revise(part)]));
+}
+
+/** Corrects every cached screen at once, so that none offers a step that was just taken. */
+export function noteStanding(riderId, standing) {
+  for (const queryKey of KEYS_WITH_STANDING) {
+    queryClient.setQueriesData({ queryKey }, (data) => withStanding(data, riderId, standing));
+  }
+}
+
+export const refreshStandings = () => invalidate(...KEYS_WITH_STANDING);

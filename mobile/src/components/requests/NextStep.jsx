@@ -1,0 +1,71 @@
+import { dayOf } from '@ski-buddy/rules';
+
+import { Button, Column, Words } from '..';
+import { dayAndMonth } from '../../utils/dates';
+
+function stepFor(rider, ride, steps) {
+  const { id, displayName: name, standing, askAgainAt } = rider;
+  const request = { id: standing.requestId, rider };
+
+  if (standing.state === 'chatting') {
+    const onPress = () => steps.openChat(standing.chatId);
+    return { label: 'Open chat', whom: `with ${name}`, icon: 'chat-outline', onPress };
+  }
+  if (standing.state === 'waiting') {
+    return {
+      label: 'Accept',
+      whom: `${name}'s request`,
+      icon: 'check',
+      status: `${name} has asked to ride with you.`,
+      urgent: true,
+      onPress: () => steps.accept(request),
+    };
+  }
+  const withdrawing = { label: 'Withdraw', whom: `your request to ${name}`, variant: 'soft' };
+  if (standing.state === 'asked') {
+    const status = `Request sent. Chat opens when ${name} accepts.`;
+    return { ...withdrawing, icon: 'undo-variant', status, onPress: () => steps.withdraw(request) };
+  }
+  if (steps.queuedIds.includes(id)) {
+    const status = 'Your request goes as soon as you have signal.';
+    return { ...withdrawing, icon: 'clock-outline', status, onPress: () => steps.unqueue(id) };
+  }
+  const asking = { label: 'Request', whom: `to ride with ${name}`, icon: 'hand-wave-outline' };
+  if (askAgainAt) {
+    const status = `You can ask ${name} again from ${dayAndMonth(dayOf(new Date(askAgainAt)))}.`;
+    return { ...asking, status, disabled: true };
+  }
+  return { ...asking, onPress: () => steps.ask(rider, ride) };
+}
+
+/**
+ * The right next step with a rider who has a `standing`. `steps` comes from useNextSteps, and
+ * `ride` is what the composer should preselect. A `compact` one is a lone button for a list's row.
+ */
+export function NextStep({ rider, ride, steps, compact, style }) {
+  const { whom, status, urgent, ...step } = stepFor(rider, ride, steps);
+  const busy = steps.busyIds.includes(rider.id);
+
+  if (compact) {
+    return (
+      <Button
+        compact
+        variant={urgent ? 'primary' : 'outline'}
+        aria-label={`${step.label} ${whom}`}
+        busy={busy}
+        style={style}
+        {...step}
+      />
+    );
+  }
+  return (
+    <Column gap="sm" style={style}>
+      {status && (
+        <Words role="status" variant="small" color="inkSoft" centred>
+          {status}
+        </Words>
+      )}
+      <Button busy={busy} {...step} />
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import { MenuButton } from '..';
+
+const REPORT_LABELS = { message: 'Report this message', event: 'Report this event' };
+
+/** Block and Report as menu actions. `target` is what to report, if not the rider. */
+export const safetyActions = ({ rider, target, safety }) => [
+  {
+    label: REPORT_LABELS[target?.targetType] ?? `Report ${rider.displayName}`,
+    detail: 'Tell our moderators what is wrong',
+    icon: 'flag-outline',
+    danger: true,
+    onPress: () => safety.report(rider, target),
+  },
+  {
+    label: `Block ${rider.displayName}`,
+    detail: 'Disappear for each other, everywhere',
+    icon: 'cancel',
+    danger: true,
+    onPress: () => safety.block(rider),
+  },
+];
+
+/** The one control that holds Block and Report. `safety` comes from useSafety. */
+export function SafetyButton({ rider, target, safety, ...button }) {
+  return (
+    <MenuButton
+      icon="shield-alert-outline"
+      label={`Block or report ${rider.displayName}`}
+      title={rider.displayName}
+      actions={safetyActions({ rider, target, safety })}
+      {...button}
+    />
+  );
+}

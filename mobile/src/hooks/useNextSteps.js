@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+
+import { discardRequestTo, requestOutbox } from '../api/requestOutbox';
+import { acceptRequest, refreshRequests, undoDecline, withdrawRequest } from '../api/requests';
+import { confirm, showToast } from '../components';
+import { useWrite } from './useWrite';
+
+const ridersOfLive = (items) =>
+  items.filter(({ state }) => state !== 'refused').map(({ payload }) => payload.toId);
+
+const openChat = (chatId) => router.push(`/chats/${chatId}`);
+
+const onSettled = () => void refreshRequests();
+
+/** Everything that moves me on with a rider. Call it once for a screen, and give it to each NextStep. */
+export function useNextSteps() {
+  const queuedIds = requestOutbox.useItems(undefined, ridersOfLive);
+  const acceptance = useWrite(acceptRequest, { onSuccess: openChat, onSettled });
+  const withdrawal = useWrite(withdrawRequest, {
+    onSuccess: () => showToast({ message: 'Request withdrawn', tone: 'good' }),
+    onSettled,
+  });
+
+  function ask(rider, { resortId, date, slot } = {}) {
+    const params = Object.entries({ id: rider.id, resortId, date, slot });
+    router.push({
+      pathname: '/riders/[id]/request',
+      params: Object.fromEntries(params.filter(([, value]) => value)),
+    });
+  }
+
+  function accept(request) {
+    undoDecline(request.id);
+    acceptance.mutate(request);
+  }
+
+  async function withdraw(request) {
+    const sure = await confirm({
+      title: `Withdraw your request to ${request.rider.displayName}?`,
+      message: 'It leaves their inbox. It still counts as a request that you sent.',
+      confirmLabel: 'Withdraw',
+      cancelLabel: 'Keep waiting',
+      icon: 'undo-variant',
+    });
+    if (sure) withdrawal.mutate(request);
+  }
+
+  return {
+    queuedIds,
+    busyIds: [acceptance, withdrawal].flatMap(({ isPending, variables }) =>
+      isPending ? variables.rider.id : [],
+    ),
+    ask,
+    accept,
+    withdraw,
+    unqueue: discardRequestTo,
+    openChat,
+  };
+}

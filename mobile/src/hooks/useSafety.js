@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+
+import { blockRider, fileReport } from '../api/safety';
+import { confirm, showToast } from '../components';
+import { useWrite } from './useWrite';
+
+const BLOCKED = {
+  sent: 'You can undo this in Settings.',
+  queued: 'Hidden on this phone now, and everywhere once you have signal.',
+};
+
+/** Blocks and reports for a SafetyButton. `onBlocked` is for leaving a screen about that rider. */
+export function useSafety({ onBlocked } = {}) {
+  const { mutate } = useWrite((rider) => blockRider(rider.id), {
+    onSuccess(outcome, { displayName }) {
+      const title = `${displayName} is blocked`;
+      showToast({ title, message: BLOCKED[outcome], tone: 'good', icon: 'shield-check-outline' });
+      onBlocked?.();
+    },
+  });
+
+  async function block(rider) {
+    const sure = await confirm({
+      title: `Block ${rider.displayName}?`,
+      message: 'You will disappear for each other, in every list and chat. They are not told.',
+      confirmLabel: 'Block',
+      icon: 'cancel',
+      danger: true,
+    });
+    if (sure) mutate(rider);
+  }
+
+  function report(rider, target) {
+    const about = { targetType: 'user', targetId: rider.id, ...target };
+    router.push({
+      pathname: '/report',
+      params: { ...about, riderId: rider.id, name: rider.displayName },
+    });
+  }
+
+  return { block, report };
+}
+
+/** Sends a report, and then blocks the rider named by `blockId`, if any. */
+export function useReport(options) {
+  return useWrite(async ({ blockId, ...report }) => {
+    await fileReport(report);
+    if (blockId) await blockRider(blockId);
+  }, options);
+}

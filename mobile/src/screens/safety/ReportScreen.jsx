@@ -1,0 +1,117 @@
+import { LIMITS, reportSchema } from '@ski-buddy/rules';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import {
+  BoundField,
+  Button,
+  Callout,
+  Card,
+  ChoiceRow,
+  goBack,
+  PushedScreen,
+  showToast,
+  SwitchRow,
+  TextField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '../../components';
+import { optionsOf, REPORT_REASON_LABELS } from '../../config/labels';
+import { useReport } from '../../hooks/useSafety';
+
+const SUBJECTS = {
+  user: { title: 'Report a rider', evidence: 'their profile and your latest messages with them' },
+  message: { title: 'Report a message', evidence: 'the message' },
+  event: { title: 'Report an event', evidence: 'the event' },
+};
+
+function Reasons({ label, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {optionsOf(REPORT_REASON_LABELS).map((reason) => (
+        <ChoiceRow
+          key={reason.value}
+          title={reason.label}
+          selected={reason.value === value}
+          onPress={() => onChange(reason.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default function ReportScreen() {
+  const { targetType, targetId, requestId, riderId, name } = useLocalSearchParams();
+  const { title, evidence } = SUBJECTS[targetType] ?? SUBJECTS.user;
+  const [clientId] = useState(randomUUID);
+  const [blocking, setBlocking] = useState(false);
+  const form = useSchemaForm(reportSchema, {
+    targetType,
+    targetId,
+    requestId,
+    reason: '',
+    text: '',
+  });
+  const allowLeaving = useLeaveGuard(Boolean(useWatch({ control: form.control, name: 'text' })));
+
+  const report = useReport({
+    onSuccess(_answer, { blockId }) {
+      const message = blockId
+        ? 'A moderator will look at it, and the rider is blocked.'
+        : 'A moderator will look at it.';
+      showToast({ title: 'Report sent', message, tone: 'good' });
+      allowLeaving();
+      // The profile or event behind this screen has just gone.
+      if (blockId && targetType !== 'message' && router.canDismiss()) router.dismissAll();
+      else goBack();
+    },
+  });
+
+  const handleSend = form.handleSubmit(
+    (values) => report.mutate({ ...values, clientId, blockId: blocking ? riderId : null }),
+    (errors) => showToast({ message: Object.values(errors)[0].message, tone: 'alarm' }),
+  );
+
+  return (
+    <PushedScreen
+      title={title}
+      subtitle={name}
+      footer={
+        <Button
+          label={blocking ? 'Send report and block' : 'Send report'}
+          busy={report.isPending}
+          onPress={handleSend}
+        />
+      }
+    >
+      <Callout tone="caution" icon="phone-alert-outline" title="In danger right now?">
+        Call the emergency services or ski patrol first.
+      </Callout>
+      <Card>
+        <BoundField as={Reasons} control={form.control} name="reason" label="What is wrong?" />
+        <TextField
+          control={form.control}
+          name="text"
+          label="What happened? (optional)"
+          hint={`Moderators get a copy of ${requestId ? `their note, ${evidence}` : evidence}. The rider is not told who reported them.`}
+          limit={LIMITS.reportText}
+          multiline
+        />
+      </Card>
+      {riderId ? (
+        <Card variant="rows">
+          <SwitchRow
+            icon="cancel"
+            title={`Block ${name ?? 'this rider'} too`}
+            detail="You disappear for each other, everywhere"
+            value={blocking}
+            onChange={setBlocking}
+          />
+        </Card>
+      ) : null}
+    </PushedScreen>
+  );
+}
