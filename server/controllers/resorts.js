@@ -1,7 +1,7 @@
 import { Refusal } from '../../rules/index.js';
 import { mapPage, pageOfList } from '../models/pages.js';
 import { readPasses } from '../services/bundledData.js';
-import { createPlaceSearch } from '../services/placeSearch.js';
+import { createPlaceSearch, placeOf } from '../services/placeSearch.js';
 import { createResortSearch } from '../services/resortSearch.js';
 
 export const PASSES = readPasses();
@@ -28,15 +28,10 @@ function fromLatestResorts(build) {
 const resortSearchOf = fromLatestResorts(createResortSearch);
 const placeSearchOf = fromLatestResorts(createPlaceSearch);
 
-export const resortView = ({ id, name, country, region, lat, lng, timeZone, passIds }) => ({
-  id,
-  name,
-  country,
-  region,
-  lat,
-  lng,
-  timeZone,
-  passIds,
+export const resortView = (resort) => ({
+  ...placeOf(resort),
+  timeZone: resort.timeZone,
+  passIds: resort.passIds,
 });
 
 export const findResort = async ({ catalogue }, id) => (await catalogue.including([id])).get(id);

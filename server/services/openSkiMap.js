@@ -6,7 +6,6 @@ import { StartupError } from './startupError.js';
 
 const COLUMNS = ['name', 'country', 'status', 'has_downhill', 'lat', 'lng', 'sources'];
 const HEADER_LINE = /^.*has[_ ]downhill.*$/im;
-const DEGREES = /^[-+]?\d{1,3}([.,]\d+)?$/;
 const ANSWERS = { yes: true, true: true, no: false, false: false, '': false };
 
 const columnName = (title) => title.trim().toLowerCase().replace(' ', '_');
@@ -64,7 +63,7 @@ const badCell = (row, column, expected) =>
 
 function degreesIn(row, column, reach) {
   const degrees = Number(row[column].replace(',', '.'));
-  if (DEGREES.test(row[column]) && Math.abs(degrees) <= reach) return degrees;
+  if (row[column] && Math.abs(degrees) <= reach) return degrees;
   throw badCell(row, column, `a number from -${reach} to ${reach}`);
 }
 
@@ -72,7 +71,7 @@ function reasonToSkip(row) {
   const hasDownhill = ANSWERS[row.has_downhill.toLowerCase()];
   if (typeof hasDownhill !== 'boolean') throw badCell(row, 'has_downhill', 'yes or no');
   if (!hasDownhill) return 'not downhill';
-  if (row.status.toLowerCase() !== 'operating') return 'not operating';
+  if (row.status.toLowerCase() !== 'operating') return `status "${row.status}"`;
   if (!/[\p{L}\p{N}]/u.test(row.name)) return 'unnamed';
 }
 
@@ -94,11 +93,12 @@ function toArea(row) {
 
 /** The named, operating downhill areas of an export, and how many rows were skipped for each reason. */
 export async function readOpenSkiMap(file) {
+  const text = await readText(file);
   const areas = [];
-  const skipped = { 'not downhill': 0, 'not operating': 0, unnamed: 0 };
-  for (const row of rowsOf(await readText(file))) {
+  const skipped = {};
+  for (const row of rowsOf(text.replace(/\r\n?/g, '\n'))) {
     const reason = reasonToSkip(row);
-    if (reason) skipped[reason] += 1;
+    if (reason) skipped[reason] = (skipped[reason] ?? 0) + 1;
     else areas.push(toArea(row));
   }
   return { areas, skipped };

@@ -7,15 +7,17 @@ const MAX_WORDS = 8;
 const SAME_PLACE_METRES = 10_000;
 const ANY_NAME = { name: [''], area: [] };
 
+export const placeOf = ({ id, name, country, region, lat, lng }) => ({
+  id,
+  name,
+  country,
+  region,
+  lat,
+  lng,
+});
+
 function indexedResorts(resorts) {
-  const places = resorts.map(({ id, name, country, region, lat, lng }) => ({
-    id,
-    name,
-    country,
-    region,
-    lat,
-    lng,
-  }));
+  const places = resorts.map(placeOf);
   const byId = new Map(places.map((place) => [place.id, place]));
   return {
     index: indexPlaces(resorts),

@@ -61,8 +61,8 @@ test('an import adds new areas to a running server, once, and brings its credit'
   assert.deepEqual(report.split('\n').slice(0, 5), [
     'Added: 4',
     'Skipped, already listed: 3',
+    'Skipped, status "abandoned": 1',
     'Skipped, not downhill: 1',
-    'Skipped, not operating: 1',
     'Skipped, unnamed: 1',
   ]);
   assert.ok(await hasOdblCredit());
@@ -111,9 +111,10 @@ test('a file saved again by a spreadsheet reads the same', async () => {
     [],
   ];
   const resaved = Papa.unparse(rows, { delimiter: ';', newline: '\r\n' });
+  const withMixedLineEnds = resaved.replace('way/4\r', 'way/4');
 
   assert.deepEqual(
-    await readOpenSkiMap(await saved(`\ufeff${resaved}`)),
+    await readOpenSkiMap(await saved(`\ufeff${withMixedLineEnds}`)),
     await readOpenSkiMap(await saved(EXPORT)),
   );
 });

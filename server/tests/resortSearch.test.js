@@ -106,7 +106,7 @@ const FIRST_RESORT = {
 
 // As a rider whose home resort is Zermatt finds them.
 const FIRST_PLACE = {
-  vis: 'Visp, Valais',
+  visp: 'Visp, Valais',
   zuerich: 'Zürich, Zurich',
   'saint niklaus': 'Sankt Niklaus, Valais',
   innsbruk: 'Innsbruck, Tyrol',
