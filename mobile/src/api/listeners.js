@@ -18,3 +18,4 @@ import './safety';
 // Nearby
 
 // Notices
+import './notices';

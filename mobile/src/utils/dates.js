@@ -1,4 +1,4 @@
-import { daysBetween, noonOf } from '@ski-buddy/rules';
+import { dayOf, daysBetween, noonOf } from '@ski-buddy/rules';
 import { getCalendars, getLocales } from 'expo-localization';
 
 // Days are 'YYYY-MM-DD' and times 'HH:mm'. Order and wording follow the phone's locale.
@@ -50,3 +50,5 @@ const CLOCK = {
 export const clockTime = formatter(CLOCK, dateAtTime);
 /** The same from an instant, on the phone's clock. */
 export const timeOfInstant = formatter(CLOCK, (instant) => new Date(instant));
+/** 14 February 2027, from an instant, on the phone's calendar. */
+export const dayOfInstant = (instant) => dayWithYear(dayOf(new Date(instant)));

@@ -1,10 +1,12 @@
 import { Stack } from 'expo-router';
 
+import { useLapse } from '../../hooks/useLapse';
 import { useMe } from '../../hooks/useMe';
 import { useStackOptions } from './useStackOptions';
 
 /** Hooks that run for as long as a rider is signed in belong here. */
 function RiderStack() {
+  useLapse();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />

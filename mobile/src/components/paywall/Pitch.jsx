@@ -1,0 +1,33 @@
+import { ERRORS } from '@ski-buddy/rules';
+
+import { Card, Column, IconTile, Words } from '..';
+import { createStyles } from '../../theme';
+import { featureFor } from './features';
+
+const GENERAL = {
+  icon: 'star-four-points-outline',
+  title: 'More days with company',
+  detail: 'Finding riders, requests, chat, joining events and safety are always free.',
+};
+
+/** Opens the Paywall with the feature that the rider came for, and the limit that they met. */
+export function Pitch({ reason }) {
+  const styles = useStyles();
+  const { id, icon, title, detail } = featureFor(reason) ?? GENERAL;
+  const [, limitMet] = id === 'limit_requests' ? ERRORS[id] : [];
+  return (
+    <Card style={styles.pitch}>
+      <IconTile icon={icon} tone="pro" />
+      <Column gap="xs">
+        <Words variant="title" level={2} color="onBand" maxScale={1.3}>
+          {title}
+        </Words>
+        <Words color="onBandSoft">{limitMet ?? detail}</Words>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pitch: { borderColor: colors.band, backgroundColor: colors.band },
+}));

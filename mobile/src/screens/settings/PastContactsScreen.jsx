@@ -1,0 +1,38 @@
+import { DAY, LIFETIMES } from '@ski-buddy/rules';
+import { router } from 'expo-router';
+
+import { EmptyState, PushedScreen, Words } from '../../components';
+import { PersonCard } from '../../components/settings/PersonCard';
+import { usePastContacts } from '../../hooks/useSettings';
+import { dayOfInstant } from '../../utils/dates';
+
+const openReport = ({ id, requestId }) =>
+  router.push({
+    pathname: '/report',
+    params: { targetType: 'user', targetId: id, riderId: id, ...(requestId && { requestId }) },
+  });
+
+export default function PastContactsScreen() {
+  return (
+    <PushedScreen
+      title="Report a past contact"
+      backTo="/settings"
+      list={{
+        query: usePastContacts(),
+        renderItem: (contact) => (
+          <PersonCard
+            name={contact.displayName}
+            detail={`Last contact on ${dayOfInstant(contact.at)}`}
+            action={{ label: 'Report', onPress: () => openReport(contact) }}
+          />
+        ),
+        empty: <EmptyState icon="flag-outline" title="Nobody has contacted you lately" />,
+      }}
+    >
+      <Words color="inkSoft">
+        Anyone who asked you or wrote to you in the last {LIFETIMES.evidence / DAY} days is here,
+        even if they withdrew, blocked you or left. Their note and your chat go with the report.
+      </Words>
+    </PushedScreen>
+  );
+}
