@@ -1,0 +1,104 @@
+import { View } from 'react-native';
+
+import { Avatar, Card, Column, Icon, Row, Tappable, Words } from '..';
+import { SLOT_ICONS, SLOT_LABELS } from '../../config/labels';
+import { createStyles, useLargeText } from '../../theme';
+import { dayAndMonth, longDay, relativeDay, shortWeekday } from '../../utils/dates';
+import { ridersFree, slotWords, spoken } from './dayWords';
+import { partnersOn, someOf } from './describeDays';
+
+const FACES = 3;
+
+function HalfDayBar({ half, riders, most }) {
+  const styles = useStyles();
+  return (
+    <Column grow gap="xs">
+      <Row gap="xs">
+        <Icon name={SLOT_ICONS[half]} size={16} color="inkSoft" />
+        <Words variant="label" color={riders > 0 ? 'ink' : 'inkSoft'}>
+          {riders}
+        </Words>
+        <Words variant="small" color="inkSoft">
+          {half.toUpperCase()}
+        </Words>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${(100 * riders) / most}%` }]} />
+      </View>
+    </Column>
+  );
+}
+
+function CompanyDay({ counts, partners, most, today, onPress }) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const { date, riders, am, pm } = counts;
+  const who = someOf(
+    partners.map(({ displayName, slot }) => `${displayName} (${slotWords(slot)})`),
+  );
+  const halves = `${am} ${SLOT_LABELS.am}, ${pm} ${SLOT_LABELS.pm}`.toLowerCase();
+  return (
+    <Tappable
+      role="link"
+      aria-label={spoken(`Find riders on ${longDay(date)}`, ridersFree(riders), halves, who)}
+      onPress={onPress}
+      style={[styles.day, date !== today && styles.ruled]}
+    >
+      <Row gap="md" style={largeText && styles.stacked}>
+        <Column style={!largeText && styles.date}>
+          <Words variant="label">{relativeDay(date, today, shortWeekday)}</Words>
+          <Words variant="small" color="inkSoft">
+            {dayAndMonth(date)}
+          </Words>
+        </Column>
+        <Row gap="md" style={styles.bars}>
+          <HalfDayBar half="am" riders={am} most={most} />
+          <HalfDayBar half="pm" riders={pm} most={most} />
+          <Icon name="chevron-right" size={22} color="inkSoft" />
+        </Row>
+      </Row>
+      {who ? (
+        <Row>
+          <Row gap="xs">
+            {partners.slice(0, FACES).map(({ id, photos }) => (
+              <Avatar key={id} photo={photos[0]} size={24} />
+            ))}
+          </Row>
+          <Words variant="small" color="goodInk">
+            {who}
+          </Words>
+        </Row>
+      ) : null}
+    </Tappable>
+  );
+}
+
+/** Riders free on each morning and afternoon, and my partners among them. */
+export function CompanyList({ company, today, onOpenDay }) {
+  const days = company.days.filter(({ date }) => date >= today);
+  const most = Math.max(1, ...days.flatMap(({ am, pm }) => [am, pm]));
+  return (
+    <Card variant="rows">
+      {days.map((counts) => (
+        <CompanyDay
+          key={counts.date}
+          counts={counts}
+          partners={partnersOn(company, counts.date)}
+          most={most}
+          today={today}
+          onPress={() => onOpenDay(counts.date)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, corners, space }) => ({
+  day: { gap: space.sm, paddingVertical: space.md },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  date: { width: 76 },
+  bars: { flexGrow: 1, flexShrink: 1 },
+  track: { height: 6, borderRadius: corners.pill, backgroundColor: colors.well },
+  bar: { height: 6, borderRadius: corners.pill, backgroundColor: colors.brandInk },
+}));

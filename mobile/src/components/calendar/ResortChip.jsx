@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { Chip, ResortSheet } from '..';
+
+/** The band's resort picker, with `choices` from useResortChoices. */
+export function ResortChip({ resort, choices, locked, onLocked, onPick }) {
+  const [open, setOpen] = useState(false);
+
+  function handlePick(picked) {
+    choices.remember(picked);
+    onPick(picked);
+  }
+
+  return (
+    <>
+      <Chip
+        variant="band"
+        icon="image-filter-hdr"
+        endIcon="chevron-down"
+        label={resort.name}
+        aria-label={`${resort.name}, change resort${locked ? ', part of Pro' : ''}`}
+        locked={locked}
+        onPress={locked ? onLocked : () => setOpen(true)}
+      />
+      <ResortSheet
+        open={open}
+        value={resort.id}
+        finder={choices.finder}
+        suggested={choices.suggested}
+        onPick={handlePick}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

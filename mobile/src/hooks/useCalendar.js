@@ -1,0 +1,49 @@
+import { SECOND } from '@ski-buddy/rules';
+import { useEffect, useState } from 'react';
+
+import { http } from '../api/http';
+import { markOutbox, ownCalendarQuery, unsentEditOn } from '../api/marks';
+import { useOnline } from '../context/online';
+import { useScreenQuery } from './useScreenQuery';
+
+// A save normally takes less than this, and showing it as waiting would only flicker.
+const PATIENCE = 2.5 * SECOND;
+
+export const useOwnCalendar = () => useScreenQuery(ownCalendarQuery);
+
+/** How many riders are free on each day at a resort, and which of my partners are. */
+export function useCompany(resortId, filters = {}) {
+  return useScreenQuery({
+    queryKey: ['company', resortId, filters],
+    queryFn: ({ signal }) => http.get('/find/days', { params: { resortId, ...filters }, signal }),
+  });
+}
+
+/** Whether something that is `unsent` is held up: there is no signal, or no answer for a while. */
+export function useIsWaiting(unsent) {
+  const online = useOnline();
+  const [overdue, setOverdue] = useState(null);
+  useEffect(() => {
+    if (!unsent) return;
+    const timer = setTimeout(setOverdue, PATIENCE, unsent);
+    return () => clearTimeout(timer);
+  }, [unsent]);
+  return Boolean(unsent) && (!online || overdue === unsent);
+}
+
+/** One day's mark with any unsent edit over it. Edits to other days cause no render. */
+export function useMark(resortId, date, saved) {
+  const edit = markOutbox.useItems(resortId, (items) => unsentEditOn(items, date));
+  return { slot: edit ? edit.slot : saved, waiting: useIsWaiting(edit?.editedAt) };
+}
+
+/** `saved`, `saving` or `waiting`, over all resorts. */
+export function useSaveState() {
+  const lastEditAt = markOutbox.useItems(
+    undefined,
+    (items) => items.at(-1)?.payload.days.at(-1).editedAt,
+  );
+  const waiting = useIsWaiting(lastEditAt);
+  if (!lastEditAt) return 'saved';
+  return waiting ? 'waiting' : 'saving';
+}

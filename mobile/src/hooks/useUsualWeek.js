@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+
+import { createAccountStore } from '../api/accountStorage';
+import { useChangeMe, useMe } from './useMe';
+
+// By resort, the last date that the usual week was offered for. Later dates are new.
+const useOfferedThrough = createAccountStore('usual-week-offers', {});
+
+/** The rider's usual week, and which dates of a resort's window it has not been offered for. */
+export function useUsualWeek(resortId, dates) {
+  const { usualWeek } = useMe();
+  const offeredThrough = useOfferedThrough((byResort) => byResort[resortId]);
+  const lastDate = dates.at(-1);
+  const change = useChangeMe({ onSuccess: () => useOfferedThrough.setState({ [resortId]: '' }) });
+
+  // A week that was saved on another phone is offered from tomorrow's new day on.
+  useEffect(() => {
+    if (offeredThrough === undefined) useOfferedThrough.setState({ [resortId]: lastDate });
+  }, [offeredThrough, resortId, lastDate]);
+
+  return {
+    slots: usualWeek,
+    newDates: dates.filter((date) => date > offeredThrough),
+    settleOffer: () => useOfferedThrough.setState({ [resortId]: lastDate }),
+    saving: change.isPending,
+    save: (slots, onSuccess) =>
+      change.mutate({ usualWeek: slots.some(Boolean) ? slots : null }, { onSuccess }),
+  };
+}

@@ -1,0 +1,88 @@
+import { windowFrom } from '@ski-buddy/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { Chip, QueryState, Row, Section, TabScreen } from '../../components';
+import { CompanyList } from '../../components/calendar/CompanyList';
+import { describeDays } from '../../components/calendar/describeDays';
+import { MyResorts } from '../../components/calendar/MyResorts';
+import { ResortChip } from '../../components/calendar/ResortChip';
+import { ResortDayNote } from '../../components/calendar/ResortDayNote';
+import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
+import { useMe, usePerks } from '../../hooks/useMe';
+import { useResortChoices } from '../../hooks/useResortChoices';
+import { useToday } from '../../hooks/useToday';
+import { MyDays } from './MyDays';
+
+export default function CalendarScreen() {
+  const { homeResort } = useMe();
+  const { anyResort } = usePerks();
+  const { resortId } = useLocalSearchParams();
+  const choices = useResortChoices(resortId);
+  const resort = (anyResort && choices.resort) || homeResort;
+  const own = useOwnCalendar();
+  const company = useCompany(resort.id);
+  const today = useToday(resort, company.data?.today);
+  const dates = windowFrom(today);
+
+  const handlePick = ({ id }) => router.setParams({ resortId: id });
+
+  const band = (
+    <>
+      <Row wrap>
+        <ResortChip
+          resort={resort}
+          choices={choices}
+          locked={!anyResort}
+          onLocked={() => router.push('/paywall?reason=limit_resort')}
+          onPick={handlePick}
+        />
+        <Chip
+          variant="band"
+          icon="bag-suitcase-outline"
+          label="Trips"
+          onPress={() => router.push('/trips')}
+        />
+      </Row>
+      <ResortDayNote resort={resort} />
+    </>
+  );
+
+  return (
+    <TabScreen
+      title="My availability"
+      band={band}
+      onRefresh={() => Promise.all([own.refetch(), company.refetch()])}
+    >
+      <QueryState query={own}>
+        {(data) => (
+          <>
+            <MyDays
+              key={resort.id}
+              resortId={resort.id}
+              days={describeDays({ dates, resortId: resort.id, own: data, company: company.data })}
+            />
+            {anyResort && (
+              <MyResorts own={data} resortId={resort.id} today={today} onPick={handlePick} />
+            )}
+          </>
+        )}
+      </QueryState>
+      <Section
+        title="Where the company is"
+        hint={`Riders free at ${resort.name}. Pick a day to meet them.`}
+      >
+        <QueryState query={company}>
+          {(data) => (
+            <CompanyList
+              company={data}
+              today={today}
+              onOpenDay={(date) =>
+                router.navigate({ pathname: '/', params: { resortId: resort.id, date } })
+              }
+            />
+          )}
+        </QueryState>
+      </Section>
+    </TabScreen>
+  );
+}

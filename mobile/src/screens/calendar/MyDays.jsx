@@ -1,0 +1,66 @@
+import { weekdayOf } from '@ski-buddy/rules';
+import { useState } from 'react';
+
+import { Card, ListRow } from '../../components';
+import { slotWords } from '../../components/calendar/dayWords';
+import { MarkEditor } from '../../components/calendar/MarkEditor';
+import { UsualWeekSheet } from '../../components/calendar/UsualWeekSheet';
+import { useMarkEditor } from '../../hooks/useMarkEditor';
+import { useUsualWeek } from '../../hooks/useUsualWeek';
+import { FIRST_WEEKDAY, shortWeekday } from '../../utils/dates';
+import { usualDaysIn, WEEK, weeksOf } from '../../utils/fortnight';
+
+const summaryOf = (week, slots) =>
+  usualDaysIn(week, slots)
+    .map(({ date, slot }) => `${shortWeekday(date)} ${slotWords(slot)}`)
+    .join(', ');
+
+/** The editor for one resort's days, with the usual week that fills them. */
+export function MyDays({ resortId, days }) {
+  const dates = days.map(({ date }) => date);
+  const editor = useMarkEditor(resortId);
+  const usualWeek = useUsualWeek(resortId, dates);
+  const [draft, setDraft] = useState(null);
+  const [, week] = weeksOf(dates, FIRST_WEEKDAY);
+
+  // A first usual week starts from the seven days that the rider is looking at.
+  function handleEditUsualWeek() {
+    const mondayFirst = dates
+      .slice(0, WEEK)
+      .sort((one, other) => weekdayOf(one) - weekdayOf(other));
+    setDraft(usualWeek.slots ?? mondayFirst.map(editor.markOf));
+  }
+
+  return (
+    <>
+      <MarkEditor
+        editor={editor}
+        days={days}
+        usualWeek={usualWeek}
+        onSetUpUsualWeek={handleEditUsualWeek}
+      />
+      <Card variant="rows">
+        <ListRow
+          icon="calendar-sync-outline"
+          tone="warm"
+          title="My usual week"
+          detail={
+            usualWeek.slots
+              ? summaryOf(week, usualWeek.slots)
+              : 'Set it once, then fill new days with one tap.'
+          }
+          onPress={handleEditUsualWeek}
+        />
+      </Card>
+      {draft && (
+        <UsualWeekSheet
+          week={week}
+          initial={draft}
+          saving={usualWeek.saving}
+          onSave={usualWeek.save}
+          onClose={() => setDraft(null)}
+        />
+      )}
+    </>
+  );
+}
