@@ -1,5 +1,3 @@
-import { ERRORS } from '@ski-buddy/rules';
-
 import { Card, Column, IconTile, Words } from '..';
 import { createStyles } from '../../theme';
 import { featureFor } from './features';
@@ -10,11 +8,10 @@ const GENERAL = {
   detail: 'Finding riders, requests, chat, joining events and safety are always free.',
 };
 
-/** Opens the Paywall with the feature that the rider came for, and the limit that they met. */
+/** Opens the Paywall with the feature that the rider came for. */
 export function Pitch({ reason }) {
   const styles = useStyles();
-  const { id, icon, title, detail } = featureFor(reason) ?? GENERAL;
-  const [, limitMet] = id === 'limit_requests' ? ERRORS[id] : [];
+  const { icon, title, detail } = featureFor(reason) ?? GENERAL;
   return (
     <Card style={styles.pitch}>
       <IconTile icon={icon} tone="pro" />
@@ -22,7 +19,7 @@ export function Pitch({ reason }) {
         <Words variant="title" level={2} color="onBand" maxScale={1.3}>
           {title}
         </Words>
-        <Words color="onBandSoft">{limitMet ?? detail}</Words>
+        <Words color="onBandSoft">{detail}</Words>
       </Column>
     </Card>
   );

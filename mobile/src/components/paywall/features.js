@@ -9,7 +9,7 @@ const FEATURES = {
   limit_requests: {
     icon: 'send-outline',
     title: 'Unlimited requests',
-    detail: `Free riders send ${free.requestsPerDay} a day.`,
+    detail: `Free riders send ${free.requestsPerDay} a day. The count starts again at midnight.`,
   },
   limit_note: {
     icon: 'message-text-outline',

@@ -1,10 +1,12 @@
+import { filtersInUse } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
 import { Callout, ListRow, ProBadge, SwitchRow } from '../../components';
 import { RowGroup } from '../../components/settings/RowGroup';
-import { usePerks } from '../../hooks/useMe';
+import { useMe, usePerks } from '../../hooks/useMe';
 import { useNotificationsDenied, useSetting } from '../../hooks/useSettings';
+import { counted } from '../../utils/words';
 
 const ALERTS = {
   icon: 'bell-outline',
@@ -18,11 +20,22 @@ const OPEN_SETTINGS = Platform.select({
 
 function AlertRows() {
   const [alertsOn, setAlertsOn] = useSetting('alertsOn');
+  const filterCount = filtersInUse(useMe().alertFilters).length;
   if (!usePerks().alerts) {
     const openPaywall = () => router.push('/paywall?reason=limit_alerts');
     return <ListRow {...ALERTS} end={<ProBadge />} onPress={openPaywall} />;
   }
-  return <SwitchRow {...ALERTS} value={alertsOn} onChange={setAlertsOn} />;
+  return (
+    <>
+      <SwitchRow {...ALERTS} value={alertsOn} onChange={setAlertsOn} />
+      <ListRow
+        icon="tune-variant"
+        title="Alert filters"
+        detail={filterCount ? counted(filterCount, 'filter') : 'Any rider'}
+        onPress={() => router.push('/settings/alerts')}
+      />
+    </>
+  );
 }
 
 export function NotificationSettings({ serverMails }) {

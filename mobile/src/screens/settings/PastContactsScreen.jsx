@@ -1,18 +1,15 @@
 import { DAY, LIFETIMES } from '@ski-buddy/rules';
-import { router } from 'expo-router';
 
 import { EmptyState, PushedScreen, Words } from '../../components';
 import { PersonCard } from '../../components/settings/PersonCard';
+import { useSafety } from '../../hooks/useSafety';
 import { usePastContacts } from '../../hooks/useSettings';
 import { dayOfInstant } from '../../utils/dates';
 
-const openReport = ({ id, requestId }) =>
-  router.push({
-    pathname: '/report',
-    params: { targetType: 'user', targetId: id, riderId: id, ...(requestId && { requestId }) },
-  });
-
 export default function PastContactsScreen() {
+  const safety = useSafety();
+  const openReport = ({ requestId, ...rider }) => safety.report(rider, requestId && { requestId });
+
   return (
     <PushedScreen
       title="Report a past contact"
