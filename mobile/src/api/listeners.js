@@ -14,6 +14,10 @@ import './requests';
 import './safety';
 
 // Chats
+import './chats';
+import './history';
+import './messages';
+import './news';
 
 // Nearby
 

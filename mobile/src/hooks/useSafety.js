@@ -31,11 +31,8 @@ export function useSafety({ onBlocked } = {}) {
   }
 
   function report(rider, target) {
-    const about = { targetType: 'user', targetId: rider.id, ...target };
-    router.push({
-      pathname: '/report',
-      params: { ...about, riderId: rider.id, name: rider.displayName },
-    });
+    const about = rider && { targetId: rider.id, riderId: rider.id, name: rider.displayName };
+    router.push({ pathname: '/report', params: { targetType: 'user', ...about, ...target } });
   }
 
   return { block, report };

@@ -2,7 +2,7 @@ import { MenuButton } from '..';
 
 const REPORT_LABELS = { message: 'Report this message', event: 'Report this event' };
 
-/** Block and Report as menu actions. `target` is what to report, if not the rider. */
+/** Block and Report as actions. `target` is what to report, if not the rider, who may then be unknown. */
 export const safetyActions = ({ rider, target, safety }) => [
   {
     label: REPORT_LABELS[target?.targetType] ?? `Report ${rider.displayName}`,
@@ -11,7 +11,7 @@ export const safetyActions = ({ rider, target, safety }) => [
     danger: true,
     onPress: () => safety.report(rider, target),
   },
-  {
+  rider && {
     label: `Block ${rider.displayName}`,
     detail: 'Disappear for each other, everywhere',
     icon: 'cancel',
@@ -25,8 +25,8 @@ export function SafetyButton({ rider, target, safety, ...button }) {
   return (
     <MenuButton
       icon="shield-alert-outline"
-      label={`Block or report ${rider.displayName}`}
-      title={rider.displayName}
+      label={rider ? `Block or report ${rider.displayName}` : 'Report'}
+      title={rider?.displayName ?? 'Report'}
       actions={safetyActions({ rider, target, safety })}
       {...button}
     />

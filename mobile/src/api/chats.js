@@ -1,0 +1,103 @@
+import { cachedRows, reviseRows } from './cachedLists';
+import { http } from './http';
+import { invalidate, queryClient } from './queryClient';
+import { onServerEvent } from './socket';
+
+export const chatList = { queryKey: ['chats', 'list'], path: '/chats' };
+
+export const chatQuery = (id) => ({
+  queryKey: ['chats', 'one', id],
+  queryFn: ({ signal }) => http.get(`/chats/${id}`, { signal }),
+});
+
+export const suggestedRoomsQuery = {
+  queryKey: ['rooms'],
+  queryFn: ({ signal }) => http.get('/rooms/suggested', { signal }),
+};
+
+/** What this phone knows of a chat, from the chat itself or from its row in the list. */
+export const cachedChat = (id) =>
+  queryClient.getQueryData(chatQuery(id).queryKey) ??
+  cachedRows(chatList.queryKey).find((chat) => chat.id === id);
+
+let chatInView = null;
+
+export const isInView = (chatId) => chatInView === chatId;
+
+/** Notes that a chat is on screen, and returns the way to note that it has left. */
+export function enterChat(chatId) {
+  chatInView = chatId;
+  return () => {
+    if (isInView(chatId)) chatInView = null;
+  };
+}
+
+/** Revises a chat and its row in place, which spares a weak signal a refetch for each message. */
+function reviseChat(id, revise) {
+  queryClient.setQueryData(chatQuery(id).queryKey, (chat) => chat && revise(chat));
+  reviseRows(chatList.queryKey, (rows) => rows.map((row) => (row.id === id ? revise(row) : row)));
+  // An answer that is already on its way may be older than this change.
+  for (const { queryKey } of [chatQuery(id), chatList]) {
+    if (queryClient.isFetching({ queryKey })) invalidate(queryKey);
+  }
+}
+
+function moveToTop(id) {
+  const row = cachedRows(chatList.queryKey).find((chat) => chat.id === id);
+  if (!row) return invalidate(chatList.queryKey);
+  reviseRows(chatList.queryKey, (rows, page) => [
+    ...(page === 0 ? [row] : []),
+    ...rows.filter((chat) => chat !== row),
+  ]);
+}
+
+export function noteLastMessage(message, { mine }) {
+  reviseChat(message.chatId, (chat) =>
+    message.seq > (chat.lastMessage?.seq ?? 0)
+      ? { ...chat, lastMessage: message, unread: chat.unread + (mine ? 0 : 1) }
+      : chat,
+  );
+  moveToTop(message.chatId);
+}
+
+const notePosition = ({ chatId, seq, unread }) =>
+  reviseChat(chatId, (chat) => ({ ...chat, readSeq: seq, unread }));
+
+/** The new position comes back as `chat:read`, to every device. A lost call is repeated on reconnect. */
+export const markRead = (chatId, seq) =>
+  http.post(`/chats/${chatId}/read`, { seq }).catch(() => {});
+
+export const refreshChat = (id) => invalidate(chatList.queryKey, chatQuery(id).queryKey);
+
+export const endConnection = (chatId) => http.post(`/chats/${chatId}/end`);
+
+export const joinRoom = ({ type, refId }) => http.post('/rooms/join', { type, refId });
+
+export async function leaveRoom(chatId) {
+  await http.post(`/chats/${chatId}/leave`);
+  reviseRows(chatList.queryKey, (rows) => rows.filter((chat) => chat.id !== chatId));
+}
+
+function notePlan(chatId, plan) {
+  reviseChat(chatId, (chat) => ({ ...chat, plan, planAwaitsMe: false }));
+  return plan;
+}
+
+export const proposePlan = async (chatId, plan) =>
+  notePlan(chatId, await http.put(`/chats/${chatId}/plan`, plan));
+
+export const confirmPlan = async (chatId, { version }) =>
+  notePlan(chatId, await http.post(`/chats/${chatId}/plan/confirm`, { version }));
+
+export async function cancelPlan(chatId) {
+  await http.delete(`/chats/${chatId}/plan`);
+  notePlan(chatId, null);
+}
+
+onServerEvent('chat:read', notePosition);
+onServerEvent('message:removed', ({ chatId }) => refreshChat(chatId));
+onServerEvent('request:update', ({ chatId }) => chatId && refreshChat(chatId));
+onServerEvent('chat:update', ({ id }) => {
+  refreshChat(id);
+  invalidate(suggestedRoomsQuery.queryKey);
+});

@@ -1,0 +1,118 @@
+import { LIMITS } from '@ski-buddy/rules';
+
+import { cachedChat, isInView } from './chats';
+import { http } from './http';
+import { onRiderGone } from './purge';
+import { queryClient } from './queryClient';
+import { onServerEvent } from './socket';
+
+// A chat's history is its recent messages, which are stored, and the older pages above them, which
+// last for one visit. The recent part is:
+//
+//   items     oldest first
+//   from      where it starts, or 0 if nothing is older
+//   vouched   the number up to which a REST read has shown that nothing is missing. Numbers have
+//             gaps, so a live message never proves that those before it have arrived.
+//   visit     the opening of the chat that made that read
+
+export const PAGE = 50;
+const MOST_CATCH_UP_PAGES = 5;
+
+const recentKey = (chatId) => ['messages', 'recent', chatId];
+const olderKey = (chatId) => ['messages', 'older', chatId];
+const cachedRecent = (chatId) => queryClient.getQueryData(recentKey(chatId));
+
+const readPage = (chatId, params, signal) =>
+  http.get(`/chats/${chatId}/messages`, { params: { limit: PAGE, ...params }, signal });
+
+const inOrder = (messages) =>
+  [...new Map(messages.map((message) => [message.seq, message])).values()].sort(
+    (one, other) => one.seq - other.seq,
+  );
+
+async function readNewest(chatId, signal) {
+  const { items, nextCursor } = await readPage(chatId, {}, signal);
+  return { items, from: nextCursor ? items[0].seq : 0, vouched: items.at(-1)?.seq ?? 0 };
+}
+
+/** Reads on from the last vouched number. Far behind, it is quicker to start again at the end. */
+async function catchUp(chatId, { from, vouched }, signal) {
+  const missed = [];
+  const lastRead = () => missed.at(-1)?.seq ?? vouched;
+  for (let pages = 0; pages < MOST_CATCH_UP_PAGES; pages += 1) {
+    const page = await readPage(chatId, { after: lastRead(), limit: LIMITS.page.max }, signal);
+    missed.push(...page.items);
+    if (!page.nextCursor) {
+      const held = cachedRecent(chatId)?.items.filter(({ seq }) => seq <= vouched) ?? [];
+      return { items: [...held, ...missed], from, vouched: lastRead() };
+    }
+  }
+  return readNewest(chatId, signal);
+}
+
+/** A visit starts with a fresh page, so what was hidden in the meantime goes. Then it catches up. */
+export const recentQuery = (chatId, visit = null) => ({
+  queryKey: recentKey(chatId),
+  async queryFn({ signal }) {
+    const before = cachedRecent(chatId);
+    const read = await (visit && before?.visit === visit
+      ? catchUp(chatId, before, signal)
+      : readNewest(chatId, signal));
+
+    const known = new Set(before?.items.map(({ seq }) => seq));
+    const arrivedMeanwhile = (cachedRecent(chatId)?.items ?? []).filter(
+      ({ seq }) => seq > read.vouched && !known.has(seq),
+    );
+    return { ...read, items: inOrder([...read.items, ...arrivedMeanwhile]), visit };
+  },
+});
+
+/** The pages above the recent part, each fetched on demand. */
+export const olderQuery = (chatId, from) => ({
+  queryKey: [...olderKey(chatId), from],
+  queryFn: ({ pageParam, signal }) => readPage(chatId, { before: pageParam }, signal),
+  initialPageParam: from,
+  getNextPageParam: ({ items, nextCursor }) => (nextCursor ? items[0].seq : null),
+  enabled: false,
+  gcTime: 0,
+  meta: { transient: true },
+});
+
+function startingWith(items) {
+  return { items, from: items[0].seq > 1 ? items[0].seq : 0, vouched: 0, visit: null };
+}
+
+/** Takes in a message from the socket. A direct one is kept even unopened, to be read offline. */
+export function addToHistory(message) {
+  const { chatId, seq } = message;
+  const inView = isInView(chatId);
+  const isRoom = (cachedChat(chatId)?.type ?? 'direct') !== 'direct';
+
+  queryClient.setQueryData(recentKey(chatId), (recent) => {
+    if (!recent) return isRoom && !inView ? undefined : startingWith([message]);
+    if (seq < recent.from) return undefined;
+    const items = inOrder([message, ...recent.items]);
+    return !inView && items.length > 2 * PAGE
+      ? startingWith(items.slice(-PAGE))
+      : { ...recent, items };
+  });
+}
+
+onServerEvent('message:removed', ({ chatId, seq }) => {
+  const without = (part) =>
+    part && { ...part, items: part.items.filter((message) => message.seq !== seq) };
+  queryClient.setQueryData(recentKey(chatId), without);
+  queryClient.setQueriesData(
+    { queryKey: olderKey(chatId) },
+    (older) => older && { ...older, pages: older.pages.map(without) },
+  );
+});
+
+// Their direct chat has left the cache. If they deleted their account it comes back, renamed.
+onRiderGone(() => {
+  for (const [key, recent] of queryClient.getQueriesData({ queryKey: ['messages', 'recent'] })) {
+    if (recent && !cachedChat(key.at(-1))) {
+      queryClient.setQueryData(key, { ...recent, items: [], visit: null });
+    }
+  }
+});

@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Button, Column, Problem, RoundButton, Row, Words } from '..';
+import { createStyles } from '../../theme';
+import { longDay, relativeDay, timeOfInstant } from '../../utils/dates';
+import { Bubble } from './Bubble';
+
+const UNSENT = {
+  sending: { status: 'Sending', statusIcon: 'clock-outline' },
+  failed: { status: 'Not sent yet', statusIcon: 'cloud-off-outline' },
+  refused: { status: 'Not sent', statusIcon: 'alert-circle-outline' },
+};
+
+function Divider({ label, loud }) {
+  const styles = useStyles();
+  const line = <View style={[styles.line, loud && styles.loudLine]} />;
+  return (
+    <Row gap="md" style={styles.divider}>
+      {line}
+      <Words variant="caption" color={loud ? 'actionInk' : 'inkSoft'} level={2} centred>
+        {label}
+      </Words>
+      {line}
+    </Row>
+  );
+}
+
+function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inRoom, onOptions }) {
+  const styles = useStyles();
+  const { text, sender, createdAt } = message;
+  const bubble = { text, pointed: startsRun, status: timeOfInstant(createdAt) };
+  return (
+    <Column gap="xs" testID="message" style={startsRun ? styles.run : styles.inRun}>
+      {day && <Divider label={relativeDay(day, today, longDay)} />}
+      {startsUnread && <Divider label="New messages" loud />}
+      {inRoom && startsRun && !mine && (
+        <Words variant="caption" color="brandInk" style={styles.name}>
+          {sender.displayName}
+        </Words>
+      )}
+      {mine ? (
+        <Bubble {...bubble} mine statusIcon="check" statusLabel="Sent by you" />
+      ) : (
+        <View style={styles.incoming}>
+          <Bubble {...bubble} />
+          <RoundButton
+            variant="plain"
+            icon="dots-horizontal"
+            label={`Block or report ${sender.displayName}`}
+            aria-haspopup="dialog"
+            onPress={() => onOptions(message)}
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+// The list builds its rows afresh for each message. This keeps that from rendering them all.
+export const MessageRow = memo(StoredMessage);
+
+export function UnsentRow({ item: { id, state, payload, failure }, onRetry, onDiscard }) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" testID="unsent" style={styles.inRun}>
+      <Bubble mine text={payload.text} {...UNSENT[state]} />
+      {state !== 'sending' && (
+        <Row wrap style={styles.remedies}>
+          {state === 'refused' && <Problem message={failure.message} />}
+          <Button compact variant="plain" label="Delete" onPress={() => onDiscard(id)} />
+          <Button
+            compact
+            variant="outline"
+            icon="refresh"
+            label="Retry"
+            onPress={() => onRetry(id)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors, space }) => ({
+  run: { paddingTop: space.md },
+  inRun: { paddingTop: space.xs },
+  divider: { paddingVertical: space.sm },
+  line: { flexGrow: 1, height: 1, backgroundColor: colors.hairline },
+  loudLine: { backgroundColor: colors.actionEdge },
+  name: { paddingLeft: space.xs },
+  incoming: { flexDirection: 'row', alignItems: 'center' },
+  remedies: { justifyContent: 'flex-end' },
+}));

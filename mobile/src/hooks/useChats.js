@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import {
+  cachedChat,
+  chatList,
+  chatQuery,
+  endConnection,
+  joinRoom,
+  leaveRoom,
+  suggestedRoomsQuery,
+} from '../api/chats';
+import { recentQuery } from '../api/history';
+import { discardUnsent, messageOutbox, useDrafts } from '../api/messages';
+import { queryClient } from '../api/queryClient';
+import { usePagedList, useScreenQuery } from './useScreenQuery';
+import { useWrite } from './useWrite';
+
+const READ_AHEAD = 5;
+
+const chatIdsOf = (items) => items.map(({ lane }) => lane);
+
+/** The list, with what this phone alone knows of each chat: its draft, and unsent messages. */
+export function useChats() {
+  const drafts = useDrafts(({ byChat }) => byChat);
+  return {
+    query: usePagedList(chatList),
+    drafts,
+    unsentIds: messageOutbox.useItems(undefined, chatIdsOf),
+  };
+}
+
+/** Stores the latest direct chats while there is signal, so they open on a lift that has none. */
+export function useChatsAhead() {
+  const { firstPage } = usePagedList(chatList);
+
+  useEffect(() => {
+    const latest = firstPage?.items.filter(({ type }) => type === 'direct').slice(0, READ_AHEAD);
+    const queries = latest?.flatMap(({ id }) => [chatQuery(id), recentQuery(id)]) ?? [];
+    for (const query of queries) {
+      const inUse = queryClient.getQueryCache().find(query)?.isActive();
+      if (!inUse) queryClient.prefetchQuery({ ...query, staleTime: Infinity });
+    }
+  });
+}
+
+/** Until the chat itself is known, its row of the list stands in for it, without a `plan`. */
+export function useChat(id) {
+  const { data, error, refetch, isFetchedAfterMount } = useScreenQuery(chatQuery(id));
+  const standIn = error?.code === 'not_found' ? undefined : cachedChat(id);
+  return { data: data ?? standIn, error, refetch, isFresh: isFetchedAfterMount && !error };
+}
+
+export const useSuggestedRooms = () => useScreenQuery(suggestedRoomsQuery).data?.items ?? [];
+
+export const useJoinRoom = () =>
+  useWrite(joinRoom, {
+    invalidates: [chatList.queryKey, suggestedRoomsQuery.queryKey],
+    onSuccess: ({ chatId }) => router.push(`/chats/${chatId}`),
+  });
+
+export const useLeaveRoom = ({ onSuccess }) =>
+  useWrite(leaveRoom, {
+    invalidates: [suggestedRoomsQuery.queryKey],
+    onSuccess(_answer, chatId) {
+      discardUnsent((message) => message.chatId === chatId);
+      onSuccess();
+    },
+  });
+
+export const useEndConnection = () => useWrite(endConnection, { invalidates: [['chats']] });

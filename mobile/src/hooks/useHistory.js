@@ -1,0 +1,33 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { olderQuery, recentQuery } from '../api/history';
+import { messageOutbox } from '../api/messages';
+import { useScreenQuery } from './useScreenQuery';
+
+/** A chat's messages, oldest first, and the outbox items that are `unsent`. */
+export function useHistory(chatId) {
+  const [visit] = useState(randomUUID);
+  const { data: recent, error, refetch } = useScreenQuery(recentQuery(chatId, visit));
+  const older = useInfiniteQuery(olderQuery(chatId, recent?.from ?? 0));
+  const { data: olderPages, hasNextPage, isFetchingNextPage, fetchNextPage } = older;
+  const hasOlder = olderPages ? hasNextPage : Boolean(recent?.from);
+
+  return {
+    messages: recent && [
+      ...[...(olderPages?.pages ?? [])].reverse().flatMap((page) => page.items),
+      ...recent.items,
+    ],
+    unsent: messageOutbox.useItems(chatId),
+    /** Whether the server has been asked during this visit. */
+    isFresh: recent?.visit === visit,
+    error,
+    refetch,
+    hasOlder,
+    isLoadingOlder: isFetchingNextPage,
+    loadOlder() {
+      if (hasOlder) fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { enterChat, markRead } from '../api/chats';
+import { onForegroundChange } from '../api/connectivity';
+import { useOnline } from '../context/online';
+import { useDebounced } from './useDebounced';
+
+const isForeground = () => focusManager.isFocused();
+
+/**
+ * Moves the read position while the newest message is in front of the rider. Returns the numbers
+ * that were unread on arrival, as `{ after, upTo }`, or null.
+ */
+export function useReading(chatId, chat, history, atEnd) {
+  const focused = useIsFocused();
+  const foreground = useSyncExternalStore(onForegroundChange, isForeground);
+  const online = useOnline();
+  const [onArrival, setOnArrival] = useState(undefined);
+
+  const { readSeq, unread, lastMessage } = chat.data ?? {};
+  if (onArrival === undefined && chat.isFresh) {
+    setOnArrival(unread > 0 ? { after: readSeq, upTo: lastMessage.seq } : null);
+  }
+
+  const looking = focused && foreground && online && atEnd;
+  const ready = history.isFresh && onArrival !== undefined;
+  const newest = history.messages?.at(-1)?.seq;
+  const seen = useDebounced(looking && ready && unread > 0 && newest > readSeq ? newest : 0);
+
+  useEffect(() => {
+    if (seen) markRead(chatId, seen);
+  }, [chatId, seen]);
+
+  useEffect(() => (focused ? enterChat(chatId) : undefined), [chatId, focused]);
+
+  return onArrival ?? null;
+}
