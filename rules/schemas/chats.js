@@ -11,6 +11,7 @@ import {
   orAsText,
   pageQuery,
   textField,
+  timeField,
   wholeNumberField,
 } from './fields.js';
 import { rideSchema } from './requests.js';
@@ -34,7 +35,7 @@ export const historyQuery = pageQuery
 export const readPositionSchema = z.object({ seq: seqField });
 
 export const ridePlanSchema = rideSchema.extend({
-  time: blankable(z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Give the time as HH:mm.')),
+  time: z.preprocess((time) => time || null, timeField.nullable()).default(null),
   meetPoint: blankable(lineField('The meeting point', { max: LIMITS.meetPoint })),
 });
 

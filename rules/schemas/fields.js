@@ -82,8 +82,16 @@ export const clientIdField = z
 export const repeatable = { clientId: clientIdField.optional() };
 
 export const dayField = z.iso
-  .date({ error: 'Choose a real date, written as YYYY-MM-DD.', abort: true })
+  .date({
+    error: ({ input }) => (input ? 'Choose a real date, written as YYYY-MM-DD.' : 'Choose a day.'),
+    abort: true,
+  })
   .refine((day) => day >= '1900' && day < '3000', 'Check the year of that date.');
+
+export const timeField = z.iso.time({
+  precision: -1,
+  error: ({ input }) => (input ? 'Give the time as HH:mm.' : 'Choose a time.'),
+});
 
 export const instantField = z.iso.datetime({
   offset: true,

@@ -25,10 +25,14 @@ export async function showAvailability(world, me, { resortId = me.homeResortId }
 
 /** My free days at every resort, trip days included. */
 export async function showOwnCalendar(world, me) {
-  const { days, resortIds } = (await loadCalendars(world, [me])).get(me._id);
+  const { days, trips, resortIds } = (await loadCalendars(world, [me])).get(me._id);
   const ids = [...new Set([...resortIds, ...days.map((day) => day.resortId)])];
   const resorts = await world.catalogue.including(ids);
-  return { calendar: days, resorts: ids.map((id) => resortView(resorts.get(id))) };
+  return {
+    calendar: days,
+    trips: trips.map(({ resortId, startDate, endDate }) => ({ resortId, startDate, endDate })),
+    resorts: ids.map((id) => resortView(resorts.get(id))),
+  };
 }
 
 /** An edit without a time was made after whatever is stored, and none was made in the future. */

@@ -8,7 +8,7 @@ export const earliestToday = (now) => shiftDay(todayIn('UTC', now), -1);
 
 /**
  * Riders' calendars at all their resorts, by rider id: `days` as `{ date, slot, resortId }` in date
- * order, and `resortIds` for home and trips. Marks that the rider's tier hides are left out.
+ * order, current `trips`, and `resortIds` for home and trips. Marks that the tier hides are left out.
  */
 export async function loadCalendars(world, riders) {
   const now = world.clock.now();
@@ -37,6 +37,7 @@ export async function loadCalendars(world, riders) {
     });
     return {
       days: days.sort(byDate),
+      trips: ownTrips,
       resortIds: [rider.homeResortId, ...ownTrips.map((trip) => trip.resortId)],
     };
   }

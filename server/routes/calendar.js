@@ -38,7 +38,11 @@ export const calendarRoutes = {
   },
   'GET /me/calendar': {
     summary: 'My free days at every resort, trip days included',
-    answer: shape({ calendar, resorts: z.array(resort) }),
+    answer: shape({
+      calendar,
+      trips: z.array(shape({ resortId: id, startDate: day, endDate: day })),
+      resorts: z.array(resort),
+    }),
     run: showOwnCalendar,
   },
 };

@@ -81,8 +81,9 @@ export async function seedSamples(world, onProgress) {
   if (!done.riders) {
     onProgress(`Adding ${SAMPLE_RIDERS.length} sample riders`);
     await Promise.all(SAMPLE_RIDERS.map((sample) => addRider(world, sample)));
-    await unlessRefused(addStories(world, resorts, todayAt));
+    // Recorded first: after an interruption, half the stories are better than a start that fails.
     await record({ riders: true });
+    await addStories(world, resorts, todayAt);
   }
 
   const behind = resorts.filter((resort) => done[resort.id] !== todayAt(resort));

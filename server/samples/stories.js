@@ -75,7 +75,8 @@ export async function addResortLife(world, resort, locals, places) {
     ...ROOM_TALK,
     'Cheap lift passes, ask me how!',
   ]);
-  await fileReport(world, talkers[0], {
+  const reporter = await world.db.User.findById(talkers[0]._id);
+  await fileReport(world, reporter, {
     targetType: 'message',
     targetId: advert.id,
     reason: 'spam',

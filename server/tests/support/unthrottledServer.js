@@ -1,0 +1,31 @@
+import pino from 'pino';
+
+import { RATES } from '../../../rules/index.js';
+import { localSettings } from '../../commands/settings.js';
+import { createServer } from '../../createServer.js';
+import { openDatabase } from '../../services/database.js';
+import { createLog } from '../../services/log.js';
+import { serveParent } from './forkedServer.js';
+
+const {
+  dataDir,
+  uri,
+  relay = false,
+  port = 0,
+  logPath = '/dev/null',
+} = JSON.parse(process.argv[2]);
+
+const server = await createServer({
+  settings: localSettings({}),
+  database: { ...(await openDatabase({ dataDir, uri })), shared: relay },
+  log: createLog('info', pino.destination({ dest: logPath, sync: false, minLength: 4096 })),
+  rates: Object.fromEntries(
+    Object.entries(RATES).map(([name, rate]) => [name, { ...rate, max: Infinity }]),
+  ),
+});
+
+serveParent(await server.listen(port, '127.0.0.1'), async ({ collect }) => {
+  await server.world.background.settled();
+  if (collect) globalThis.gc();
+  return { cpu: process.cpuUsage(), memory: process.memoryUsage() };
+});
