@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Keeps the control that has the keyboard's focus clear of the floating tab bar. */
+      main div {
+        scroll-padding-bottom: 100px;
+      }
     </style>
   </head>
   <body>
