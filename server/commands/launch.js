@@ -1,8 +1,21 @@
+import { SECOND } from '../../rules/index.js';
 import { createServer } from '../createServer.js';
 import { openDatabase } from '../services/database.js';
 import { createLog } from '../services/log.js';
 import { StartupError } from '../services/startupError.js';
 import { dataFolderOf } from './settings.js';
+
+const SHUTDOWN_MS = 25 * SECOND;
+
+function explain(error, port) {
+  if (error.code === 'EADDRINUSE') {
+    return new StartupError(`Port ${port} is in use. Choose another with --port.`);
+  }
+  if (['listen', 'getaddrinfo'].includes(error.syscall)) {
+    return new StartupError(`Cannot listen there (${error.message}). Check --port and HOST.`);
+  }
+  return error;
+}
 
 /** Starts the database and the server, and stops both in order on a signal. Returns the port. */
 export async function launch({ settings, mailer, data, port, onProgress, beforeListening }) {
@@ -14,7 +27,11 @@ export async function launch({ settings, mailer, data, port, onProgress, beforeL
 
   const stop = () => (stopping ??= Promise.resolve(server?.close()).finally(database.close));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => stop().then(() => process.exit(0)));
+    process.on(signal, () => {
+      // With the database out of reach, work under way might never finish.
+      setTimeout(() => process.exit(1), SHUTDOWN_MS);
+      stop().then(() => process.exit(0));
+    });
   }
   database.lost?.then(() => {
     if (stopping) return;
@@ -28,7 +45,6 @@ export async function launch({ settings, mailer, data, port, onProgress, beforeL
     return { log, dataDir, port: await server.listen(port, settings.host) };
   } catch (error) {
     await stop();
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${port} is in use. Choose another with --port.`);
+    throw explain(error, port);
   }
 }

@@ -1,3 +1,4 @@
+import { embeddedUriFor } from '../services/embeddedMongo.js';
 import { createSmtpMailer } from '../services/mailer.js';
 import { launch } from './launch.js';
 import { serveSettings } from './settings.js';
@@ -5,8 +6,17 @@ import { serveSettings } from './settings.js';
 export async function runServe(options) {
   const settings = serveSettings(process.env);
   const mailer = createSmtpMailer({ smtpUrl: settings.smtpUrl, from: settings.mailFrom });
-  const { log, port } = await launch({ ...options, settings, mailer, onProgress: console.error });
+  const { log, port, dataDir } = await launch({
+    ...options,
+    settings,
+    mailer,
+    onProgress: console.error,
+  });
 
   if (settings.moderatorEmails.length === 0) log.warn('nobody reads reports: set MODERATOR_EMAILS');
-  log.info({ port, publicUrl: settings.publicUrl }, 'listening');
+  if (settings.publicUrl.startsWith('https:') && settings.trustProxy === undefined) {
+    log.warn("all riders share the proxy's allowance of sign-in codes: set TRUST_PROXY");
+  }
+  const database = settings.mongodbUri ? 'MONGODB_URI' : embeddedUriFor(dataDir);
+  log.info({ port, publicUrl: settings.publicUrl, database }, 'listening');
 }

@@ -1,12 +1,15 @@
 import { join, resolve } from 'node:path';
 
 import envPaths from 'env-paths';
+import express from 'express';
 import { z } from 'zod';
 
 import { StartupError } from '../services/startupError.js';
 
 export const dataFolderOf = (mode, given) =>
   resolve(given ?? join(envPaths('ski-buddy', { suffix: '' }).data, mode));
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 const saying = (error) => ({ error });
 const webAddress = (error) => z.url({ protocol: /^https?$/, error });
@@ -27,7 +30,7 @@ const OPTIONAL = z
     CONTACT_EMAIL: address,
     TERMS_URL: webAddress('must be a web address'),
     PRIVACY_URL: webAddress('must be a web address'),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']),
+    LOG_LEVEL: z.enum(LOG_LEVELS, saying(`must be one of ${LOG_LEVELS.join(', ')}`)),
     APPLE_CLIENT_ID: z.string(),
     APPLE_TEAM_ID: z.string(),
     APPLE_KEY_ID: z.string(),
@@ -35,17 +38,26 @@ const OPTIONAL = z
   })
   .partial();
 
+/** "true" is not among these: it would let any caller claim any address. */
+function namesProxies(value) {
+  try {
+    return Boolean(express().set('trust proxy', value));
+  } catch {
+    return false;
+  }
+}
+
 const SERVE = OPTIONAL.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@host' }),
   MAIL_FROM: z
     .string(saying('must be the sender, like "Ski Buddy <hello@example.com>"'))
-    .includes('@', 'must hold an e-mail address'),
+    .regex(/\S@\S/, 'must hold an e-mail address'),
   PUBLIC_URL: webAddress('must be the address that riders use, like https://example.com'),
   HOST: z.string().optional(),
   TRUST_PROXY: z
     .string()
-    .refine((value) => value !== 'true', 'must be a count of proxies, or their addresses')
     .transform((value) => (value === 'false' ? false : /^\d+$/.test(value) ? Number(value) : value))
+    .refine(namesProxies, 'must be a count of proxies, or their addresses')
     .optional(),
 });
 

@@ -3,7 +3,8 @@ import { MongoDBStorage, Umzug } from 'umzug';
 import { StartupError } from '../services/startupError.js';
 import * as deployment from './001-deployment.js';
 
-// Each works on the driver's collections, never on the models, which will have moved on.
+// Each works on the driver's collections, never on the models, which will have moved on. Each is
+// safe to run twice, since one can be cut short, and two processes can start together.
 const MIGRATIONS = { '001-deployment': deployment };
 
 /** Brings the database up to this version, and refuses one that is ahead of it. */
@@ -34,4 +35,12 @@ export async function claimDeployment({ db }, mode) {
     );
   }
   return claimed;
+}
+
+/** Migrates a database of this mode, and returns its `secret`. One of the other mode is not touched. */
+export async function openDeployment(connection, mode) {
+  const deployments = connection.db.collection('deployment');
+  if (await deployments.findOne()) await claimDeployment(connection, mode);
+  await migrate(connection);
+  return claimDeployment(connection, mode);
 }

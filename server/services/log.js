@@ -1,13 +1,17 @@
+import { mongo } from 'mongoose';
 import pino from 'pino';
 
-export const isDatabaseError = (error) => /^Mongo/.test(error.name);
+export const isDatabaseError = (error) =>
+  error instanceof mongo.MongoError || error.name.startsWith('Mongoose');
 
-// Database and validation errors quote the values involved, which may be a rider's words.
-const quotesValues = (error) => isDatabaseError(error) || /^(Validation|Cast)/.test(error.name);
+// These quote the values involved, which may be a rider's words, address or code.
+const quotesValues = (error) =>
+  isDatabaseError(error) || /^(Validation|Cast)/.test(error.name) || 'response' in error;
 
 const describeError = (error) => ({
   name: error.name,
   code: error.codeName ?? error.code,
+  mailStatus: error.responseCode,
   message: quotesValues(error) ? undefined : error.message,
   stack: error.stack?.match(/^ {4}at .*$/gm)?.join('\n'),
 });
