@@ -20,6 +20,7 @@ import './messages';
 import './news';
 
 // Nearby
+import './events';
 
 // Notices
 import './notices';

@@ -1,4 +1,27 @@
-import { requestForegroundPermissionsAsync } from 'expo-location';
+import { SECOND, snapToCell } from '@ski-buddy/rules';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+const ROUGH_AND_QUIET = {
+  accuracy: Accuracy.Balanced,
+  // Android would otherwise ask to turn on better accuracy at every reading.
+  mayShowUserSettingsDialog: false,
+  // A browser would otherwise answer with its first reading for ever.
+  maximumAge: 10 * SECOND,
+};
 
 /** Shows the system's question if it has not been answered yet. Resolves to whether it is allowed. */
 export const askForLocation = async () => (await requestForegroundPermissionsAsync()).granted;
+
+/** 'granted', 'denied' or 'undetermined'. It never asks. */
+export const readLocationPermission = async () => (await getForegroundPermissionsAsync()).status;
+
+/** The centre of the grid cell that the phone is in. The true position goes no further than this. */
+export async function readCell() {
+  const { coords } = await getCurrentPositionAsync(ROUGH_AND_QUIET);
+  return snapToCell({ lat: coords.latitude, lng: coords.longitude });
+}

@@ -1,12 +1,14 @@
 import { Stack } from 'expo-router';
 
 import { useLapse } from '../../hooks/useLapse';
+import { useLocationSharing } from '../../hooks/useLocation';
 import { useMe } from '../../hooks/useMe';
 import { useStackOptions } from './useStackOptions';
 
 /** Hooks that run for as long as a rider is signed in belong here. */
 function RiderStack() {
   useLapse();
+  useLocationSharing();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />

@@ -1,0 +1,21 @@
+import { Badge, Row } from '..';
+import { isOn } from './eventFacts';
+
+const STATES = {
+  open: { label: 'Open', icon: 'door-open', tone: 'neutral' },
+  full: { label: 'Full', icon: 'account-group', tone: 'caution' },
+  cancelled: { label: 'Cancelled', icon: 'cancel', tone: 'alarm' },
+  past: { label: 'Past', icon: 'history', tone: 'neutral' },
+};
+
+export function EventBadges({ event, myId }) {
+  return (
+    <Row wrap>
+      <Badge {...STATES[event.state]} />
+      {event.womenOnly && <Badge label="Women only" icon="gender-female" tone="pro" />}
+      {event.joined && isOn(event) && (
+        <Badge label={event.hostId === myId ? 'Hosting' : 'Going'} icon="check" tone="good" />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme';
+import { clockTime, dayNumber, shortDay, shortWeekday } from '../../utils/dates';
+import { dotted } from '../../utils/words';
+import { Card, Column, Row, Words } from '..';
+import { EventBadges } from './EventBadges';
+import { seatsOf, startOf } from './eventFacts';
+
+export function EventCard({ event, myId }) {
+  const styles = useStyles();
+  const { date, time } = startOf(event);
+  return (
+    <Card variant="snug" onPress={() => router.push(`/events/${event.id}`)}>
+      <Row gap="md">
+        <View aria-hidden style={styles.leaf}>
+          <Words variant="caption" color="actionInk" maxScale={1.2}>
+            {shortWeekday(date)}
+          </Words>
+          <Words variant="heading" color="actionInk" maxScale={1.2}>
+            {dayNumber(date)}
+          </Words>
+        </View>
+        <Column grow>
+          <Words variant="subheading">{event.title}</Words>
+          <Words variant="small" color="inkSoft">
+            {dotted(shortDay(date), clockTime(time))}
+          </Words>
+          <Words variant="small" color="inkSoft">
+            {dotted(event.resort.name, seatsOf(event))}
+          </Words>
+        </Column>
+      </Row>
+      <EventBadges event={event} myId={myId} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, corners }) => ({
+  leaf: {
+    width: 56,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.lg,
+    backgroundColor: colors.actionWash,
+  },
+}));

@@ -1,0 +1,11 @@
+import { wallClockIn } from '@ski-buddy/rules';
+
+/** The `{ date, time }` that clocks at the resort show when the event starts. */
+export const startOf = ({ resort, startsAt }) => wallClockIn(resort.timeZone, new Date(startsAt));
+
+export const isOn = ({ state }) => state === 'open' || state === 'full';
+
+/** Undefined where the host is withheld, as for a man looking at a women-only event. */
+export const hostOf = ({ attendees, hostId }) => attendees.find(({ id }) => id === hostId);
+
+export const seatsOf = ({ going, capacity }) => `${going} of ${capacity} going`;

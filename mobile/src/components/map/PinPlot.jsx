@@ -1,0 +1,101 @@
+import { View } from 'react-native';
+
+import { createStyles, sizes } from '../../theme';
+import { roughDistance } from '../../utils/distance';
+import { counted } from '../../utils/words';
+import { Avatar, CountDot, Icon, Tappable, Words } from '..';
+import { layOutPlot } from './plotLayout';
+
+const RADIUS = 116;
+const SPOT = sizes.target;
+const FIELD = 2 * RADIUS + SPOT;
+
+const around = (x, y, size) => ({
+  position: 'absolute',
+  left: x + (FIELD - size) / 2,
+  top: y + (FIELD - size) / 2,
+  width: size,
+  height: size,
+});
+
+function Ring({ metres, radius }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[around(0, 0, 2 * radius), styles.ring]}>
+      <Words variant="caption" color="inkSoft" maxScale={1} style={styles.range}>
+        {roughDistance(metres)}
+      </Words>
+    </View>
+  );
+}
+
+function Spot({ x, y, pins, onPress }) {
+  const styles = useStyles();
+  const shared = pins.length > 1;
+  return (
+    <Tappable
+      aria-label={`Pin of ${shared ? counted(pins.length, 'rider') : pins[0].displayName}`}
+      onPress={() => onPress(pins)}
+      style={[around(x, y, SPOT), styles.spot]}
+    >
+      <Avatar photo={pins[0].photos[0]} size={SPOT - 8} style={styles.photo} />
+      {shared && <CountDot count={pins.length} style={styles.count} />}
+    </Tappable>
+  );
+}
+
+/** The pins by direction and distance from `origin`, for wherever no map can be drawn. */
+export function PinPlot({ origin, pins, onPick }) {
+  const styles = useStyles();
+  const { rings, spots } = layOutPlot({ origin, pins, radius: RADIUS, spotSize: SPOT });
+  return (
+    <View style={styles.plot}>
+      <View style={styles.field}>
+        <View style={styles.meridian} />
+        <View style={styles.parallel} />
+        {rings.map((ring) => (
+          <Ring key={ring.metres} {...ring} />
+        ))}
+        <View style={[around(0, 0, 14), styles.origin]} />
+        {spots.map((spot) => (
+          <Spot key={spot.pins[0].id} {...spot} onPress={onPick} />
+        ))}
+      </View>
+      <View aria-hidden style={styles.north}>
+        <Icon name="navigation" size={16} color="inkSoft" />
+        <Words variant="caption" color="inkSoft" maxScale={1}>
+          N
+        </Words>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, corners, shadows, space }) => {
+  const axis = { position: 'absolute', backgroundColor: colors.hairline };
+  return {
+    plot: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.well },
+    field: { width: FIELD, height: FIELD, alignItems: 'center', justifyContent: 'center' },
+    meridian: { ...axis, width: 1, height: 2 * RADIUS },
+    parallel: { ...axis, width: 2 * RADIUS, height: 1 },
+    ring: {
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      borderRadius: corners.pill,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.outline,
+    },
+    range: { marginBottom: -space.sm, paddingHorizontal: space.xs, backgroundColor: colors.well },
+    origin: {
+      borderRadius: corners.pill,
+      borderWidth: 2,
+      borderColor: colors.panel,
+      backgroundColor: colors.brandInk,
+    },
+    spot: { alignItems: 'center', justifyContent: 'center' },
+    photo: { borderWidth: 2, borderColor: colors.panel, ...shadows.card },
+    count: { position: 'absolute', top: 0, right: -2 },
+    north: { position: 'absolute', top: space.md, right: space.lg, alignItems: 'center' },
+  };
+});

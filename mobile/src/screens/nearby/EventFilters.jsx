@@ -1,0 +1,61 @@
+import { windowFrom } from '@ski-buddy/rules';
+import { useState } from 'react';
+
+import { Chip, ChipGroup, ResortSheet, Row, Sheet } from '../../components';
+import { useMe } from '../../hooks/useMe';
+import { useResortFinder } from '../../hooks/useResortFinder';
+import { useToday } from '../../hooks/useToday';
+import { relativeDay } from '../../utils/dates';
+
+const ANY_DAY = { value: null, label: 'Any day' };
+
+/** Chips for `{ resort, date, mine }`. With `mine`, the resort and the day do not apply. */
+export function EventFilters({ filters: { resort, date, mine }, onChange }) {
+  const { homeResort } = useMe();
+  const finder = useResortFinder();
+  const [choosing, setChoosing] = useState(null);
+  const today = useToday(resort);
+  const days = windowFrom(today).map((day) => ({ value: day, label: relativeDay(day, today) }));
+  const opener = { variant: 'band', endIcon: 'chevron-down', 'aria-haspopup': 'dialog' };
+
+  function handlePick(change) {
+    setChoosing(null);
+    onChange({ resort, date, mine, ...change });
+  }
+
+  return (
+    <Row wrap>
+      {!mine && <Chip {...opener} label={resort.name} onPress={() => setChoosing('resort')} />}
+      {!mine && (
+        <Chip
+          {...opener}
+          label={date ? relativeDay(date, today) : ANY_DAY.label}
+          onPress={() => setChoosing('day')}
+        />
+      )}
+      <Chip
+        variant="band"
+        role="checkbox"
+        label="Mine"
+        selected={mine}
+        onPress={() => handlePick({ mine: !mine })}
+      />
+      <ResortSheet
+        open={choosing === 'resort'}
+        finder={finder}
+        value={resort.id}
+        suggested={[{ resort: homeResort, why: 'Home', icon: 'home-outline' }]}
+        onPick={(picked) => handlePick({ resort: picked })}
+        onClose={() => setChoosing(null)}
+      />
+      <Sheet open={choosing === 'day'} title="Choose a day" onClose={() => setChoosing(null)}>
+        <ChipGroup
+          label="Day"
+          options={[ANY_DAY, ...days]}
+          value={date}
+          onChange={(day) => handlePick({ date: day })}
+        />
+      </Sheet>
+    </Row>
+  );
+}

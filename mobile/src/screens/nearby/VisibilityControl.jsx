@@ -1,0 +1,74 @@
+import { CELL_METRES } from '@ski-buddy/rules';
+import { useState } from 'react';
+
+import { ChipGroup, Column, SearchSheet, showToast, whereIs, Words } from '../../components';
+import { optionsOf, VISIBILITY_LABELS } from '../../config/labels';
+import { useOnline } from '../../context/online';
+import { allowLocation, useLocationPermission } from '../../hooks/useLocation';
+import { usePlaceFinder } from '../../hooks/useMap';
+import { useChangeMe, useMe } from '../../hooks/useMe';
+
+const LOCATION_OFF =
+  'Location is off for Ski Buddy. To go live, allow it in your phone’s settings.';
+
+const placeOption = (place) => ({
+  value: place.id,
+  label: place.name,
+  detail: whereIs(place),
+  icon: 'map-marker-outline',
+});
+
+function whatOthersSee({ visibility, fixedPlace }, { online, permission }) {
+  if (visibility === 'hidden') return 'You are not on the map. Riders still see you in Find.';
+  if (visibility === 'fixed') return `Your pin is at ${fixedPlace.name}, wherever you are.`;
+  if (!online) return 'Sharing is paused while you are offline.';
+  if (permission === 'undetermined') return 'Sharing is paused. Tap Live to allow location.';
+  return `Your pin is blurred by about ${CELL_METRES} m, and moves only while the app is open.`;
+}
+
+/** Live, fixed spot or hidden. What it shows is always what the server has confirmed. */
+export function VisibilityControl() {
+  const me = useMe();
+  const online = useOnline();
+  const permission = useLocationPermission();
+  const [choosing, setChoosing] = useState(false);
+  const finder = usePlaceFinder(choosing);
+  const { mutate: changeMe, isPending } = useChangeMe();
+  const denied = permission === 'denied';
+  const options = optionsOf(VISIBILITY_LABELS).map((option) => ({
+    ...option,
+    disabled: denied && option.value === 'live',
+  }));
+
+  async function handleChange(visibility) {
+    if (visibility === 'fixed') setChoosing(true);
+    else if (visibility === 'hidden' || (await allowLocation())) changeMe({ visibility });
+    else showToast({ message: LOCATION_OFF, tone: 'caution' });
+  }
+
+  return (
+    <Column gap="sm">
+      <Words variant="label">Show me on the map</Words>
+      <ChipGroup
+        label="Show me on the map"
+        options={options}
+        value={me.visibility}
+        onChange={handleChange}
+      />
+      <Words role="status" variant="small" color="inkSoft">
+        {isPending ? 'Saving…' : whatOthersSee(me, { online, permission })}
+        {denied && ` ${LOCATION_OFF}`}
+      </Words>
+      <SearchSheet
+        open={choosing}
+        title="Choose your fixed spot"
+        searchLabel="Search towns and resorts"
+        {...finder}
+        options={finder.query.data?.items.map(placeOption) ?? []}
+        value={me.fixedPlaceId}
+        onChange={(fixedPlaceId) => changeMe({ visibility: 'fixed', fixedPlaceId })}
+        onClose={() => setChoosing(false)}
+      />
+    </Column>
+  );
+}

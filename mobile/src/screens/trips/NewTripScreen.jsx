@@ -1,0 +1,5 @@
+import { TripEditor } from './TripEditor';
+
+export default function NewTripScreen() {
+  return <TripEditor />;
+}

@@ -1,0 +1,86 @@
+import { LIMITS, shiftDay, tripSchema } from '@ski-buddy/rules';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+
+import { ownCalendarQuery } from '../../api/marks';
+import {
+  Button,
+  Callout,
+  Card,
+  DayField,
+  goBack,
+  PushedScreen,
+  ResortField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '../../components';
+import { useMe } from '../../hooks/useMe';
+import { useResortFinder } from '../../hooks/useResortFinder';
+import { useResort } from '../../hooks/useResorts';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
+import { useToday } from '../../hooks/useToday';
+import { useSaveTrip } from '../../hooks/useTrips';
+import { offerToClearMarks } from './offerToClearMarks';
+
+const BLANK = { resortId: null, startDate: null, endDate: null };
+
+/** Edits `trip`, or without one plans a new trip. */
+export function TripEditor({ trip }) {
+  const { homeResort } = useMe();
+  const [clientId] = useState(() => randomUUID());
+  const form = useSchemaForm(tripSchema, trip ?? BLANK);
+  const { control } = form;
+  const [resortId, startDate] = useWatch({ control, name: ['resortId', 'startDate'] });
+  const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
+  const finder = useResortFinder();
+  const today = useToday(useResort(resortId) ?? homeResort);
+  const ownCalendar = useScreenQuery(ownCalendarQuery).data;
+  const save = useSaveTrip({
+    form,
+    async onSuccess(saved) {
+      if (ownCalendar) await offerToClearMarks(saved, ownCalendar);
+      allowLeaving();
+      if (trip) goBack(`/trips/${saved.id}`);
+      else router.replace(`/trips/${saved.id}`);
+    },
+  });
+  const handleSave = form.handleSubmit((fields) =>
+    save.mutate({ ...fields, ...(trip ? { id: trip.id } : { clientId }) }),
+  );
+
+  return (
+    <PushedScreen
+      title={trip ? 'Edit trip' : 'New trip'}
+      backTo="/trips"
+      footer={<Button label="Save trip" busy={save.isPending} onPress={handleSave} />}
+    >
+      <Card>
+        <ResortField
+          control={control}
+          name="resortId"
+          label="Resort"
+          finder={finder}
+          resort={trip?.resort}
+        />
+        <DayField
+          control={control}
+          name="startDate"
+          label="First day"
+          min={trip?.status === 'active' ? trip.startDate : today}
+          max={shiftDay(today, LIMITS.daysAhead)}
+        />
+        <DayField
+          control={control}
+          name="endDate"
+          label="Last day"
+          min={startDate > today ? startDate : today}
+        />
+      </Card>
+      <Callout icon="eye-outline">
+        Riders at the resort will see you as visiting, and free all day, on these dates.
+      </Callout>
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { EmptyState, PushedScreen, QueryState, Section, whereIs } from '../../components';
+import { RiderRow } from '../../components/nearby/RiderRow';
+import { NextStep } from '../../components/requests/NextStep';
+import { useNextSteps } from '../../hooks/useNextSteps';
+import { useSafety } from '../../hooks/useSafety';
+import { useTrip, useTripCompany } from '../../hooks/useTrips';
+import { dayRange } from '../../utils/dates';
+import { TripSummary } from './TripSummary';
+
+const NO_COMPANY = (
+  <EmptyState
+    icon="account-search-outline"
+    title="No other trips overlap yet"
+    message="Locals mark their free days two weeks ahead. Look in Find nearer the time."
+  />
+);
+
+export default function TripScreen() {
+  const { id } = useLocalSearchParams();
+  const query = useTrip(id);
+  const company = useTripCompany(id);
+  const steps = useNextSteps();
+  const safety = useSafety();
+  const trip = query.data;
+
+  function renderRider(rider) {
+    const ride = { resortId: trip.resortId, date: rider.startDate };
+    return (
+      <RiderRow
+        rider={rider}
+        detail={`With you ${dayRange(rider.startDate, rider.endDate)}`}
+        icon="calendar-check-outline"
+        about={ride}
+        safety={safety}
+      >
+        <NextStep compact rider={rider} ride={ride} steps={steps} />
+      </RiderRow>
+    );
+  }
+
+  return (
+    <PushedScreen
+      title="Trip"
+      subtitle={trip && whereIs(trip.resort)}
+      backTo="/trips"
+      list={trip && { query: company, renderItem: renderRider, empty: NO_COMPANY }}
+    >
+      <QueryState query={query}>{() => <TripSummary trip={trip} />}</QueryState>
+      {trip && <Section title="Also visiting" hint="Riders whose trips there overlap yours" />}
+    </PushedScreen>
+  );
+}
