@@ -16,7 +16,7 @@ function remember(resort) {
 
 /**
  * What a resort picker offers first (home, trips, marked and recent resorts), and the `resort`
- * with this id. Those on offer are stored whole, so they can be picked offline.
+ * with this id, or else the home resort. Those on offer are stored whole, so they can be picked offline.
  */
 export function useResortChoices(resortId) {
   const { homeResort } = useMe();
@@ -34,5 +34,5 @@ export function useResortChoices(resortId) {
   const known = suggested.find(({ resort }) => resort.id === resortId)?.resort;
   const fetched = useResort(known ? undefined : resortId);
 
-  return { resort: known ?? fetched, suggested, finder: useResortFinder(), remember };
+  return { resort: known ?? fetched ?? homeResort, suggested, finder: useResortFinder(), remember };
 }

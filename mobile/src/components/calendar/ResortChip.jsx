@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Chip, ResortSheet } from '..';
 
-/** The band's resort picker, with `choices` from useResortChoices. */
-export function ResortChip({ resort, choices, locked, onLocked, onPick }) {
+/** A resort picker, with `choices` from useResortChoices. */
+export function ResortChip({ resort, choices, variant = 'band', locked, onLocked, onPick }) {
   const [open, setOpen] = useState(false);
 
   function handlePick(picked) {
@@ -14,7 +14,7 @@ export function ResortChip({ resort, choices, locked, onLocked, onPick }) {
   return (
     <>
       <Chip
-        variant="band"
+        variant={variant}
         icon="image-filter-hdr"
         endIcon="chevron-down"
         label={resort.name}

@@ -18,7 +18,7 @@ export default function CalendarScreen() {
   const { anyResort } = usePerks();
   const { resortId } = useLocalSearchParams();
   const choices = useResortChoices(resortId);
-  const resort = (anyResort && choices.resort) || homeResort;
+  const resort = anyResort ? choices.resort : homeResort;
   const own = useOwnCalendar();
   const company = useCompany(resort.id);
   const today = useToday(resort, company.data?.today);

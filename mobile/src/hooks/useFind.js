@@ -1,0 +1,53 @@
+import { FREE_FILTERS } from '@ski-buddy/rules';
+import { useEffect } from 'react';
+
+import { createAccountStore } from '../api/accountStorage';
+import { http } from '../api/http';
+import { invalidate } from '../api/queryClient';
+import { usePerks } from './useMe';
+import { usePagedList, useScreenQuery } from './useScreenQuery';
+
+const useSavedFilters = createAccountStore('find-filters', { filters: {} });
+
+const freeOnes = (filters) =>
+  Object.fromEntries(Object.entries(filters).filter(([name]) => FREE_FILTERS.includes(name)));
+
+/** The `saved` filters, and the `active` ones. Paid filters rest while lapsed, and come back. */
+export function useFilters() {
+  const { allFilters } = usePerks();
+  const saved = useSavedFilters((state) => state.filters);
+  const allowedOf = (filters) => (allFilters ? filters : freeOnes(filters));
+  return {
+    saved,
+    active: allowedOf(saved),
+    locked: !allFilters,
+    allowedOf,
+    save: (filters) => useSavedFilters.setState({ filters }),
+  };
+}
+
+/** The riders of one day. `search` holds the resortId, the date and the filters. */
+export function useRidersFree(search) {
+  const riders = usePagedList({
+    queryKey: ['find', 'riders', search],
+    path: '/find',
+    params: search,
+  });
+
+  // The server saw the lapse before this phone did.
+  const lapsed = riders.error?.code === 'limit_filters';
+  useEffect(() => {
+    if (lapsed) invalidate(['me']);
+  }, [lapsed]);
+
+  return riders;
+}
+
+/** The closest other resorts that have riders for this search. */
+export function useNearbyResorts(search) {
+  const { data } = useScreenQuery({
+    queryKey: ['find', 'nearby', search],
+    queryFn: ({ signal }) => http.get('/find/nearby', { params: search, signal }),
+  });
+  return data?.items ?? [];
+}

@@ -1,0 +1,114 @@
+import { filtersInUse, fortnightOf, usesPaidFilters, windowFrom } from '@ski-buddy/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { Callout, Chip, Row, TabScreen } from '../../components';
+import { ResortChip } from '../../components/calendar/ResortChip';
+import { ResortDayNote } from '../../components/calendar/ResortDayNote';
+import { DateStrip } from '../../components/find/DateStrip';
+import { RiderCard } from '../../components/find/RiderCard';
+import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
+import { useFilters, useRidersFree } from '../../hooks/useFind';
+import { useNextSteps } from '../../hooks/useNextSteps';
+import { useResortChoices } from '../../hooks/useResortChoices';
+import { useSafety } from '../../hooks/useSafety';
+import { useToday } from '../../hooks/useToday';
+import { FilterSheet } from './FilterSheet';
+import { NobodyFree } from './NobodyFree';
+
+export default function FindScreen() {
+  const params = useLocalSearchParams();
+  const [filtering, setFiltering] = useState(false);
+  const choices = useResortChoices(params.resortId);
+  const filters = useFilters();
+  const steps = useNextSteps();
+  const safety = useSafety();
+
+  const { resort } = choices;
+  const company = useCompany(resort.id, filters.active);
+  const today = useToday(resort, company.data?.today);
+  const dates = windowFrom(today);
+  const ride = { resortId: resort.id, date: dates.includes(params.date) ? params.date : today };
+  const search = { ...ride, ...filters.active };
+  const riders = useRidersFree(search);
+
+  const myDays = useOwnCalendar().data?.calendar.filter((day) => day.resortId === resort.id);
+  const myFortnight = fortnightOf(myDays ?? [], riders.firstPage?.today ?? today);
+  const filterCount = filtersInUse(filters.active).length;
+
+  const showDate = (date) => router.setParams({ date });
+  const showResort = ({ id }) => router.setParams({ resortId: id });
+  const openCalendar = () =>
+    router.navigate({ pathname: '/calendar', params: { resortId: resort.id } });
+
+  const band = (
+    <>
+      <Row wrap>
+        <ResortChip resort={resort} choices={choices} onPick={showResort} />
+        <Chip
+          variant="band"
+          icon="tune-variant"
+          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+          aria-haspopup="dialog"
+          onPress={() => setFiltering(true)}
+        />
+      </Row>
+      <DateStrip dates={dates} value={ride.date} company={company.data} onChange={showDate} />
+      <ResortDayNote resort={resort} />
+    </>
+  );
+
+  const list = {
+    query: { ...riders, refetch: () => Promise.all([riders.refetch(), company.refetch()]) },
+    renderItem: (rider) => (
+      <RiderCard
+        rider={rider}
+        ride={ride}
+        myFortnight={myFortnight}
+        steps={steps}
+        safety={safety}
+        onOpen={() => router.push({ pathname: '/riders/[id]', params: { id: rider.id, ...ride } })}
+      />
+    ),
+    empty: (
+      <NobodyFree
+        search={search}
+        company={company.data}
+        today={today}
+        onAddDays={openCalendar}
+        onClearFilters={() => filters.save({})}
+        onPickDate={showDate}
+        onPickResort={(picked) => {
+          choices.remember(picked);
+          showResort(picked);
+        }}
+      />
+    ),
+  };
+
+  return (
+    <>
+      <TabScreen title="Find riders" band={band} list={list}>
+        {filters.locked && usesPaidFilters(filters.saved) ? (
+          <Callout
+            tone="pro"
+            icon="lock"
+            title="Your Pro filters are off"
+            action={{ label: 'Forget them', onPress: () => filters.save(filters.active) }}
+          >
+            They come back if you renew.
+          </Callout>
+        ) : null}
+      </TabScreen>
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          choices={choices}
+          date={ride.date}
+          onPickResort={showResort}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </>
+  );
+}
