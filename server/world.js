@@ -6,7 +6,7 @@ import { createAlerts } from './controllers/alerts.js';
 import { createDelivery } from './controllers/delivery.js';
 import { createRosters } from './controllers/rosters.js';
 import { createSessionLookup } from './controllers/sessions.js';
-import { claimDeployment, migrate } from './migrations/index.js';
+import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
 import { openModels } from './models/index.js';
 import { createApple } from './services/apple.js';
@@ -16,8 +16,7 @@ import { createPhotoFiles } from './services/photoFiles.js';
 
 /** Brings a database up to date, and returns its models and its secret. */
 export async function prepareDatabase(connection, mode) {
-  await migrate(connection);
-  const { secret } = await claimDeployment(connection, mode);
+  const { secret } = await openDeployment(connection, mode);
   const db = await openModels(connection);
   await seedResorts(db);
   return { db, secret };

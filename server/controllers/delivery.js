@@ -1,4 +1,4 @@
-import { Refusal, spendRate } from '../../rules/index.js';
+import { Refusal, SECOND, spendRate } from '../../rules/index.js';
 import { messageIdOf } from '../models/chat.js';
 import { byId } from '../models/record.js';
 import { inBatches } from '../services/batches.js';
@@ -6,6 +6,7 @@ import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.
 import { nameOf } from './riderViews.js';
 import { inTransaction } from './transactions.js';
 
+const RETRY_FOR_MS = SECOND;
 const SENDER_FIELDS = { status: 1, displayName: 1, hiddenIds: 1, rooms: 1, 'tallies.messages': 1 };
 
 export const messageView = ({ _id, chatId, seq, clientId, senderId, text, createdAt }, sender) => ({
@@ -48,10 +49,10 @@ function admit(tx, draft, { senders, chats, stored, fresh }) {
   return view;
 }
 
+const idsOf = (messages, field) => [...new Set(messages.map((message) => message[field]))];
 const setOn = (_id, $set) => ({ updateOne: { filter: { _id }, update: { $set } } });
 
 async function storeAll(tx, drafts) {
-  const idsOf = (messages, field) => [...new Set(messages.map((message) => message[field]))];
   const load = async (model, field, fields) =>
     byId(await model.find({ _id: { $in: idsOf(drafts, field) } }, fields));
   const senders = await load(tx.db.User, 'senderId', SENDER_FIELDS);
@@ -85,9 +86,26 @@ async function storeAll(tx, drafts) {
   return results;
 }
 
-/** Stores and delivers messages in the order they arrive. Those that arrive together share a commit. */
-export const createDelivery = (world) =>
-  inBatches((drafts) => inTransaction(world, (tx) => storeAll(tx, drafts)));
+/**
+ * Stores and delivers messages in the order they arrive. Those that arrive together share a commit.
+ * If that fails, each chat tries alone, so one that a dead process still holds stops no other.
+ */
+export function createDelivery(world) {
+  const commit = (drafts) => inTransaction(world, (tx) => storeAll(tx, drafts), RETRY_FOR_MS);
+
+  async function commitChatByChat(drafts) {
+    const results = new Map();
+    const commitChat = async (chatId) => {
+      const own = drafts.filter((draft) => draft.chatId === chatId);
+      const outcomes = await commit(own).catch((error) => own.map(() => error));
+      own.forEach((draft, index) => results.set(draft, outcomes[index]));
+    };
+    await Promise.all(idsOf(drafts, 'chatId').map(commitChat));
+    return drafts.map((draft) => results.get(draft));
+  }
+
+  return inBatches((drafts) => commit(drafts).catch(() => commitChatByChat(drafts)));
+}
 
 export function sendMessage(world, senderId, input) {
   const draft = { ...input, senderId };

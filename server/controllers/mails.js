@@ -1,7 +1,7 @@
 import { Refusal } from '../../rules/index.js';
-import { throttle } from './transactions.js';
+import { releaseThrottle, throttle } from './transactions.js';
 
-// Never the note: a stranger's words reach a rider only when she or he chooses to open them.
+// Never the note: a stranger's words reach a rider only when they choose to open them.
 const NEWS = {
   request: {
     subject: 'A rider would like to ride with you',
@@ -22,8 +22,9 @@ export async function mailIfAway(world, rider, kind, about) {
   const { mode, publicUrl } = world.settings;
   if (mode !== 'serve' || !rider.mailsOn || !rider.email) return;
   if (await world.live.isConnected(rider._id)) return;
+  const hourKey = `mail:${rider._id}`;
   try {
-    await throttle(world, `mail:${rider._id}`, world.rates.mails);
+    await throttle(world, hourKey, world.rates.mails);
   } catch (error) {
     if (error.code === 'too_soon') return;
     throw error;
@@ -32,7 +33,7 @@ export async function mailIfAway(world, rider, kind, about) {
   const { subject, line, path } = NEWS[kind];
   const key = unsubscribeKeyOf(world, rider._id);
   const unsubscribeUrl = new URL(`/unsubscribe/${rider._id}/${key}`, publicUrl);
-  await world.mailer.send({
+  const mail = {
     to: rider.email,
     subject,
     text: `${line(about.displayName)}
@@ -44,6 +45,10 @@ To stop these mails: ${unsubscribeUrl}`,
       'List-Unsubscribe': `<${unsubscribeUrl}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     },
+  };
+  await world.mailer.send(mail).catch(async (error) => {
+    await releaseThrottle(world, hourKey);
+    throw error;
   });
 }
 

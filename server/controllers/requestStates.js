@@ -27,9 +27,10 @@ export function stateSeenBy(riderId, request, now) {
 }
 
 export function announceRequest({ live, clock }, request) {
-  for (const riderId of [request.fromId, request.toId]) {
+  const { _id: id, fromId, toId, chatId } = request;
+  for (const riderId of [fromId, toId]) {
     const state = stateSeenBy(riderId, request, clock.now());
-    live.tell([riderId], 'request:update', { id: request._id, state, chatId: request.chatId });
+    live.tell([riderId], 'request:update', { id, state, fromId, chatId });
   }
 }
 

@@ -16,8 +16,8 @@ function postponed(service, effects) {
  * Runs `work` on a world of its own, `tx`, whose models are inside one transaction and whose socket
  * events and background work wait for the commit. A conflict runs `work` again from the start.
  */
-export async function inTransaction(world, work) {
-  const deadline = performance.now() + RETRY_FOR_MS;
+export async function inTransaction(world, work, retryForMs = RETRY_FOR_MS) {
+  const deadline = performance.now() + retryForMs;
   const effects = [];
 
   const result = await world.connection.getClient().withSession((session) =>
@@ -80,3 +80,5 @@ export function throttle(world, key, rate) {
   };
   return world.queues.acquire(key, () => inTransaction(world, spend));
 }
+
+export const releaseThrottle = ({ db }, key) => db.Throttle.deleteOne({ _id: key });

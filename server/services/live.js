@@ -21,5 +21,13 @@ export const createLive = (io) => ({
   leaveRoom: (riderId, chatId) => io.in(riderChannel(riderId)).socketsLeave(roomChannel(chatId)),
   dropRider: (riderId) => io.in(riderChannel(riderId)).disconnectSockets(),
   dropSession: (sessionId) => io.in(sessionChannel(sessionId)).disconnectSockets(),
-  isConnected: async (riderId) => (await io.in(riderChannel(riderId)).fetchSockets()).length > 0,
+  /** False also when a process that has just died fails to answer. */
+  isConnected: (riderId) =>
+    io
+      .in(riderChannel(riderId))
+      .fetchSockets()
+      .then(
+        (sockets) => sockets.length > 0,
+        () => false,
+      ),
 });

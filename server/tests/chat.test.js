@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { MINUTE } from '../../rules/index.js';
+import { sendMessage } from '../controllers/delivery.js';
 import { refused } from './support/client.js';
 import { allPages, connectRiders } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
@@ -172,4 +173,19 @@ test('the 61st message in a minute is told how long to wait', async () => {
 
   server.clock.advance(MINUTE);
   assert.equal((await anaPhone.say(chatId, 'Hi', '61')).seq, 61);
+});
+
+test('a chat that a dead process still holds stops no other chat', async () => {
+  const [held, free] = [await twoInAChat(), await twoInAChat()];
+  const session = await server.world.connection.startSession();
+  session.startTransaction();
+  await server.db.Chat.updateOne({ _id: held.chatId }, { $inc: { lastSeq: 1 } }, { session });
+
+  const send = ({ ana, chatId }) =>
+    sendMessage(server.world, ana.id, { chatId, clientId: 'a', text: 'Hi' });
+  const [, message] = await Promise.all([refused(send(held), 'unavailable'), send(free)]);
+  assert.equal(message.seq, 1);
+
+  await session.endSession();
+  assert.equal((await send(held)).seq, 1);
 });

@@ -21,7 +21,7 @@ test('check 3: there is no chat before an acceptance, and both riders have one a
   const [anaPhone, benPhone] = [await ana.connect(), await ben.connect()];
   const { id } = await ask(ana, ben);
 
-  assert.deepEqual(await benPhone.next('request:update'), { id, state: 'pending' });
+  assert.deepEqual(await benPhone.next('request:update'), { id, state: 'pending', fromId: ana.id });
   assert.deepEqual(await standing(ana, ben), { state: 'asked', requestId: id });
   assert.deepEqual(await standing(ben, ana), { state: 'waiting', requestId: id });
   assert.deepEqual((await ana.get('/chats')).items, []);
@@ -29,7 +29,7 @@ test('check 3: there is no chat before an acceptance, and both riders have one a
 
   const { chatId } = await ben.post(`/requests/${id}/accept`);
   const accepted = await anaPhone.next('request:update', ({ state }) => state !== 'pending');
-  assert.deepEqual(accepted, { id, state: 'accepted', chatId });
+  assert.deepEqual(accepted, { id, state: 'accepted', fromId: ana.id, chatId });
   assert.deepEqual(await ben.post(`/requests/${id}/accept`), { chatId });
   for (const [rider, other] of [
     [ana, ben],
@@ -90,7 +90,7 @@ test('a declined request and an expired one look the same to the sender', async 
   await phone.flush();
   assert.deepEqual(
     phone.received('request:update').slice(2),
-    sent.map(({ id }) => ({ id, state: 'not_accepted' })),
+    sent.map(({ id }) => ({ id, state: 'not_accepted', fromId: ana.id })),
   );
 });
 
@@ -244,7 +244,7 @@ test('a block takes a request off every list, and unblocking does not bring it b
   assert.deepEqual(await Promise.all(boxes), [[], [], []]);
   await refused(ben.post(`/requests/${id}/accept`), 'not_pending');
   await phone.flush();
-  assert.deepEqual(phone.received('request:update'), [{ id, state: 'pending' }]);
+  assert.deepEqual(phone.received('request:update'), [{ id, state: 'pending', fromId: ana.id }]);
 });
 
 test('after an ended connection the other rider waits 14 days, and a new yes reopens the same chat', async () => {
