@@ -1,4 +1,4 @@
-import { FREE_FILTERS } from '@ski-buddy/rules';
+import { FREE_FILTERS, usesPaidFilters } from '@ski-buddy/rules';
 import { useEffect } from 'react';
 
 import { createAccountStore } from '../api/accountStorage';
@@ -21,6 +21,7 @@ export function useFilters() {
     saved,
     active: allowedOf(saved),
     locked: !allFilters,
+    resting: !allFilters && usesPaidFilters(saved),
     allowedOf,
     save: (filters) => useSavedFilters.setState({ filters }),
   };

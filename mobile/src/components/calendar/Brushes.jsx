@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Column, HalfDayTile, Icon, Tappable, Words } from '..';
+import { HalfDayTile, Icon, Tappable, Words } from '..';
 import { useBrush } from '../../hooks/useMarkEditor';
 import { createStyles } from '../../theme';
 import { SLOT_CHOICES, slotWords } from './dayWords';
@@ -10,37 +10,38 @@ const OPTIONS = [
   ...SLOT_CHOICES.map(({ value, label }) => ({ label, brush: { slot: value } })),
 ];
 
-const hintFor = (brush) =>
-  brush
-    ? `Tap or drag across days to make them ${slotWords(brush.slot)}.`
-    : 'Tap a day to change it, or drag across several.';
+export function BrushHint({ editor }) {
+  const brush = useBrush(editor);
+  return (
+    <Words variant="small" color="inkSoft" centred>
+      {brush
+        ? `Tap or drag across days to make them ${slotWords(brush.slot)}.`
+        : 'Tap a day to change it, or drag across several.'}
+    </Words>
+  );
+}
 
 /** What a tap or a drag does to a day. */
 export function Brushes({ editor }) {
   const styles = useStyles();
   const chosen = useBrush(editor);
   return (
-    <Column gap="sm">
-      <View role="radiogroup" aria-label="Mark days as" style={styles.track}>
-        {OPTIONS.map(({ label, brush, icon }) => (
-          <Tappable
-            key={label}
-            role="radio"
-            aria-checked={brush === chosen}
-            onPress={() => editor.pickBrush(brush)}
-            style={[styles.option, brush === chosen && styles.chosen]}
-          >
-            {icon ? <Icon name={icon} size={24} /> : <HalfDayTile slot={brush.slot} size="small" />}
-            <Words variant="caption" color={brush === chosen ? 'ink' : 'inkSoft'} maxScale={1}>
-              {label}
-            </Words>
-          </Tappable>
-        ))}
-      </View>
-      <Words variant="small" color="inkSoft" centred>
-        {hintFor(chosen)}
-      </Words>
-    </Column>
+    <View role="radiogroup" aria-label="Mark days as" style={styles.track}>
+      {OPTIONS.map(({ label, brush, icon }) => (
+        <Tappable
+          key={label}
+          role="radio"
+          aria-checked={brush === chosen}
+          onPress={() => editor.pickBrush(brush)}
+          style={[styles.option, brush === chosen && styles.chosen]}
+        >
+          {icon ? <Icon name={icon} size={24} /> : <HalfDayTile slot={brush.slot} size="small" />}
+          <Words variant="caption" color={brush === chosen ? 'ink' : 'inkSoft'} maxScale={1}>
+            {label}
+          </Words>
+        </Tappable>
+      ))}
+    </View>
   );
 }
 

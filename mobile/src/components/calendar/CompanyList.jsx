@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { Avatar, Card, Column, Icon, Row, Tappable, Words } from '..';
-import { SLOT_ICONS, SLOT_LABELS } from '../../config/labels';
 import { createStyles, useLargeText } from '../../theme';
 import { dayAndMonth, longDay, relativeDay, shortWeekday } from '../../utils/dates';
 import { ridersFree, slotWords, spoken } from './dayWords';
@@ -13,14 +12,16 @@ function HalfDayBar({ half, riders, most }) {
   const styles = useStyles();
   return (
     <Column grow gap="xs">
-      <Row gap="xs">
-        <Icon name={SLOT_ICONS[half]} size={16} color="inkSoft" />
-        <Words variant="label" color={riders > 0 ? 'ink' : 'inkSoft'}>
-          {riders}
-        </Words>
+      <Row spread wrap gap="xs">
         <Words variant="small" color="inkSoft">
           {half.toUpperCase()}
         </Words>
+        <Row style={styles.count}>
+          <Icon name="account" size={14} color="inkSoft" />
+          <Words variant="label" color={riders > 0 ? 'ink' : 'inkSoft'}>
+            {riders}
+          </Words>
+        </Row>
       </Row>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${(100 * riders) / most}%` }]} />
@@ -33,10 +34,8 @@ function CompanyDay({ counts, partners, most, today, onPress }) {
   const styles = useStyles();
   const largeText = useLargeText();
   const { date, riders, am, pm } = counts;
-  const who = someOf(
-    partners.map(({ displayName, slot }) => `${displayName} (${slotWords(slot)})`),
-  );
-  const halves = `${am} ${SLOT_LABELS.am}, ${pm} ${SLOT_LABELS.pm}`.toLowerCase();
+  const who = someOf(partners.map(({ displayName, slot }) => `${displayName}: ${slotWords(slot)}`));
+  const halves = `${am} in the morning, ${pm} in the afternoon`;
   return (
     <Tappable
       role="link"
@@ -51,7 +50,7 @@ function CompanyDay({ counts, partners, most, today, onPress }) {
             {dayAndMonth(date)}
           </Words>
         </Column>
-        <Row gap="md" style={styles.bars}>
+        <Row gap="lg" style={styles.bars}>
           <HalfDayBar half="am" riders={am} most={most} />
           <HalfDayBar half="pm" riders={pm} most={most} />
           <Icon name="chevron-right" size={22} color="inkSoft" />
@@ -64,6 +63,7 @@ function CompanyDay({ counts, partners, most, today, onPress }) {
               <Avatar key={id} photo={photos[0]} size={24} />
             ))}
           </Row>
+          <Icon name="account-heart" size={16} color="goodInk" />
           <Words variant="small" color="goodInk">
             {who}
           </Words>
@@ -99,6 +99,7 @@ const useStyles = createStyles(({ colors, corners, space }) => ({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   date: { width: 76 },
   bars: { flexGrow: 1, flexShrink: 1 },
+  count: { gap: 2 },
   track: { height: 6, borderRadius: corners.pill, backgroundColor: colors.well },
   bar: { height: 6, borderRadius: corners.pill, backgroundColor: colors.brandInk },
 }));

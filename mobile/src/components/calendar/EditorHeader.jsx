@@ -4,19 +4,24 @@ import { useCanUndo } from '../../hooks/useMarkEditor';
 import { dayRange } from '../../utils/dates';
 
 const STATES = {
+  blank: { icon: 'gesture-tap', color: 'actionInk', words: 'Tap the days you can ride' },
   saved: { icon: 'check-circle-outline', color: 'goodInk', words: 'Saved' },
   saving: { icon: 'cloud-upload-outline', color: 'inkSoft', words: 'Saving…' },
   waiting: { icon: 'clock-outline', color: 'cautionInk', words: 'Waiting for signal' },
 };
 
 /** The window's dates, whether my edits have reached the server, and Undo. */
-export function EditorHeader({ editor, dates }) {
-  const { icon, color, words } = STATES[useSaveState()];
+export function EditorHeader({ editor, days }) {
+  const saveState = useSaveState();
+  const canUndo = useCanUndo(editor);
+  const blank = saveState === 'saved' && !canUndo && !days.some(({ saved }) => saved);
+  const { icon, color, words } = STATES[blank ? 'blank' : saveState];
+  const [today, lastDay] = [days[0].date, days.at(-1).date];
   return (
     <Row spread wrap>
       <Column>
         <Words variant="subheading" level={2}>
-          {dayRange(dates[0], dates.at(-1))}
+          {dayRange(today, lastDay)}
         </Words>
         <Row gap="xs" role="status">
           <Icon name={icon} size={15} color={color} />
@@ -30,8 +35,8 @@ export function EditorHeader({ editor, dates }) {
         variant="soft"
         icon="undo"
         label="Undo"
-        disabled={!useCanUndo(editor)}
-        onPress={() => editor.undo(dates[0])}
+        disabled={!canUndo}
+        onPress={() => editor.undo(today)}
       />
     </Row>
   );

@@ -1,5 +1,5 @@
 import { Column } from '..';
-import { Brushes } from './Brushes';
+import { Brushes, BrushHint } from './Brushes';
 import { DayRow } from './DayRow';
 import { EditorHeader } from './EditorHeader';
 import { LostEdits } from './LostEdits';
@@ -11,7 +11,7 @@ import { CardInset, useWeekFits, WeekCard } from './WeekGrid';
 /** My 14 days at one resort, and every way to change them. */
 export function MarkEditor({ editor, days, usualWeek, onSetUpUsualWeek }) {
   const fits = useWeekFits();
-  const header = <EditorHeader editor={editor} dates={days.map(({ date }) => date)} />;
+  const header = <EditorHeader editor={editor} days={days} />;
   const notes = (
     <>
       <LostEdits />
@@ -33,8 +33,9 @@ export function MarkEditor({ editor, days, usualWeek, onSetUpUsualWeek }) {
       <CardInset>{header}</CardInset>
       <MarkGrid editor={editor} days={days} />
       {notes}
-      {shortcuts}
       <Brushes editor={editor} />
+      {shortcuts}
+      <BrushHint editor={editor} />
     </WeekCard>
   ) : (
     <WeekCard>

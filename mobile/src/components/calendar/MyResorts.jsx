@@ -19,7 +19,10 @@ function ResortLine({ resort, days, today, current, onPress }) {
         <Row wrap>
           <Words variant="strong">{resort.name}</Words>
           <Words variant="small" color="inkSoft">
-            {dotted(`${counted(marked, 'day')} marked`, tripDays && counted(tripDays, 'trip day'))}
+            {dotted(
+              marked && `${counted(marked, 'day')} marked`,
+              tripDays && counted(tripDays, 'trip day'),
+            )}
           </Words>
         </Row>
         <MiniFortnight tiles={tiles} />

@@ -49,6 +49,7 @@ export default function CalendarScreen() {
 
   return (
     <TabScreen
+      overline="Next two weeks"
       title="My availability"
       band={band}
       onRefresh={() => Promise.all([own.refetch(), company.refetch()])}

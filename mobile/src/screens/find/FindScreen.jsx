@@ -1,23 +1,27 @@
-import { filtersInUse, fortnightOf, usesPaidFilters, windowFrom } from '@ski-buddy/rules';
+import { filtersInUse, fortnightOf, windowFrom } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Callout, Chip, Row, TabScreen } from '../../components';
+import { Chip, Row, TabScreen } from '../../components';
 import { ResortChip } from '../../components/calendar/ResortChip';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
 import { DateStrip } from '../../components/find/DateStrip';
+import { RestingFiltersNote, UnseenNote } from '../../components/find/FindNotes';
 import { RiderCard } from '../../components/find/RiderCard';
 import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
 import { useFilters, useRidersFree } from '../../hooks/useFind';
+import { useMe } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useSafety } from '../../hooks/useSafety';
 import { useToday } from '../../hooks/useToday';
+import { longDay } from '../../utils/dates';
 import { FilterSheet } from './FilterSheet';
 import { NobodyFree } from './NobodyFree';
 
 export default function FindScreen() {
   const params = useLocalSearchParams();
+  const { homeResortId } = useMe();
   const [filtering, setFiltering] = useState(false);
   const choices = useResortChoices(params.resortId);
   const filters = useFilters();
@@ -58,6 +62,13 @@ export default function FindScreen() {
     </>
   );
 
+  const unseen = resort.id === homeResortId && myDays?.length === 0 && riders.items.length > 0;
+  const note = filters.resting ? (
+    <RestingFiltersNote onForget={() => filters.save(filters.active)} />
+  ) : (
+    unseen && <UnseenNote onAddDays={openCalendar} />
+  );
+
   const list = {
     query: { ...riders, refetch: () => Promise.all([riders.refetch(), company.refetch()]) },
     renderItem: (rider) => (
@@ -88,17 +99,8 @@ export default function FindScreen() {
 
   return (
     <>
-      <TabScreen title="Find riders" band={band} list={list}>
-        {filters.locked && usesPaidFilters(filters.saved) ? (
-          <Callout
-            tone="pro"
-            icon="lock"
-            title="Your Pro filters are off"
-            action={{ label: 'Forget them', onPress: () => filters.save(filters.active) }}
-          >
-            They come back if you renew.
-          </Callout>
-        ) : null}
+      <TabScreen overline={longDay(ride.date)} title="Find riders" band={band} list={list}>
+        {note}
       </TabScreen>
       {filtering && (
         <FilterSheet
