@@ -2,7 +2,7 @@ import { Badge, Row } from '..';
 import { isOn } from './eventFacts';
 
 const STATES = {
-  open: { label: 'Open', icon: 'door-open', tone: 'neutral' },
+  open: { label: 'Open', icon: 'account-plus-outline', tone: 'neutral' },
   full: { label: 'Full', icon: 'account-group', tone: 'caution' },
   cancelled: { label: 'Cancelled', icon: 'cancel', tone: 'alarm' },
   past: { label: 'Past', icon: 'history', tone: 'neutral' },

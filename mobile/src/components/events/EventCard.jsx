@@ -13,7 +13,7 @@ export function EventCard({ event, myId }) {
   const { date, time } = startOf(event);
   return (
     <Card variant="snug" onPress={() => router.push(`/events/${event.id}`)}>
-      <Row gap="md">
+      <Row gap="md" style={styles.top}>
         <View aria-hidden style={styles.leaf}>
           <Words variant="caption" color="actionInk" maxScale={1.2}>
             {shortWeekday(date)}
@@ -22,22 +22,22 @@ export function EventCard({ event, myId }) {
             {dayNumber(date)}
           </Words>
         </View>
-        <Column grow>
+        <Column grow gap="xs">
           <Words variant="subheading">{event.title}</Words>
           <Words variant="small" color="inkSoft">
             {dotted(shortDay(date), clockTime(time))}
-          </Words>
-          <Words variant="small" color="inkSoft">
+            {'\n'}
             {dotted(event.resort.name, seatsOf(event))}
           </Words>
+          <EventBadges event={event} myId={myId} />
         </Column>
       </Row>
-      <EventBadges event={event} myId={myId} />
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors, corners }) => ({
+  top: { alignItems: 'flex-start' },
   leaf: {
     width: 56,
     height: 60,

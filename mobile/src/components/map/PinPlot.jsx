@@ -18,12 +18,13 @@ const around = (x, y, size) => ({
   height: size,
 });
 
-function Ring({ metres, radius }) {
+function Ring({ metres, radius, andBeyond }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[around(0, 0, 2 * radius), styles.ring]}>
       <Words variant="caption" color="inkSoft" maxScale={1} style={styles.range}>
         {roughDistance(metres)}
+        {andBeyond && ' or more'}
       </Words>
     </View>
   );
@@ -95,7 +96,7 @@ const useStyles = createStyles(({ colors, corners, shadows, space }) => {
     },
     spot: { alignItems: 'center', justifyContent: 'center' },
     photo: { borderWidth: 2, borderColor: colors.panel, ...shadows.card },
-    count: { position: 'absolute', top: 0, right: -2 },
+    count: { position: 'absolute', top: -4, right: -6 },
     north: { position: 'absolute', top: space.md, right: space.lg, alignItems: 'center' },
   };
 });

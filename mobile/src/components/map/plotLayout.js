@@ -2,20 +2,16 @@ import { metresBetween } from '@ski-buddy/rules';
 
 import { UNIT_METRES } from '../../utils/distance';
 
-// The list has no radius, so distance is drawn on a logarithmic scale: one rider on another
-// continent must not squeeze everyone else into the centre.
-
+// The list has no radius, and one rider on another continent must not squeeze everyone else into
+// the centre. So the plot is sized for the riders within a drive, and the rest sit on its rim.
 const RINGS = [
   [1, 2],
   [2, 5],
-  [2, 10],
+  [3, 10],
   [5, 20],
-  [5, 50],
-  [10, 100],
-  [20, 500],
-  [50, 2000],
-  [100, 20_100],
+  [10, 50],
 ].map((pair) => pair.map((units) => units * UNIT_METRES));
+const [, WIDEST] = RINGS.at(-1);
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
@@ -42,17 +38,20 @@ function gather(points, spotSize) {
 /** Range rings and spots around `origin`, in points from the centre, with north up. */
 export function layOutPlot({ origin, pins, radius, spotSize }) {
   const measured = pins.map((pin) => ({ pin, metres: metresBetween(origin, pin) }));
-  const farthest = measured.reduce((most, { metres }) => Math.max(most, metres), 0);
-  const ranges = RINGS.find(([, outer]) => farthest <= outer);
-  const stretch = (metres) => Math.log1p(metres / UNIT_METRES);
-  const reach = (metres) => (radius * stretch(metres)) / stretch(ranges[1]);
+  const near = measured.filter(({ metres }) => metres <= WIDEST);
+  const [inner, outer] = RINGS.find(([, rim]) => near.every(({ metres }) => metres <= rim));
+  // The square root gives the crowded middle more room.
+  const reach = (metres) => radius * Math.sqrt(Math.min(metres / outer, 1));
 
   const points = measured.map(({ pin, metres }) => {
     const angle = bearing(origin, pin);
     return { pin, x: reach(metres) * Math.sin(angle), y: -reach(metres) * Math.cos(angle) };
   });
   return {
-    rings: ranges.map((metres) => ({ metres, radius: reach(metres) })),
+    rings: [
+      { metres: inner, radius: reach(inner) },
+      { metres: outer, radius, andBeyond: near.length < pins.length },
+    ],
     spots: gather(points, spotSize),
   };
 }

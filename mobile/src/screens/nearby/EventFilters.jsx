@@ -2,8 +2,7 @@ import { windowFrom } from '@ski-buddy/rules';
 import { useState } from 'react';
 
 import { Chip, ChipGroup, ResortSheet, Row, Sheet } from '../../components';
-import { useMe } from '../../hooks/useMe';
-import { useResortFinder } from '../../hooks/useResortFinder';
+import { useResortChoices } from '../../hooks/useResortChoices';
 import { useToday } from '../../hooks/useToday';
 import { relativeDay } from '../../utils/dates';
 
@@ -11,8 +10,7 @@ const ANY_DAY = { value: null, label: 'Any day' };
 
 /** Chips for `{ resort, date, mine }`. With `mine`, the resort and the day do not apply. */
 export function EventFilters({ filters: { resort, date, mine }, onChange }) {
-  const { homeResort } = useMe();
-  const finder = useResortFinder();
+  const { finder, suggested } = useResortChoices(resort.id);
   const [choosing, setChoosing] = useState(null);
   const today = useToday(resort);
   const days = windowFrom(today).map((day) => ({ value: day, label: relativeDay(day, today) }));
@@ -44,7 +42,7 @@ export function EventFilters({ filters: { resort, date, mine }, onChange }) {
         open={choosing === 'resort'}
         finder={finder}
         value={resort.id}
-        suggested={[{ resort: homeResort, why: 'Home', icon: 'home-outline' }]}
+        suggested={suggested}
         onPick={(picked) => handlePick({ resort: picked })}
         onClose={() => setChoosing(null)}
       />

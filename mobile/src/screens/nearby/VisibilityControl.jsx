@@ -19,7 +19,8 @@ const placeOption = (place) => ({
 });
 
 function whatOthersSee({ visibility, fixedPlace }, { online, permission }) {
-  if (visibility === 'hidden') return 'You are not on the map. Riders still see you in Find.';
+  if (visibility === 'hidden')
+    return 'You are not on the map. This changes nothing else: riders still see your free days in Find.';
   if (visibility === 'fixed') return `Your pin is at ${fixedPlace.name}, wherever you are.`;
   if (!online) return 'Sharing is paused while you are offline.';
   if (permission === 'undetermined') return 'Sharing is paused. Tap Live to allow location.';
