@@ -17,6 +17,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components';
+import { ResortDayNote } from '../../components/calendar/ResortDayNote';
 import { useSaveEvent } from '../../hooks/useEvents';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useResortFinder } from '../../hooks/useResortFinder';
@@ -95,6 +96,7 @@ export function EventEditor({ event, suggested }) {
           min={today}
           max={shiftDay(today, LIMITS.daysAhead)}
         />
+        {resort && <ResortDayNote resort={resort} color="inkSoft" />}
         <TimeField
           control={control}
           name="time"

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { goBack, PushedScreen, QueryState, RoundButton } from '../../components';
+import { goBack, PushedScreen, QueryState } from '../../components';
 import { EventDetails } from '../../components/events/EventDetails';
 import { hostOf, isOn } from '../../components/events/eventFacts';
 import { RiderRow } from '../../components/nearby/RiderRow';
@@ -10,19 +10,6 @@ import { useMe } from '../../hooks/useMe';
 import { useSafety } from '../../hooks/useSafety';
 import { EventSteps } from './EventSteps';
 import { EVENTS_TAB } from './paths';
-
-function EventSafety({ event, safety }) {
-  const host = hostOf(event);
-  const target = { targetType: 'event', targetId: event.id };
-  if (host) return <SafetyButton rider={host} target={target} safety={safety} />;
-  return (
-    <RoundButton
-      icon="flag-outline"
-      label="Report this event"
-      onPress={() => safety.report({}, target)}
-    />
-  );
-}
 
 export default function EventScreen() {
   const me = useMe();
@@ -50,7 +37,16 @@ export default function EventScreen() {
     <PushedScreen
       title="Event"
       backTo={EVENTS_TAB}
-      actions={event && event.hostId !== me.id && <EventSafety event={event} safety={hostSafety} />}
+      actions={
+        event &&
+        event.hostId !== me.id && (
+          <SafetyButton
+            rider={hostOf(event)}
+            target={{ targetType: 'event', targetId: event.id }}
+            safety={hostSafety}
+          />
+        )
+      }
       footer={event && isOn(event) && <EventSteps event={event} me={me} />}
       list={event && { query, items: event.attendees, renderItem: renderAttendee }}
     >

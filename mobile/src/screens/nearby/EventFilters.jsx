@@ -2,6 +2,7 @@ import { windowFrom } from '@ski-buddy/rules';
 import { useState } from 'react';
 
 import { Chip, ChipGroup, ResortSheet, Row, Sheet } from '../../components';
+import { ResortDayNote } from '../../components/calendar/ResortDayNote';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useToday } from '../../hooks/useToday';
 import { relativeDay } from '../../utils/dates';
@@ -38,6 +39,7 @@ export function EventFilters({ filters: { resort, date, mine }, onChange }) {
         selected={mine}
         onPress={() => handlePick({ mine: !mine })}
       />
+      {!mine && <ResortDayNote resort={resort} />}
       <ResortSheet
         open={choosing === 'resort'}
         finder={finder}

@@ -16,6 +16,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components';
+import { ResortDayNote } from '../../components/calendar/ResortDayNote';
 import { useMe } from '../../hooks/useMe';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
@@ -35,7 +36,8 @@ export function TripEditor({ trip }) {
   const [resortId, startDate] = useWatch({ control, name: ['resortId', 'startDate'] });
   const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
   const finder = useResortFinder();
-  const today = useToday(useResort(resortId) ?? homeResort);
+  const resort = useResort(resortId) ?? trip?.resort;
+  const today = useToday(resort ?? homeResort);
   const ownCalendar = useScreenQuery(ownCalendarQuery).data;
   const save = useSaveTrip({
     form,
@@ -62,8 +64,9 @@ export function TripEditor({ trip }) {
           name="resortId"
           label="Resort"
           finder={finder}
-          resort={trip?.resort}
+          resort={resort}
         />
+        {resort && <ResortDayNote resort={resort} color="inkSoft" />}
         <DayField
           control={control}
           name="startDate"
