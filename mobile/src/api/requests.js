@@ -8,7 +8,7 @@ import { invalidate } from './queryClient';
 import { onServerEvent } from './socket';
 import { noteStanding, refreshStandings } from './standings';
 
-export const UNDO_TIME = 6 * SECOND;
+const UNDO_TIME = 6 * SECOND;
 
 export const requestBox = (box) => ({
   queryKey: ['requests', box],
@@ -56,8 +56,12 @@ export const declineOutbox = defineOutbox('decline', {
 export const declineRequest = ({ id, rider }) =>
   declineOutbox.add({ id, rider: { id: rider.id }, undoUntil: Date.now() + UNDO_TIME });
 
+/** Says whether it was in time. */
 export function undoDecline(requestId) {
-  for (const { id } of declineOutbox.items(requestId)) declineOutbox.discard(id);
+  const [item] = declineOutbox.items(requestId);
+  if (!item || (item.state === 'sending' && item.payload.undoUntil <= Date.now())) return false;
+  declineOutbox.discard(item.id);
+  return true;
 }
 
 onServerEvent('request:update', refreshRequests);

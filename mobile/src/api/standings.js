@@ -20,3 +20,17 @@ export function noteStanding(riderId, standing) {
 }
 
 export const refreshStandings = () => invalidate(...KEYS_WITH_STANDING);
+
+function findRider(value, riderId) {
+  if (value === null || typeof value !== 'object') return [];
+  if (value.id === riderId && value.standing) return [value];
+  return Object.values(value).flatMap((part) => findRider(part, riderId));
+}
+
+/** A rider's card from any cached list, for when their profile cannot be fetched. */
+export function cachedRider(riderId) {
+  const answers = KEYS_WITH_STANDING.flatMap((queryKey) =>
+    queryClient.getQueriesData({ queryKey }),
+  );
+  return findRider(answers, riderId)[0];
+}

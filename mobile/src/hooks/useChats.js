@@ -14,6 +14,7 @@ import { recentQuery } from '../api/history';
 import { discardUnsent, messageOutbox, useDrafts } from '../api/messages';
 import { queryClient } from '../api/queryClient';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
+import { useDateIn } from './useToday';
 import { useWrite } from './useWrite';
 
 const READ_AHEAD = 5;
@@ -44,11 +45,21 @@ export function useChatsAhead() {
   });
 }
 
-/** Until the chat itself is known, its row of the list stands in for it, without a `plan`. */
+/**
+ * Until the chat itself is known, its row of the list stands in for it, without a `plan`. `today`
+ * is the date where the plan is, and a stored plan becomes `past` by it even without signal.
+ */
 export function useChat(id) {
   const { data, error, refetch, isFetchedAfterMount } = useScreenQuery(chatQuery(id));
-  const standIn = error?.code === 'not_found' ? undefined : cachedChat(id);
-  return { data: data ?? standIn, error, refetch, isFresh: isFetchedAfterMount && !error };
+  const chat = data ?? (error?.code === 'not_found' ? undefined : cachedChat(id));
+  const today = useDateIn(chat?.plan?.resort.timeZone);
+  return {
+    data: chat?.plan?.date < today ? { ...chat, plan: { ...chat.plan, past: true } } : chat,
+    today,
+    error,
+    refetch,
+    isFresh: isFetchedAfterMount && !error,
+  };
 }
 
 export const useSuggestedRooms = () => useScreenQuery(suggestedRoomsQuery).data?.items ?? [];

@@ -13,14 +13,14 @@ const isForeground = () => focusManager.isFocused();
  * Moves the read position while the newest message is in front of the rider. Returns the numbers
  * that were unread on arrival, as `{ after, upTo }`, or null.
  */
-export function useReading(chatId, chat, history, atEnd) {
+export function useReading({ chat, chatIsFresh, history, atEnd }) {
   const focused = useIsFocused();
   const foreground = useSyncExternalStore(onForegroundChange, isForeground);
   const online = useOnline();
   const [onArrival, setOnArrival] = useState(undefined);
 
-  const { readSeq, unread, lastMessage } = chat.data ?? {};
-  if (onArrival === undefined && chat.isFresh) {
+  const { id: chatId, readSeq, unread, lastMessage } = chat;
+  if (onArrival === undefined && chatIsFresh) {
     setOnArrival(unread > 0 ? { after: readSeq, upTo: lastMessage.seq } : null);
   }
 

@@ -1,0 +1,53 @@
+import { isPast } from 'date-fns/isPast';
+
+import { requestOutbox, sendRequest } from '../api/requestOutbox';
+import { declineOutbox, declineRequest, requestBox, undoDecline } from '../api/requests';
+import { reportFailure } from '../api/reportFailure';
+import { riderQuery } from '../api/riders';
+import { cachedRider } from '../api/standings';
+import { showToast } from '../components';
+import { usePerks } from './useMe';
+import { usePagedList, useScreenQuery } from './useScreenQuery';
+import { useWrite } from './useWrite';
+
+const lanesOf = (items) => items.map(({ lane }) => lane);
+const countLive = (items) => items.filter(({ state }) => state !== 'refused').length;
+
+export const useRequestBox = (box) => usePagedList(requestBox(box));
+
+export const { retry: retryRequest } = requestOutbox;
+
+/** The outbox items of requests that have not reached the server, or that it refused. */
+export const useUnsentRequests = () => requestOutbox.useItems();
+
+export function useDeclines() {
+  return {
+    undoableIds: declineOutbox.useItems(undefined, lanesOf),
+    decline: (request) => declineRequest(request).catch(reportFailure),
+    undo({ id }) {
+      if (!undoDecline(id))
+        showToast({ message: 'Too late to undo, but you can ask them yourself.' });
+    },
+  };
+}
+
+/** What is `left` of today's requests, less those still queued. Null if unlimited or unknown. */
+export function useAllowance() {
+  const { requestsPerDay } = usePerks();
+  const queued = requestOutbox.useItems(undefined, countLive);
+  const { firstPage, error } = useRequestBox('outgoing');
+  if (requestsPerDay === Infinity || typeof firstPage?.leftToday !== 'number') return null;
+
+  const { leftToday, resetsAt } = firstPage;
+  // Offline, a stored count may be yesterday's.
+  if (error && isPast(resetsAt)) return null;
+  return { left: Math.max(0, leftToday - queued), of: requestsPerDay, resetsAt };
+}
+
+/** A rider's profile. Without signal their card from a cached list will do, without a calendar. */
+export function useRiderToAsk(id) {
+  const { data, error, refetch } = useScreenQuery(riderQuery(id));
+  return { data: data ?? (error?.retryable ? cachedRider(id) : undefined), error, refetch };
+}
+
+export const useSendRequest = (options) => useWrite(sendRequest, options);

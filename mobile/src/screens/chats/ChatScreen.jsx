@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Callout, PushedScreen, QueryState, Spinner } from '../../components';
+import { CHAT_ICONS, ROOM_KINDS } from '../../components/chat/ChatRow';
+import { PinnedPlan } from '../../components/chat/PinnedPlan';
+import { useChat } from '../../hooks/useChats';
+import { useHistory } from '../../hooks/useHistory';
+import { useConfirmPlan } from '../../hooks/useRidePlan';
+import { space, useGutter, useLargeText } from '../../theme';
+import { ChatFooter } from './ChatFooter';
+import { ChatMenu } from './ChatMenu';
+import { Conversation } from './Conversation';
+
+export default function ChatScreen() {
+  const { id } = useLocalSearchParams();
+  const query = useChat(id);
+  const history = useHistory(id);
+  const confirmation = useConfirmPlan(id);
+  const conversation = useRef(null);
+  const largeText = useLargeText();
+  const gutter = useGutter();
+  const chat = query.data;
+
+  if (!chat) {
+    return (
+      <PushedScreen title="Chat" backTo="/chats">
+        <QueryState query={query} />
+      </PushedScreen>
+    );
+  }
+
+  const { type, title, rider, open, plan } = chat;
+  return (
+    <PushedScreen
+      fill
+      title={title}
+      subtitle={ROOM_KINDS[type]}
+      backTo="/chats"
+      start={!largeText && <Avatar photo={rider?.photos[0]} icon={CHAT_ICONS[type]} size={44} />}
+      actions={<ChatMenu chat={chat} />}
+      footer={<ChatFooter chat={chat} onSent={() => conversation.current?.showLatest()} />}
+    >
+      {type === 'direct' && open && plan !== undefined && (
+        <PinnedPlan
+          chat={chat}
+          today={query.today}
+          confirming={confirmation.isPending}
+          onOpen={() => router.push(`/chats/${id}/plan`)}
+          onConfirm={() => confirmation.mutate(plan)}
+        />
+      )}
+      {history.error && !history.messages && (
+        <View style={{ paddingHorizontal: gutter, paddingTop: space.sm }}>
+          <Callout
+            tone="caution"
+            icon="cloud-off-outline"
+            title="Earlier messages did not load"
+            action={{ label: 'Try again', onPress: history.refetch }}
+          />
+        </View>
+      )}
+      {history.messages || history.error ? (
+        <Conversation
+          ref={conversation}
+          chat={chat}
+          chatIsFresh={query.isFresh}
+          history={history}
+        />
+      ) : (
+        <View role="status" aria-label="Loading messages" style={styles.loading}>
+          <Spinner />
+        </View>
+      )}
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

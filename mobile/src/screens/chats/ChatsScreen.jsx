@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { EmptyState, TabScreen } from '../../components';
+import { ChatRow } from '../../components/chat/ChatRow';
+import { useChats } from '../../hooks/useChats';
+import { useMe } from '../../hooks/useMe';
+import { useDateIn } from '../../hooks/useToday';
+import { Rooms } from './Rooms';
+
+export default function ChatsScreen() {
+  const me = useMe();
+  const today = useDateIn();
+  const { query, drafts, unsentIds } = useChats();
+
+  const renderItem = (chat) => (
+    <ChatRow
+      chat={chat}
+      meId={me.id}
+      today={today}
+      draft={drafts[chat.id]}
+      unsent={unsentIds.includes(chat.id)}
+      onPress={() => router.push(`/chats/${chat.id}`)}
+    />
+  );
+  const empty = (
+    <EmptyState
+      icon="chat-outline"
+      title="No chats yet"
+      message="A chat opens when you or another rider accepts a request."
+      action={{ label: 'Find riders', onPress: () => router.navigate('/') }}
+    />
+  );
+
+  return (
+    <TabScreen
+      overline="Riders and rooms"
+      title="Chats"
+      list={{ query, renderItem, empty, footer: <Rooms /> }}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PushedScreen, QueryState } from '../../components';
+import { useAllowance, useRiderToAsk } from '../../hooks/useRequests';
+import { RequestForm } from './RequestForm';
+
+export default function ComposerScreen() {
+  const { id, resortId, date, slot } = useLocalSearchParams();
+  const rider = useRiderToAsk(id);
+  const allowance = useAllowance();
+
+  if (rider.data) {
+    return (
+      <RequestForm rider={rider.data} lookedAt={{ resortId, date, slot }} allowance={allowance} />
+    );
+  }
+  return (
+    <PushedScreen title="Ask to ride">
+      <QueryState query={rider} />
+    </PushedScreen>
+  );
+}

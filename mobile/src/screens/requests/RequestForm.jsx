@@ -1,0 +1,179 @@
+import { LIMITS, requestSchema } from '@ski-buddy/rules';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import {
+  Button,
+  Card,
+  ChipGroup,
+  Field,
+  goBack,
+  ListRow,
+  PushedScreen,
+  RiderIdentity,
+  showToast,
+  TextField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '../../components';
+import { Allowance } from '../../components/requests/Allowance';
+import { NextStep } from '../../components/requests/NextStep';
+import { RideChoices, sameDay } from '../../components/requests/RideChoices';
+import { ridesOnOffer } from '../../components/requests/ridesOnOffer';
+import { SafetyButton } from '../../components/safety/SafetyButton';
+import { optionsOf, SLOT_LABELS } from '../../config/labels';
+import { usePerks } from '../../hooks/useMe';
+import { useNextSteps } from '../../hooks/useNextSteps';
+import { useSendRequest } from '../../hooks/useRequests';
+import { useResort } from '../../hooks/useResorts';
+import { useSafety } from '../../hooks/useSafety';
+import { useDateIn } from '../../hooks/useToday';
+
+const OUTCOMES = {
+  sent: { title: 'Request sent', message: 'Chat opens when they accept.', tone: 'good' },
+  queued: {
+    title: 'Request saved',
+    message: 'It goes as soon as you have signal.',
+    tone: 'caution',
+    icon: 'cloud-off-outline',
+  },
+};
+
+const openPaywall = (reason) => router.push({ pathname: '/paywall', params: { reason } });
+
+function RideField({ control, rider, offer: { rides, allShared }, resort }) {
+  const { field, fieldState } = useController({ control, name: 'ride' });
+  const today = useDateIn(resort?.timeZone);
+  const wholeDay = rides.find((ride) => sameDay(ride, field.value))?.slot === 'all';
+
+  return (
+    <Field
+      label={resort ? `Propose a ride at ${resort.name}` : 'Propose a ride'}
+      hint={
+        allShared
+          ? 'These are the half-days you are both free.'
+          : `These are half-days when ${rider.displayName} is free.`
+      }
+      error={fieldState.error?.message}
+    >
+      <RideChoices
+        optional
+        label="Ride"
+        rides={rides}
+        today={today}
+        resorts={rider.resorts}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {wholeDay && (
+        <ChipGroup
+          label="Half-day"
+          options={optionsOf(SLOT_LABELS)}
+          value={field.value.slot}
+          onChange={(slot) => field.onChange({ ...field.value, slot })}
+        />
+      )}
+    </Field>
+  );
+}
+
+function NoteField({ control }) {
+  if (!usePerks().note) {
+    return (
+      <Card variant="rows">
+        <ListRow
+          icon="lock"
+          tone="pro"
+          title="Add a note"
+          detail="Break the ice with Pro"
+          onPress={() => openPaywall('limit_note')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        hint="It cannot be edited once it is sent."
+        limit={LIMITS.note}
+        multiline
+      />
+    </Card>
+  );
+}
+
+export function RequestForm({ rider, lookedAt, allowance }) {
+  const steps = useNextSteps();
+  const safety = useSafety({ onBlocked: () => router.dismissTo('/') });
+  const offer = ridesOnOffer(rider, lookedAt);
+  const form = useSchemaForm(requestSchema, { toId: rider.id, ride: offer.first, note: '' });
+  const { control } = form;
+  const [ride, note] = useWatch({ control, name: ['ride', 'note'] });
+  const resortId = (ride ?? offer.rides[0])?.resortId;
+  const fetchedResort = useResort(rider.resorts ? undefined : resortId);
+  const resort = rider.resorts?.find(({ id }) => id === resortId) ?? fetchedResort;
+  const today = useDateIn();
+  const { note: mayNote } = usePerks();
+  const allowLeaving = useLeaveGuard(Boolean(note));
+
+  const sending = useSendRequest({
+    form,
+    onSuccess(outcome) {
+      showToast(OUTCOMES[outcome]);
+      allowLeaving();
+      goBack(`/riders/${rider.id}`);
+    },
+  });
+  // Sending changes my standing and my allowance, which must not show on the way out.
+  const leaving = sending.isPending || sending.isSuccess;
+  const mayAsk =
+    rider.standing.state === 'none' && !rider.askAgainAt && !steps.queuedIds.includes(rider.id);
+  const spent = mayAsk && allowance?.left === 0 && !leaving;
+  const offersPro = spent && sending.isIdle;
+
+  useEffect(() => {
+    if (offersPro) openPaywall('limit_requests');
+  }, [offersPro]);
+
+  const handleSend = form.handleSubmit((request) => {
+    const { id, displayName, age, photos, sport, ability, pro } = rider;
+    const card = { id, displayName, age, photos, sport, ability, pro };
+    sending.mutate({ ...request, note: mayNote ? request.note : null, rider: card, resort });
+  });
+
+  const footer = (
+    <>
+      {allowance && <Allowance {...allowance} today={today} />}
+      {spent ? (
+        <Button
+          label="Get unlimited requests"
+          icon="star-four-points"
+          onPress={() => openPaywall('limit_requests')}
+        />
+      ) : (
+        <Button label="Send request" icon="send" busy={leaving} onPress={handleSend} />
+      )}
+    </>
+  );
+
+  return (
+    <PushedScreen
+      title="Ask to ride"
+      subtitle={`Chat opens if ${rider.displayName} accepts`}
+      actions={<SafetyButton rider={rider} safety={safety} />}
+      footer={mayAsk || leaving ? footer : <NextStep rider={rider} steps={steps} />}
+    >
+      <Card>
+        <RiderIdentity rider={rider} />
+        {offer.rides.length > 0 && (
+          <RideField control={control} rider={rider} offer={offer} resort={resort} />
+        )}
+      </Card>
+      <NoteField control={control} />
+    </PushedScreen>
+  );
+}

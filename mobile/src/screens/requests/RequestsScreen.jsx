@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { Segments, TabScreen } from '../../components';
+import { Allowance } from '../../components/requests/Allowance';
+import { SafetyButton } from '../../components/safety/SafetyButton';
+import { useBadges } from '../../hooks/useMe';
+import { useNextSteps } from '../../hooks/useNextSteps';
+import { useAllowance } from '../../hooks/useRequests';
+import { usePasses } from '../../hooks/useResorts';
+import { useSafety } from '../../hooks/useSafety';
+import { useDateIn } from '../../hooks/useToday';
+import { useIncomingList } from './useIncomingList';
+import { useOutgoingList } from './useOutgoingList';
+
+export default function RequestsScreen() {
+  const box = useLocalSearchParams().box === 'outgoing' ? 'outgoing' : 'incoming';
+  const today = useDateIn();
+  const passes = usePasses().data ?? [];
+  const allowance = useAllowance();
+  const badges = useBadges();
+  const safety = useSafety();
+  const steps = useNextSteps();
+
+  const cardProps = (request, target) => ({
+    request,
+    today,
+    passes,
+    end: <SafetyButton variant="plain" rider={request.rider} target={target} safety={safety} />,
+    onOpenRider: () => router.push(`/riders/${request.rider.id}`),
+  });
+  const lists = {
+    incoming: useIncomingList(cardProps, steps),
+    outgoing: useOutgoingList(cardProps, steps),
+  };
+
+  return (
+    <TabScreen
+      overline="Chat opens on a yes"
+      title="Requests"
+      band={
+        <>
+          <Segments
+            variant="band"
+            label="Requests"
+            options={[
+              { value: 'incoming', label: 'Incoming', count: badges.requests },
+              { value: 'outgoing', label: 'Outgoing' },
+            ]}
+            value={box}
+            onChange={(next) => router.setParams({ box: next })}
+          />
+          {box === 'outgoing' && allowance && (
+            <Allowance {...allowance} today={today} color="onBandSoft" />
+          )}
+        </>
+      }
+      list={lists[box]}
+    />
+  );
+}
