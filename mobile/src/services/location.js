@@ -1,4 +1,4 @@
-import { SECOND, snapToCell } from '@ski-buddy/rules';
+import { snapToCell } from '@ski-buddy/rules';
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -11,7 +11,7 @@ const ROUGH_AND_QUIET = {
   // Android would otherwise ask to turn on better accuracy at every reading.
   mayShowUserSettingsDialog: false,
   // A browser would otherwise answer with its first reading for ever.
-  maximumAge: 10 * SECOND,
+  maximumAge: 0,
 };
 
 /** Shows the system's question if it has not been answered yet. Resolves to whether it is allowed. */
