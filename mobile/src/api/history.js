@@ -1,6 +1,6 @@
 import { LIMITS } from '@ski-buddy/rules';
 
-import { cachedChat, isInView } from './chats';
+import { cachedChat, chatQuery, isInView } from './chats';
 import { http } from './http';
 import { onRiderGone } from './purge';
 import { queryClient } from './queryClient';
@@ -15,7 +15,7 @@ import { onServerEvent } from './socket';
 //             gaps, so a live message never proves that those before it have arrived.
 //   visit     the opening of the chat that made that read
 
-export const PAGE = 50;
+const PAGE = 50;
 const MOST_CATCH_UP_PAGES = 5;
 
 const recentKey = (chatId) => ['messages', 'recent', chatId];
@@ -50,22 +50,40 @@ async function catchUp(chatId, { from, vouched }, signal) {
   return readNewest(chatId, signal);
 }
 
-/** A visit starts with a fresh page, so what was hidden in the meantime goes. Then it catches up. */
-export const recentQuery = (chatId, visit = null) => ({
-  queryKey: recentKey(chatId),
-  async queryFn({ signal }) {
-    const before = cachedRecent(chatId);
-    const read = await (visit && before?.visit === visit
-      ? catchUp(chatId, before, signal)
-      : readNewest(chatId, signal));
+const visits = new Map();
 
-    const known = new Set(before?.items.map(({ seq }) => seq));
-    const arrivedMeanwhile = (cachedRecent(chatId)?.items ?? []).filter(
-      ({ seq }) => seq > read.vouched && !known.has(seq),
-    );
-    return { ...read, items: inOrder([...read.items, ...arrivedMeanwhile]), visit };
-  },
+export const noteVisit = (chatId, visit) => void visits.set(chatId, visit);
+
+/** A visit starts with a fresh page, so what was hidden in the meantime goes. Then it catches up. */
+async function readRecent(chatId, signal) {
+  const visit = visits.get(chatId) ?? null;
+  const before = cachedRecent(chatId);
+  const read = await (visit && before?.visit === visit
+    ? catchUp(chatId, before, signal)
+    : readNewest(chatId, signal));
+  // The chat was opened while it was being read ahead.
+  if (visits.has(chatId) && visits.get(chatId) !== visit) return readRecent(chatId, signal);
+
+  const known = new Set(before?.items.map(({ seq }) => seq));
+  const arrivedMeanwhile = (cachedRecent(chatId)?.items ?? []).filter(
+    ({ seq }) => seq > read.vouched && !known.has(seq),
+  );
+  return { ...read, items: inOrder([...read.items, ...arrivedMeanwhile]), visit };
+}
+
+export const recentQuery = (chatId) => ({
+  queryKey: recentKey(chatId),
+  queryFn: ({ signal }) => readRecent(chatId, signal),
 });
+
+/** Stores what is new in a chat of the list, so that it can be opened without signal. */
+export function readAhead({ id, lastMessage }) {
+  queryClient.prefetchQuery({ ...chatQuery(id), staleTime: Infinity });
+  const held = cachedRecent(id);
+  if (!held || (held.items.at(-1)?.seq ?? 0) < lastMessage?.seq) {
+    queryClient.prefetchQuery(recentQuery(id));
+  }
+}
 
 /** The pages above the recent part, each fetched on demand. */
 export const olderQuery = (chatId, from) => ({

@@ -10,9 +10,8 @@ import {
   leaveRoom,
   suggestedRoomsQuery,
 } from '../api/chats';
-import { recentQuery } from '../api/history';
+import { readAhead } from '../api/history';
 import { discardUnsent, messageOutbox, useDrafts } from '../api/messages';
-import { queryClient } from '../api/queryClient';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 import { useDateIn } from './useToday';
 import { useWrite } from './useWrite';
@@ -36,13 +35,9 @@ export function useChatsAhead() {
   const { firstPage } = usePagedList(chatList);
 
   useEffect(() => {
-    const latest = firstPage?.items.filter(({ type }) => type === 'direct').slice(0, READ_AHEAD);
-    const queries = latest?.flatMap(({ id }) => [chatQuery(id), recentQuery(id)]) ?? [];
-    for (const query of queries) {
-      const inUse = queryClient.getQueryCache().find(query)?.isActive();
-      if (!inUse) queryClient.prefetchQuery({ ...query, staleTime: Infinity });
-    }
-  });
+    const direct = firstPage?.items.filter(({ type }) => type === 'direct') ?? [];
+    direct.slice(0, READ_AHEAD).forEach(readAhead);
+  }, [firstPage]);
 }
 
 /**

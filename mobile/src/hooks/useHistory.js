@@ -1,15 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { olderQuery, recentQuery } from '../api/history';
+import { noteVisit, olderQuery, recentQuery } from '../api/history';
 import { messageOutbox } from '../api/messages';
 import { useScreenQuery } from './useScreenQuery';
 
 /** A chat's messages, oldest first, and the outbox items that are `unsent`. */
 export function useHistory(chatId) {
   const [visit] = useState(randomUUID);
-  const { data: recent, error, refetch } = useScreenQuery(recentQuery(chatId, visit));
+  const focused = useIsFocused();
+  // Ahead of the query, which fetches as soon as it is subscribed.
+  useEffect(() => {
+    if (focused) noteVisit(chatId, visit);
+  }, [chatId, visit, focused]);
+
+  const { data: recent, error, refetch } = useScreenQuery(recentQuery(chatId));
   const older = useInfiniteQuery(olderQuery(chatId, recent?.from ?? 0));
   const { data: olderPages, hasNextPage, isFetchingNextPage, fetchNextPage } = older;
   const hasOlder = olderPages ? hasNextPage : Boolean(recent?.from);

@@ -50,6 +50,8 @@ export function useNextSteps() {
     busyIds: [acceptance, withdrawal].flatMap(({ isPending, variables }) =>
       isPending ? variables.rider.id : [],
     ),
+    mayAsk: ({ id, standing, askAgainAt }) =>
+      standing.state === 'none' && !askAgainAt && !queuedIds.includes(id),
     ask,
     accept,
     withdraw,

@@ -45,7 +45,7 @@ export function useAllowance() {
 }
 
 /** A rider's profile. Without signal their card from a cached list will do, without a calendar. */
-export function useRiderToAsk(id) {
+export function useRiderOrCard(id) {
   const { data, error, refetch } = useScreenQuery(riderQuery(id));
   return { data: data ?? (error?.retryable ? cachedRider(id) : undefined), error, refetch };
 }

@@ -1,3 +1,4 @@
+import { SLOTS } from '@ski-buddy/rules';
 import { StyleSheet } from 'react-native';
 
 import { Column, HalfDayTile, Icon, Row, Tappable, Words } from '..';
@@ -8,8 +9,10 @@ import { relativeDay } from '../../utils/dates';
 export const sameDay = (one, other) =>
   one?.date === other?.date && one?.resortId === other?.resortId;
 
-function Choice({ selected, title, details, slot, onPress }) {
+function Choice({ selected, title, details = [], slot, upright, onPress }) {
   const { colors } = useTheme();
+  const largeText = useLargeText();
+  const stacked = upright && !largeText;
   const paint = selected
     ? { backgroundColor: colors.actionWash, borderColor: colors.actionEdge }
     : { backgroundColor: colors.panel, borderColor: colors.outline };
@@ -18,10 +21,10 @@ function Choice({ selected, title, details, slot, onPress }) {
       role="radio"
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.choice, useLargeText() && styles.wide, paint]}
+      style={[styles.choice, stacked && styles.upright, largeText && styles.wide, paint]}
     >
       {slot && <HalfDayTile slot={slot} size="small" />}
-      <Column grow>
+      <Column grow={!stacked}>
         <Words variant="label">{title}</Words>
         {details.filter(Boolean).map((detail) => (
           <Words key={detail} variant="small" color="inkSoft">
@@ -29,7 +32,14 @@ function Choice({ selected, title, details, slot, onPress }) {
           </Words>
         ))}
       </Column>
-      {selected && <Icon name="check-circle" size={18} color="actionInk" style={styles.tick} />}
+      {selected && (
+        <Icon
+          name="check-circle"
+          size={18}
+          color="actionInk"
+          style={[styles.tick, stacked ? styles.high : styles.low]}
+        />
+      )}
     </Tappable>
   );
 }
@@ -62,6 +72,23 @@ export function RideChoices({ label, rides, value, onChange, today, resorts, opt
   );
 }
 
+export function SlotChoices({ label, value, onChange }) {
+  return (
+    <Row wrap role="radiogroup" aria-label={label} style={styles.grid}>
+      {SLOTS.map((slot) => (
+        <Choice
+          key={slot}
+          upright
+          title={SLOT_LABELS[slot]}
+          slot={slot}
+          selected={slot === value}
+          onPress={() => onChange(slot)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   choice: {
@@ -75,5 +102,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   wide: { flexBasis: '100%' },
-  tick: { position: 'absolute', right: space.sm, bottom: space.sm },
+  upright: {
+    flexBasis: 'auto',
+    flexDirection: 'column',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+  tick: { position: 'absolute', right: 6 },
+  high: { top: 6 },
+  low: { bottom: 6 },
 });

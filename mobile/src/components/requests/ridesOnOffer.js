@@ -1,4 +1,4 @@
-import { wallClockIn } from '@ski-buddy/rules';
+import { sharedSlot, wallClockIn } from '@ski-buddy/rules';
 
 import { sameDay } from './RideChoices';
 
@@ -22,14 +22,17 @@ export function ridesOnOffer({ sharedHalfDays, calendar, resorts }, lookedAt) {
   const shared = stillAhead(sharedHalfDays, resorts);
   const theirs = stillAhead(calendar, resorts);
   const rides = shared.length > 0 ? shared : theirs;
-  const wanted = calendar
-    ? [...rides, ...theirs].find((ride) => sameDay(ride, lookedAt))
-    : lookedAt.slot && rideOf(lookedAt);
-  const all = wanted && !rides.includes(wanted) ? [...rides, wanted] : rides;
+  // Without a profile, all that is known of their days is the one in the list I came from.
+  const known = calendar ? [...sharedHalfDays, ...calendar] : [lookedAt];
+  const wanted = known.find((ride) => ride.slot && sameDay(ride, lookedAt));
+  const missing = wanted && !rides.some((ride) => sameDay(ride, wanted));
+  const all = missing ? [...rides, rideOf(wanted)] : rides;
 
   return {
     rides: [...all].sort((one, other) => one.date.localeCompare(other.date)),
-    first: wanted ?? shared[0] ?? null,
-    allShared: all.length === shared.length,
+    first: wanted
+      ? rideOf({ ...wanted, slot: sharedSlot(wanted.slot, lookedAt.slot) ?? wanted.slot })
+      : (shared[0] ?? null),
+    allShared: all.every((ride) => sharedHalfDays?.some((day) => sameDay(day, ride))),
   };
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { EmptyState, TabScreen } from '../../components';
+import { EmptyState, RoundButton, TabScreen } from '../../components';
 import { ChatRow } from '../../components/chat/ChatRow';
 import { useChats } from '../../hooks/useChats';
 import { useMe } from '../../hooks/useMe';
@@ -35,6 +35,15 @@ export default function ChatsScreen() {
     <TabScreen
       overline="Riders and rooms"
       title="Chats"
+      actions={
+        <RoundButton
+          variant="band"
+          icon="forum-plus-outline"
+          label="Rooms"
+          onPress={() => router.push('/rooms')}
+        />
+      }
+
       list={{ query, renderItem, empty, footer: <Rooms /> }}
     />
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ActionMenu } from '../../components';
+import { Arrivals } from '../../components/chat/Arrivals';
 import { chatRows } from '../../components/chat/chatRows';
 import { MessageList } from '../../components/chat/MessageList';
 import { Opening } from '../../components/chat/Opening';
@@ -54,6 +55,7 @@ export function Conversation({ ref, chat, chatIsFresh, history }) {
         onRetry={retryMessage}
         onDiscard={discardMessage}
       />
+      {history.isFresh && !inRoom && <Arrivals newest={messages.at(-1)} meId={me.id} />}
       {chosen && (
         <MessageMenu
           message={chosen}

@@ -2,9 +2,9 @@ import { LIMITS, ridePlanSchema, windowFrom } from '@ski-buddy/rules';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import {
+  BoundField,
   Button,
   Card,
-  ChipsField,
   DayField,
   Field,
   goBack,
@@ -15,11 +15,10 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components';
-import { RideChoices, sameDay } from '../../components/requests/RideChoices';
+import { RideChoices, sameDay, SlotChoices } from '../../components/requests/RideChoices';
 import { stillAhead } from '../../components/requests/ridesOnOffer';
-import { optionsOf, SLOT_LABELS } from '../../config/labels';
 import { useMe } from '../../hooks/useMe';
-import { useRiderToAsk } from '../../hooks/useRequests';
+import { useRiderOrCard } from '../../hooks/useRequests';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
 import { useProposePlan } from '../../hooks/useRidePlan';
@@ -37,7 +36,7 @@ function newPlan(previous, shared, homeResortId) {
 export function PlanEditor({ chat: { id, title, rider, plan }, start }) {
   const me = useMe();
   const finder = useResortFinder();
-  const { sharedHalfDays, resorts = [] } = useRiderToAsk(rider.id).data ?? {};
+  const { sharedHalfDays, resorts = [] } = useRiderOrCard(rider.id).data ?? {};
   const shared = stillAhead(sharedHalfDays, resorts);
 
   // The shared half-days may come after the form. They then fill in only what is untouched.
@@ -102,12 +101,7 @@ export function PlanEditor({ chat: { id, title, rider, plan }, start }) {
           max={windowFrom(today).at(-1)}
           startAt={today}
         />
-        <ChipsField
-          control={control}
-          name="slot"
-          label="Half-day"
-          options={optionsOf(SLOT_LABELS)}
-        />
+        <BoundField as={SlotChoices} control={control} name="slot" label="Half-day" />
         <TimeField control={control} name="time" label="Time (optional)" />
       </Card>
       <Card>

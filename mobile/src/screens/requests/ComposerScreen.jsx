@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PushedScreen, QueryState } from '../../components';
-import { useAllowance, useRiderToAsk } from '../../hooks/useRequests';
+import { useAllowance, useRiderOrCard } from '../../hooks/useRequests';
 import { RequestForm } from './RequestForm';
 
 export default function ComposerScreen() {
   const { id, resortId, date, slot } = useLocalSearchParams();
-  const rider = useRiderToAsk(id);
+  const rider = useRiderOrCard(id);
   const allowance = useAllowance();
 
   if (rider.data) {

@@ -1,13 +1,11 @@
 import { LIMITS, requestSchema } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import {
   Button,
   Card,
-  ChipGroup,
-  Field,
   goBack,
   ListRow,
   PushedScreen,
@@ -19,10 +17,10 @@ import {
 } from '../../components';
 import { Allowance } from '../../components/requests/Allowance';
 import { NextStep } from '../../components/requests/NextStep';
-import { RideChoices, sameDay } from '../../components/requests/RideChoices';
+import { sameDay } from '../../components/requests/RideChoices';
+import { RideProposal } from '../../components/requests/RideProposal';
 import { ridesOnOffer } from '../../components/requests/ridesOnOffer';
 import { SafetyButton } from '../../components/safety/SafetyButton';
-import { optionsOf, SLOT_LABELS } from '../../config/labels';
 import { usePerks } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useSendRequest } from '../../hooks/useRequests';
@@ -41,42 +39,6 @@ const OUTCOMES = {
 };
 
 const openPaywall = (reason) => router.push({ pathname: '/paywall', params: { reason } });
-
-function RideField({ control, rider, offer: { rides, allShared }, resort }) {
-  const { field, fieldState } = useController({ control, name: 'ride' });
-  const today = useDateIn(resort?.timeZone);
-  const wholeDay = rides.find((ride) => sameDay(ride, field.value))?.slot === 'all';
-
-  return (
-    <Field
-      label={resort ? `Propose a ride at ${resort.name}` : 'Propose a ride'}
-      hint={
-        allShared
-          ? 'These are the half-days you are both free.'
-          : `These are half-days when ${rider.displayName} is free.`
-      }
-      error={fieldState.error?.message}
-    >
-      <RideChoices
-        optional
-        label="Ride"
-        rides={rides}
-        today={today}
-        resorts={rider.resorts}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      {wholeDay && (
-        <ChipGroup
-          label="Half-day"
-          options={optionsOf(SLOT_LABELS)}
-          value={field.value.slot}
-          onChange={(slot) => field.onChange({ ...field.value, slot })}
-        />
-      )}
-    </Field>
-  );
-}
 
 function NoteField({ control }) {
   if (!usePerks().note) {
@@ -110,18 +72,21 @@ export function RequestForm({ rider, lookedAt, allowance }) {
   const steps = useNextSteps();
   const safety = useSafety({ onBlocked: () => router.dismissTo('/') });
   const offer = ridesOnOffer(rider, lookedAt);
-  const form = useSchemaForm(requestSchema, { toId: rider.id, ride: offer.first, note: '' });
+  const form = useSchemaForm(requestSchema, { toId: rider.id, ride: undefined, note: '' });
   const { control } = form;
-  const [ride, note] = useWatch({ control, name: ['ride', 'note'] });
+  const [picked, note] = useWatch({ control, name: ['ride', 'note'] });
+  // The offer can change under the form, when a stored profile gives way to a fresh one.
+  const stands = picked === null || offer.rides.some((day) => sameDay(day, picked));
+  const ride = stands ? picked : offer.first;
   const resortId = (ride ?? offer.rides[0])?.resortId;
   const fetchedResort = useResort(rider.resorts ? undefined : resortId);
   const resort = rider.resorts?.find(({ id }) => id === resortId) ?? fetchedResort;
   const today = useDateIn();
+  const resortToday = useDateIn(resort?.timeZone);
   const { note: mayNote } = usePerks();
   const allowLeaving = useLeaveGuard(Boolean(note));
 
   const sending = useSendRequest({
-    form,
     onSuccess(outcome) {
       showToast(OUTCOMES[outcome]);
       allowLeaving();
@@ -130,8 +95,7 @@ export function RequestForm({ rider, lookedAt, allowance }) {
   });
   // Sending changes my standing and my allowance, which must not show on the way out.
   const leaving = sending.isPending || sending.isSuccess;
-  const mayAsk =
-    rider.standing.state === 'none' && !rider.askAgainAt && !steps.queuedIds.includes(rider.id);
+  const mayAsk = steps.mayAsk(rider);
   const spent = mayAsk && allowance?.left === 0 && !leaving;
   const offersPro = spent && sending.isIdle;
 
@@ -142,7 +106,7 @@ export function RequestForm({ rider, lookedAt, allowance }) {
   const handleSend = form.handleSubmit((request) => {
     const { id, displayName, age, photos, sport, ability, pro } = rider;
     const card = { id, displayName, age, photos, sport, ability, pro };
-    sending.mutate({ ...request, note: mayNote ? request.note : null, rider: card, resort });
+    sending.mutate({ ...request, ride, note: mayNote ? request.note : null, rider: card, resort });
   });
 
   const footer = (
@@ -170,7 +134,14 @@ export function RequestForm({ rider, lookedAt, allowance }) {
       <Card>
         <RiderIdentity rider={rider} />
         {offer.rides.length > 0 && (
-          <RideField control={control} rider={rider} offer={offer} resort={resort} />
+          <RideProposal
+            rider={rider}
+            offer={offer}
+            resort={resort}
+            today={resortToday}
+            value={ride}
+            onChange={(next) => form.setValue('ride', next)}
+          />
         )}
       </Card>
       <NoteField control={control} />

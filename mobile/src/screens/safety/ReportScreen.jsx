@@ -3,14 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import {
-  BoundField,
   Button,
   Callout,
   Card,
-  ChoiceRow,
+  ChipsField,
   goBack,
   PushedScreen,
   showToast,
@@ -27,21 +25,6 @@ const SUBJECTS = {
   message: { title: 'Report a message', evidence: 'the message' },
   event: { title: 'Report an event', evidence: 'the event' },
 };
-
-function Reasons({ label, value, onChange }) {
-  return (
-    <View role="radiogroup" aria-label={label}>
-      {optionsOf(REPORT_REASON_LABELS).map((reason) => (
-        <ChoiceRow
-          key={reason.value}
-          title={reason.label}
-          selected={reason.value === value}
-          onPress={() => onChange(reason.value)}
-        />
-      ))}
-    </View>
-  );
-}
 
 export default function ReportScreen() {
   const { targetType, targetId, requestId, riderId, name } = useLocalSearchParams();
@@ -70,9 +53,8 @@ export default function ReportScreen() {
     },
   });
 
-  const handleSend = form.handleSubmit(
-    (values) => report.mutate({ ...values, clientId, blockId: blocking ? riderId : null }),
-    (errors) => showToast({ message: Object.values(errors)[0].message, tone: 'alarm' }),
+  const handleSend = form.handleSubmit((values) =>
+    report.mutate({ ...values, clientId, blockId: blocking ? riderId : null }),
   );
 
   return (
@@ -87,11 +69,13 @@ export default function ReportScreen() {
         />
       }
     >
-      <Callout tone="caution" icon="phone-alert-outline" title="In danger right now?">
-        Call the emergency services or ski patrol first.
-      </Callout>
       <Card>
-        <BoundField as={Reasons} control={form.control} name="reason" label="What is wrong?" />
+        <ChipsField
+          control={form.control}
+          name="reason"
+          label="What is wrong?"
+          options={optionsOf(REPORT_REASON_LABELS)}
+        />
         <TextField
           control={form.control}
           name="text"
@@ -112,6 +96,9 @@ export default function ReportScreen() {
           />
         </Card>
       ) : null}
+      <Callout tone="caution" icon="phone-alert-outline" title="In danger right now?">
+        Call the emergency services or ski patrol.
+      </Callout>
     </PushedScreen>
   );
 }

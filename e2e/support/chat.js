@@ -1,0 +1,50 @@
+import { connectRiders, expect } from './fixtures.js';
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+export const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
+
+export const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text });
+
+export const messageBox = (page) => page.getByRole('textbox', { name: 'Message' });
+
+export async function write(page, text) {
+  await messageBox(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+export const ridersNamed = (server, ...names) =>
+  Promise.all(names.map((displayName) => server.newRider({ displayName })));
+
+/** Ana has accepted Ben's request. `say` writes to her as Ben. */
+export async function anaAndBen(server, request) {
+  const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
+  const chatId = await connectRiders(ben, ana, request);
+  const socket = await ben.connect();
+  return { ana, ben, chatId, path: `/chats/${chatId}`, say: (text) => socket.say(chatId, text) };
+}
+
+/** Waits until the phone has stored these words, so that they are there after a restart. */
+export const expectStored = (page, words) =>
+  expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain(words);
+
+/** The messages in view, from the top. The list recycles its rows, so the DOM's order is no guide. */
+export const messagesInView = (page) =>
+  page.getByTestId('messages').evaluate((list) => {
+    const frame = list.getBoundingClientRect();
+    return [...list.querySelectorAll('[data-testid=message]')]
+      .map((row) => ({ text: row.innerText, box: row.getBoundingClientRect() }))
+      .filter(({ box }) => box.bottom > frame.top && box.top < frame.bottom)
+      .sort((one, other) => one.box.top - other.box.top)
+      .map(({ text, box }) => ({ text, top: Math.round(box.top) }));
+  });
+
+/** Scrolls the messages, and waits for the list to have drawn. */
+export const scrollMessages = (page, by) =>
+  page.getByTestId('messages').evaluate(async (list, pixels) => {
+    list.scrollTop += pixels;
+    await new Promise((resolve) => setTimeout(resolve, 150));
+  }, by);
