@@ -22,6 +22,10 @@ function onEachMinute(listener) {
   };
 }
 
+/** The time to the minute, for asking about several zones at once. */
+export const useMinute = () =>
+  useSyncExternalStore(onEachMinute, () => Date.now() - (Date.now() % MINUTE));
+
 /** The date in a time zone, or on this phone without one. It changes at midnight there. */
 export const useDateIn = (timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone) =>
   useSyncExternalStore(onEachMinute, () => todayIn(timeZone, Date.now()));

@@ -4,7 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 // Days are 'YYYY-MM-DD' and times 'HH:mm'. Order and wording follow the phone's locale.
 
 const [{ languageTag }] = getLocales();
-const [{ firstWeekday, uses24hourClock }] = getCalendars();
+const [{ uses24hourClock }] = getCalendars();
 
 function formatter(options, toDate) {
   const format = new Intl.DateTimeFormat(languageTag, options);
@@ -13,8 +13,7 @@ function formatter(options, toDate) {
 
 const dayFormatter = (options) => formatter(options, noonOf);
 
-/** 0 for Monday to 6 for Sunday, like `weekdayOf`. The phone counts from 1 for Sunday. */
-export const FIRST_WEEKDAY = firstWeekday ? (firstWeekday + 5) % 7 : 0;
+export { FIRST_WEEKDAY } from './firstWeekday';
 
 /** Saturday 14 February */
 export const longDay = dayFormatter({ weekday: 'long', day: 'numeric', month: 'long' });

@@ -33,6 +33,7 @@ export function MarkGrid({ editor, days }) {
   return (
     <Column gap="xs">
       <WeekdayNames weeks={weeks} />
+      {/* A gesture keeps thresholds that it no longer names, so each mode gets its own. */}
       <GestureDetector
         key={Boolean(brush)}
         gesture={brush ? sideways.activeOffsetY(SLACK) : sideways.failOffsetY(SLACK)}

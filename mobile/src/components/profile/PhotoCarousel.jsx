@@ -14,12 +14,12 @@ const SLIDE = { duration: 220 };
 function Photo({ photo, label, shown }) {
   const styles = useStyles();
   return (
-    <View aria-hidden={!shown} style={styles.photo}>
+    <View accessible role="img" aria-label={label} aria-hidden={!shown} style={styles.photo}>
       <Image
         source={photoUrl(photo)}
         placeholder={photoUrl(photo, 'small')}
         placeholderContentFit="cover"
-        accessibilityLabel={label}
+        accessibilityLabel=""
         draggable={false}
         style={StyleSheet.absoluteFill}
       />

@@ -1,3 +1,4 @@
+import { todayIn } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { riderQuery } from '../../api/riders';
@@ -12,7 +13,7 @@ import { useNextSteps } from '../../hooks/useNextSteps';
 import { usePasses } from '../../hooks/useResorts';
 import { useSafety } from '../../hooks/useSafety';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
-import { useDateIn } from '../../hooks/useToday';
+import { useMinute } from '../../hooks/useToday';
 import { counted } from '../../utils/words';
 
 const resortOf = (rider, resortId) => rider.resorts.find(({ id }) => id === resortId);
@@ -39,8 +40,10 @@ function Profile({ rider, resortId, passes, onPick }) {
   const resort = shown ?? resorts[0];
 
   // A cached profile can hold days that have passed.
-  const today = useDateIn(resort.timeZone);
-  const chances = rider.sharedHalfDays.filter(({ date }) => date >= today);
+  const now = useMinute();
+  const chances = rider.sharedHalfDays.filter(
+    (ride) => ride.date >= todayIn(resortOf(rider, ride.resortId).timeZone, now),
+  );
   const [next] = chances;
   const shared = chances
     .filter((ride) => ride.resortId === resort.id)
