@@ -16,6 +16,14 @@ export const requestBox = (box) => ({
   params: { box },
 });
 
+export const allowanceQuery = {
+  queryKey: ['requests', 'allowance'],
+  async queryFn({ signal }) {
+    const { leftToday, resetsAt } = await http.get('/requests', { params: { limit: 1 }, signal });
+    return { leftToday, resetsAt };
+  },
+};
+
 export const refreshRequests = () => Promise.all([invalidate(['requests']), refreshStandings()]);
 
 function dropRequest(id) {

@@ -1,7 +1,13 @@
 import { isPast } from 'date-fns/isPast';
 
 import { requestOutbox, sendRequest } from '../api/requestOutbox';
-import { declineOutbox, declineRequest, requestBox, undoDecline } from '../api/requests';
+import {
+  allowanceQuery,
+  declineOutbox,
+  declineRequest,
+  requestBox,
+  undoDecline,
+} from '../api/requests';
 import { reportFailure } from '../api/reportFailure';
 import { riderQuery } from '../api/riders';
 import { cachedRider } from '../api/standings';
@@ -35,13 +41,14 @@ export function useDeclines() {
 export function useAllowance() {
   const { requestsPerDay } = usePerks();
   const queued = requestOutbox.useItems(undefined, countLive);
-  const { firstPage, error } = useRequestBox('outgoing');
-  if (requestsPerDay === Infinity || typeof firstPage?.leftToday !== 'number') return null;
+  const { data, error, isFetching } = useScreenQuery(allowanceQuery);
+  if (requestsPerDay === Infinity || typeof data?.leftToday !== 'number') return null;
 
-  const { leftToday, resetsAt } = firstPage;
-  // Offline, a stored count may be yesterday's.
-  if (error && isPast(resetsAt)) return null;
-  return { left: Math.max(0, leftToday - queued), of: requestsPerDay, resetsAt };
+  const { leftToday, resetsAt } = data;
+  // A stored count may be yesterday's.
+  if ((error || isFetching) && isPast(resetsAt)) return null;
+  const left = Math.max(0, leftToday - queued);
+  return { left, of: requestsPerDay, resetsAt, isSettled: !isFetching };
 }
 
 /** A rider's profile. Without signal their card from a cached list will do, without a calendar. */

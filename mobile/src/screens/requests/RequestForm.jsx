@@ -1,6 +1,6 @@
 import { LIMITS, requestSchema } from '@ski-buddy/rules';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -97,10 +97,14 @@ export function RequestForm({ rider, lookedAt, allowance }) {
   const leaving = sending.isPending || sending.isSuccess;
   const mayAsk = steps.mayAsk(rider);
   const spent = mayAsk && allowance?.left === 0 && !leaving;
-  const offersPro = spent && sending.isIdle;
+  const offersPro = spent && allowance.isSettled;
 
+  // Once only: a rider who comes back from the Paywall has seen it.
+  const offered = useRef(false);
   useEffect(() => {
-    if (offersPro) openPaywall('limit_requests');
+    if (!offersPro || offered.current) return;
+    offered.current = true;
+    openPaywall('limit_requests');
   }, [offersPro]);
 
   const handleSend = form.handleSubmit((request) => {
