@@ -35,10 +35,7 @@ test("a rider joins a suggested room and any resort's, writes, and leaves", asyn
   await button(page, 'Rooms').click();
   await button(page, "Find a resort's room").click();
   await page.getByLabel('Search resorts').fill('verbier');
-  await page
-    .getByRole('radio', { name: /^Verbier/ })
-    .first()
-    .click();
+  await button(page, /^Verbier/).click();
   await expect(shown(page, /The Verbier.* room/)).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, RoundButton } from '..';
 import { sizes, space, useGutter } from '../../theme';
 import { MessageRow, UnsentRow } from './MessageRow';
+import { useHeldPlace } from './useHeldPlace';
 
 const NEAR_END = 0.2;
 
@@ -34,7 +35,12 @@ export function MessageList({
 }) {
   const list = useRef(null);
   const sides = { paddingHorizontal: useGutter() };
-  const showLatest = () => list.current.scrollToEnd({ animated: false });
+  const place = useHeldPlace(list, atEnd);
+
+  function showLatest() {
+    place.letGo();
+    list.current.scrollToEnd({ animated: false });
+  }
   useImperativeHandle(ref, () => ({ showLatest }));
 
   function contentOf({ kind, key: _key, ...row }) {
@@ -45,6 +51,7 @@ export function MessageList({
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    place.letGo();
     onAtEnd(below <= NEAR_END * layoutMeasurement.height);
   }
 
@@ -62,6 +69,7 @@ export function MessageList({
         onStartReached={older.onLoad}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onCommitLayoutEffect={place.onLayout}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         ListHeaderComponent={
