@@ -21,6 +21,7 @@ import './news';
 
 // Nearby
 import './events';
+import './map';
 
 // Notices
 import './notices';

@@ -2,8 +2,12 @@ import { MINUTE, TIERS } from '@ski-buddy/rules';
 import { skipToken } from '@tanstack/react-query';
 
 import { readCell, readLocationPermission } from '../services/location';
+import { changeProfile, meQuery } from './accounts';
 import { http } from './http';
+import { defineOutbox } from './outbox';
 import { queryClient } from './queryClient';
+import { reportFailure } from './reportFailure';
+import { storeCacheNow } from './storedCache';
 
 const BEAT = MINUTE;
 const NEVER_ON_DISK = { transient: true };
@@ -65,3 +69,17 @@ export function keepSharing() {
     running.abort();
   };
 }
+
+/** Hiding is queued, or a rider who hid without signal would be shared again when it came back. */
+export const hideOutbox = defineOutbox('hide', {
+  laneOf: () => 'me',
+  send: () => changeProfile({ visibility: 'hidden' }),
+  onSent(me) {
+    queryClient.setQueryData(meQuery.queryKey, me);
+    // Or a restart could still find me live.
+    storeCacheNow();
+  },
+  onRefused: (failure) => reportFailure(failure),
+});
+
+export const hideMe = () => hideOutbox.add({}).catch((failure) => reportFailure(failure));

@@ -2,7 +2,7 @@ import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { onForegroundChange } from '../api/connectivity';
-import { keepSharing, permissionQuery } from '../api/map';
+import { hideMe, hideOutbox, keepSharing, permissionQuery } from '../api/map';
 import { invalidate } from '../api/queryClient';
 import { useOnline } from '../context/online';
 import { askForLocation } from '../services/location';
@@ -23,17 +23,34 @@ export async function allowLocation() {
   return granted;
 }
 
+/** My visibility as I last chose it. While `hiding`, the server has not confirmed it yet. */
+export function useVisibility() {
+  const { visibility } = useMe();
+  const hiding = hideOutbox.useItems().length > 0;
+  const change = useChangeMe();
+
+  return {
+    visibility: hiding ? 'hidden' : visibility,
+    hiding,
+    saving: change.isPending,
+    hide: hideMe,
+    show: change.mutate,
+  };
+}
+
 /** Shares a live rider's cell while the app is open and online. Without permission, hides them. */
 export function useLocationSharing() {
-  const { visibility } = useMe();
+  const isLive = useVisibility().visibility === 'live';
   const permission = useLocationPermission();
   const online = useOnline();
   const foreground = useSyncExternalStore(onForegroundChange, isForeground);
-  const { mutate: changeMe } = useChangeMe();
-  const wanted = visibility === 'live' && online && foreground;
+  const sharing = isLive && permission === 'granted' && online && foreground;
 
   useEffect(() => {
-    if (wanted && permission === 'granted') return keepSharing();
-    if (wanted && permission === 'denied') changeMe({ visibility: 'hidden' });
-  }, [wanted, permission, changeMe]);
+    if (sharing) return keepSharing();
+  }, [sharing]);
+
+  useEffect(() => {
+    if (isLive && permission === 'denied') hideMe();
+  }, [isLive, permission]);
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, useLargeText } from '../../theme';
 import { clockTime, dayNumber, shortDay, shortWeekday } from '../../utils/dates';
 import { dotted } from '../../utils/words';
 import { Card, Column, Row, Words } from '..';
@@ -10,18 +10,21 @@ import { seatsOf, startOf } from './eventFacts';
 
 export function EventCard({ event, myId }) {
   const styles = useStyles();
+  const largeText = useLargeText();
   const { date, time } = startOf(event);
   return (
     <Card variant="snug" onPress={() => router.push(`/events/${event.id}`)}>
       <Row gap="md" style={styles.top}>
-        <View aria-hidden style={styles.leaf}>
-          <Words variant="caption" color="actionInk" maxScale={1.2}>
-            {shortWeekday(date)}
-          </Words>
-          <Words variant="heading" color="actionInk" maxScale={1.2}>
-            {dayNumber(date)}
-          </Words>
-        </View>
+        {!largeText && (
+          <View aria-hidden style={styles.leaf}>
+            <Words variant="caption" color="actionInk" maxScale={1.2}>
+              {shortWeekday(date)}
+            </Words>
+            <Words variant="heading" color="actionInk" maxScale={1.2}>
+              {dayNumber(date)}
+            </Words>
+          </View>
+        )}
         <Column grow gap="xs">
           <Words variant="subheading">{event.title}</Words>
           <Words variant="small" color="inkSoft">

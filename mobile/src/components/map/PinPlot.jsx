@@ -18,18 +18,6 @@ const around = (x, y, size) => ({
   height: size,
 });
 
-function Ring({ metres, radius, andBeyond }) {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={[around(0, 0, 2 * radius), styles.ring]}>
-      <Words variant="caption" color="inkSoft" maxScale={1} style={styles.range}>
-        {roughDistance(metres)}
-        {andBeyond && ' or more'}
-      </Words>
-    </View>
-  );
-}
-
 function Spot({ x, y, pins, onPress }) {
   const styles = useStyles();
   const shared = pins.length > 1;
@@ -48,20 +36,24 @@ function Spot({ x, y, pins, onPress }) {
 /** The pins by direction and distance from `origin`, for wherever no map can be drawn. */
 export function PinPlot({ origin, pins, onPick }) {
   const styles = useStyles();
-  const { rings, spots } = layOutPlot({ origin, pins, radius: RADIUS, spotSize: SPOT });
+  const { rings, spots, hasFarPins } = layOutPlot({ origin, pins, radius: RADIUS, spotSize: SPOT });
   return (
     <View style={styles.plot}>
       <View style={styles.field}>
         <View style={styles.meridian} />
         <View style={styles.parallel} />
-        {rings.map((ring) => (
-          <Ring key={ring.metres} {...ring} />
+        {rings.map(({ radius }) => (
+          <View key={radius} style={[around(0, 0, 2 * radius), styles.ring]} />
         ))}
         <View style={[around(0, 0, 14), styles.origin]} />
         {spots.map((spot) => (
           <Spot key={spot.pins[0].id} {...spot} onPress={onPick} />
         ))}
       </View>
+      <Words variant="caption" color="inkSoft" maxScale={1}>
+        Rings at {rings.map(({ metres }) => roughDistance(metres)).join(' and ')}
+        {hasFarPins && ' or more'}
+      </Words>
       <View aria-hidden style={styles.north}>
         <Icon name="navigation" size={16} color="inkSoft" />
         <Words variant="caption" color="inkSoft" maxScale={1}>
@@ -80,14 +72,11 @@ const useStyles = createStyles(({ colors, corners, shadows, space }) => {
     meridian: { ...axis, width: 1, height: 2 * RADIUS },
     parallel: { ...axis, width: 2 * RADIUS, height: 1 },
     ring: {
-      alignItems: 'center',
-      justifyContent: 'flex-end',
       borderRadius: corners.pill,
       borderWidth: 1,
       borderStyle: 'dashed',
       borderColor: colors.outline,
     },
-    range: { marginBottom: -space.sm, paddingHorizontal: space.xs, backgroundColor: colors.well },
     origin: {
       borderRadius: corners.pill,
       borderWidth: 2,

@@ -20,5 +20,5 @@ export function RiderMap(props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 284 },
+  frame: { height: 304 },
 });

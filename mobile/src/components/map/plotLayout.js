@@ -39,19 +39,17 @@ function gather(points, spotSize) {
 export function layOutPlot({ origin, pins, radius, spotSize }) {
   const measured = pins.map((pin) => ({ pin, metres: metresBetween(origin, pin) }));
   const near = measured.filter(({ metres }) => metres <= WIDEST);
-  const [inner, outer] = RINGS.find(([, rim]) => near.every(({ metres }) => metres <= rim));
+  const ranges = RINGS.find(([, rim]) => near.every(({ metres }) => metres <= rim));
   // The square root gives the crowded middle more room.
-  const reach = (metres) => radius * Math.sqrt(Math.min(metres / outer, 1));
+  const reach = (metres) => radius * Math.sqrt(Math.min(metres / ranges.at(-1), 1));
 
   const points = measured.map(({ pin, metres }) => {
     const angle = bearing(origin, pin);
     return { pin, x: reach(metres) * Math.sin(angle), y: -reach(metres) * Math.cos(angle) };
   });
   return {
-    rings: [
-      { metres: inner, radius: reach(inner) },
-      { metres: outer, radius, andBeyond: near.length < pins.length },
-    ],
+    rings: ranges.map((metres) => ({ metres, radius: reach(metres) })),
+    hasFarPins: near.length < pins.length,
     spots: gather(points, spotSize),
   };
 }

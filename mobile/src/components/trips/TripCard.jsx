@@ -1,5 +1,6 @@
 import { daysBetween } from '@ski-buddy/rules';
 
+import { useLargeText } from '../../theme';
 import { dayRange } from '../../utils/dates';
 import { counted, dotted } from '../../utils/words';
 import { Badge, Card, Column, Icon, IconTile, Row, Words } from '..';
@@ -18,11 +19,12 @@ const datesOf = ({ startDate, endDate }) =>
   );
 
 export function TripCard({ trip, onPress, children }) {
+  const largeText = useLargeText();
   const status = STATUSES[trip.status];
   return (
     <Card variant="snug" onPress={onPress}>
       <Row gap="md">
-        <IconTile icon="bag-suitcase-outline" tone={status.tone} />
+        {!largeText && <IconTile icon="bag-suitcase-outline" tone={status.tone} />}
         <Column grow gap="xs">
           <Words variant="subheading">{trip.resort.name}</Words>
           <Words variant="small" color="inkSoft">

@@ -1,0 +1,204 @@
+import { metresBetween, MINUTE, movedBy, snapToCell } from '../rules/index.js';
+import { goLive, pinOf } from '../server/tests/support/nearby.js';
+import { connectRiders, expect, expectAccessible, markDays, test } from './support/fixtures.js';
+
+const SLOPE = { lat: 45.9876543, lng: 7.7123456 };
+const FIXED = { visibility: 'fixed', fixedPlaceId: 'zermatt' };
+
+const gps = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const ON_THE_SLOPE = { permissions: ['geolocation'], geolocation: gps(SLOPE) };
+
+const button = (page, name) => page.getByRole('button', { name });
+const rowOf = (page, name) => button(page, new RegExp(`${name}, \\d+`));
+const choice = (page, name) => page.getByRole('radio', { name });
+const isSharing = (call) => call.url().endsWith('/me/location');
+
+const named = (server, ...names) =>
+  Promise.all(names.map((displayName) => server.newRider({ displayName })));
+
+test('check 6: a rider who hides is gone from another’s map after a refresh', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await named(server, 'Ana');
+  const { page: hers } = await openPhone({ rider: ana, path: '/nearby' });
+  await choice(hers, 'Fixed spot').click();
+  await hers.getByLabel('Search towns and resorts').fill('Verbier');
+  await button(hers, /Verbier/)
+    .first()
+    .click();
+  await expect(hers.getByText('Your pin is at Verbier')).toBeVisible();
+
+  const { page } = await openPhone({ path: '/nearby' });
+  await expect(rowOf(page, 'Ana')).toContainText('Fixed spot');
+  await expect(button(page, 'Pin of Ana')).toBeVisible();
+  await expectAccessible(page);
+
+  await choice(hers, 'Hidden').click();
+  await expect(hers.getByText('You are not on the map.')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Nobody is on the map')).toBeVisible();
+  await expect(button(page, /Ana/)).toHaveCount(0);
+});
+
+test('check 7: a live pin is within 1 km, and stays put for the session', async ({
+  server,
+  openPhone,
+  skipTime,
+}) => {
+  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  const { page, context } = await openPhone({ rider: ana, path: '/nearby', ...ON_THE_SLOPE });
+  async function pinAfter(action) {
+    const shared = page.waitForResponse(isSharing);
+    await action();
+    // The phone itself gives away no more than the cell.
+    expect((await shared).request().postDataJSON()).toEqual(snapToCell(SLOPE));
+    return pinOf(viewer, ana);
+  }
+
+  const pin = await pinAfter(() => choice(page, 'Live').click());
+  expect(metresBetween(pin, SLOPE)).toBeLessThan(1000);
+  await expect(page.getByRole('heading', { name: 'Nearest to you' })).toBeVisible();
+
+  await context.setGeolocation(gps(movedBy(snapToCell(SLOPE), { north: 200, east: -200 })));
+  expect(await pinAfter(() => skipTime(MINUTE))).toEqual(pin);
+  expect(await pinAfter(() => page.reload())).toEqual(pin);
+
+  const { page: his } = await openPhone({ rider: viewer, path: '/nearby' });
+  await expect(rowOf(his, 'Ana')).toContainText('Live');
+});
+
+test('check 8: after a block, neither rider is in the other’s Find, map or chats', async ({
+  server,
+  openPhone,
+}) => {
+  const riders = await named(server, 'Ana', 'Ben', 'Cat');
+  const [ana, ben, cat] = riders;
+  for (const rider of riders)
+    await Promise.all([rider.patch('/me', FIXED), markDays(rider, { 0: 'all' })]);
+  await Promise.all([connectRiders(ana, ben), connectRiders(ana, cat), connectRiders(ben, cat)]);
+  const [hers, his] = await Promise.all([ana, ben].map((rider) => openPhone({ rider })));
+
+  async function expectOnEveryTab({ page }, name, shown) {
+    for (const tab of ['Find', 'Chats', 'Nearby']) {
+      await page.getByRole('tab', { name: tab }).click();
+      // Cat shows that the list has loaded.
+      await expect(button(page, /Cat/).first()).toBeVisible();
+      await expect(button(page, name).first()).toBeVisible({ visible: shown });
+    }
+  }
+  await expectOnEveryTab(hers, /Ben/, true);
+  await expectOnEveryTab(his, /Ana/, true);
+
+  await button(hers.page, 'Block or report Ben').click();
+  await button(hers.page, /^Block Ben/).click();
+  await hers.page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expectOnEveryTab(hers, /Ben/, false);
+  await expectOnEveryTab(his, /Ana/, false);
+});
+
+test('sharing runs on any screen, pauses offline, and sends nothing from that time', async ({
+  server,
+  openPhone,
+  skipTime,
+}) => {
+  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  await ana.patch('/me', { visibility: 'live' });
+  const { page, context, signal } = await openPhone({
+    rider: ana,
+    path: '/trips',
+    ...ON_THE_SLOPE,
+  });
+  await expect.poll(() => pinOf(viewer, ana)).toBeDefined();
+
+  await signal.cut();
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  const sent = [];
+  page.on('request', (call) => isSharing(call) && sent.push(call.postDataJSON()));
+  const [onTheWay, arrived] = [3000, 6000].map((north) => movedBy(SLOPE, { north, east: 0 }));
+  await context.setGeolocation(gps(onTheWay));
+  await skipTime(5 * MINUTE);
+  await context.setGeolocation(gps(arrived));
+
+  await signal.restore();
+  await expect.poll(() => sent[0]).toEqual(snapToCell(arrived));
+});
+
+test('hiding without signal holds through a restart, and no position follows', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  const { page, signal } = await openPhone({ rider: ana, path: '/nearby', ...ON_THE_SLOPE });
+  await choice(page, 'Live').click();
+  await expect.poll(() => pinOf(viewer, ana)).toBeDefined();
+  await signal.cut();
+  await choice(page, 'Hidden').click();
+  await expect(page.getByText('Sharing has stopped.')).toBeVisible();
+
+  const sent = [];
+  page.on('request', (call) => isSharing(call) && sent.push(call));
+  await signal.restore();
+  await page.reload();
+  await expect(page.getByText('You are not on the map.')).toBeVisible();
+  expect(await pinOf(viewer, ana)).toBeUndefined();
+  expect(sent).toEqual([]);
+});
+
+test('live pins never reach the disk, and leave a list that cannot be refreshed', async ({
+  server,
+  openPhone,
+  skipTime,
+}) => {
+  const [live, fixed] = await named(server, 'Liv', 'Fiona');
+  await Promise.all([goLive(live, SLOPE), fixed.patch('/me', FIXED)]);
+  const { page, signal } = await openPhone({ path: '/nearby' });
+  await expect(rowOf(page, 'Liv')).toBeVisible();
+  const disk = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(disk).toContain(fixed.id);
+  expect(await disk()).not.toContain(live.id);
+
+  await signal.cut();
+  await skipTime(3 * MINUTE);
+  await expect(button(page, /Liv\b/)).toHaveCount(0);
+  await expect(rowOf(page, 'Fiona')).toBeVisible();
+  await page.reload();
+  await expect(rowOf(page, 'Fiona')).toBeVisible();
+});
+
+test('with location denied, live ends and the map centres on the home resort', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  await goLive(ana, SLOPE);
+  // Granting one permission denies all others.
+  const { page } = await openPhone({ rider: ana, path: '/nearby', permissions: ['notifications'] });
+  await expect(choice(page, 'Live')).toBeDisabled();
+  await expect(choice(page, 'Hidden')).toBeChecked();
+  await expect(page.getByText('You are not on the map.')).toBeVisible();
+  expect(await pinOf(viewer, ana)).toBeUndefined();
+
+  await ana.patch('/me', { visibility: 'fixed', fixedPlaceId: 'vail' });
+  await expect(choice(page, 'Fixed spot')).toBeChecked();
+  await expect(page.getByRole('heading', { name: 'Nearest to Zermatt' })).toBeVisible();
+});
+
+test('a crowd at one spot is one pin: 50 riders when free, and all of them when paid', async ({
+  server,
+  openPhone,
+}) => {
+  await Promise.all((await server.newRiders(53)).map((rider) => rider.patch('/me', FIXED)));
+  const { page, rider } = await openPhone({ path: '/nearby' });
+  await button(page, 'Pin of 50 riders').click();
+  const sheet = page.getByRole('dialog', { name: '50 riders at this pin' });
+  await expect(button(sheet, /^Block or report/).first()).toBeVisible();
+  await button(sheet, 'Close').click();
+
+  await page.getByText('Pro shows everyone.').scrollIntoViewIfNeeded();
+  await rider.post('/billing/purchase', { plan: 'monthly' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 9000);
+    await expect(button(page, 'Pin of 53 riders')).toBeAttached({ timeout: 1000 });
+  }).toPass();
+});
