@@ -1,6 +1,7 @@
 import { eventListAt, eventQuery, ownEventList, saveEvent, takeEventStep } from '../api/events';
 import { queryClient } from '../api/queryClient';
 import { reportFailure } from '../api/reportFailure';
+import { useEditor } from './useEditor';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
@@ -17,13 +18,13 @@ export const useEvent = (id) => useScreenQuery(eventQuery(id));
 export const useEventStep = (id) =>
   useWrite((step) => takeEventStep(id, step), { invalidates, onSuccess: keep });
 
-export const useSaveEvent = ({ form, onSuccess }) =>
-  useWrite(saveEvent, {
+export const useEventEditor = ({ form, id }) =>
+  useEditor(saveEvent, {
+    form,
+    id,
+    path: '/events',
     invalidates,
-    onSuccess(event) {
-      keep(event);
-      onSuccess(event);
-    },
+    onSaved: keep,
     onError(failure) {
       const message = failure.fields?.startsAt;
       if (message) form.setError('time', { message });

@@ -1,5 +1,6 @@
 import { queryClient } from '../api/queryClient';
 import { deleteTrip, saveTrip, tripCompanyList, tripList, tripQuery } from '../api/trips';
+import { useEditor } from './useEditor';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
@@ -11,13 +12,15 @@ export const useTrip = (id) => useScreenQuery(tripQuery(id));
 
 export const useTripCompany = (id) => usePagedList(tripCompanyList(id));
 
-export const useSaveTrip = ({ form, onSuccess }) =>
-  useWrite(saveTrip, {
+export const useTripEditor = ({ form, id, onSaved }) =>
+  useEditor(saveTrip, {
     form,
+    id,
+    path: '/trips',
     invalidates: [['trips'], ...SHOWS_TRIPS],
-    onSuccess(trip) {
+    onSaved(trip) {
       queryClient.setQueryData(tripQuery(trip.id).queryKey, trip);
-      return onSuccess(trip);
+      return onSaved(trip);
     },
   });
 

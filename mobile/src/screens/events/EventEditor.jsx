@@ -1,24 +1,19 @@
 import { LIMITS, shiftDay } from '@ski-buddy/rules';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import {
   Button,
   Card,
   DayField,
-  goBack,
   PushedScreen,
   ResortField,
   SwitchField,
   TextField,
   TimeField,
-  useLeaveGuard,
   useSchemaForm,
 } from '../../components';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
-import { useSaveEvent } from '../../hooks/useEvents';
+import { useEventEditor } from '../../hooks/useEvents';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
@@ -38,7 +33,6 @@ function subtitleFor(event, { eventsPerWeek }) {
 export function EventEditor({ event, suggested }) {
   const { homeResort, gender } = useMe();
   const perks = usePerks();
-  const [clientId] = useState(() => randomUUID());
   const form = useSchemaForm(
     eventFormSchema,
     event ? formValuesOf(event) : blankEventAt(suggested.resortId ?? homeResort.id, suggested.date),
@@ -46,19 +40,8 @@ export function EventEditor({ event, suggested }) {
   const { control } = form;
   const resort = useResort(useWatch({ control, name: 'resortId' })) ?? event?.resort;
   const today = useToday(resort ?? homeResort);
-  const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
   const finder = useResortFinder();
-  const save = useSaveEvent({
-    form,
-    onSuccess(saved) {
-      allowLeaving();
-      if (event) goBack(`/events/${saved.id}`);
-      else router.replace(`/events/${saved.id}`);
-    },
-  });
-  const handleSave = form.handleSubmit((fields) =>
-    save.mutate({ ...fields, ...(event ? { id: event.id } : { clientId }) }),
-  );
+  const editor = useEventEditor({ form, id: event?.id });
 
   return (
     <PushedScreen
@@ -68,8 +51,8 @@ export function EventEditor({ event, suggested }) {
       footer={
         <Button
           label={event ? 'Save changes' : 'Create event'}
-          busy={save.isPending}
-          onPress={handleSave}
+          busy={editor.saving}
+          onPress={editor.submit}
         />
       }
     >

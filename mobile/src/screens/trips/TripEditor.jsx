@@ -1,8 +1,5 @@
 import { LIMITS, shiftDay, tripSchema } from '@ski-buddy/rules';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ownCalendarQuery } from '../../api/marks';
 import {
@@ -10,10 +7,8 @@ import {
   Callout,
   Card,
   DayField,
-  goBack,
   PushedScreen,
   ResortField,
-  useLeaveGuard,
   useSchemaForm,
 } from '../../components';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
@@ -22,7 +17,7 @@ import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useToday } from '../../hooks/useToday';
-import { useSaveTrip } from '../../hooks/useTrips';
+import { useTripEditor } from '../../hooks/useTrips';
 import { offerToClearMarks } from './offerToClearMarks';
 
 const BLANK = { resortId: null, startDate: null, endDate: null };
@@ -30,33 +25,24 @@ const BLANK = { resortId: null, startDate: null, endDate: null };
 /** Edits `trip`, or without one plans a new trip. */
 export function TripEditor({ trip }) {
   const { homeResort } = useMe();
-  const [clientId] = useState(() => randomUUID());
   const form = useSchemaForm(tripSchema, trip ?? BLANK);
   const { control } = form;
   const [resortId, startDate] = useWatch({ control, name: ['resortId', 'startDate'] });
-  const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
   const finder = useResortFinder();
   const resort = useResort(resortId) ?? trip?.resort;
   const today = useToday(resort ?? homeResort);
   const ownCalendar = useScreenQuery(ownCalendarQuery).data;
-  const save = useSaveTrip({
+  const editor = useTripEditor({
     form,
-    async onSuccess(saved) {
-      if (ownCalendar) await offerToClearMarks(saved, ownCalendar);
-      allowLeaving();
-      if (trip) goBack(`/trips/${saved.id}`);
-      else router.replace(`/trips/${saved.id}`);
-    },
+    id: trip?.id,
+    onSaved: (saved) => ownCalendar && offerToClearMarks(saved, ownCalendar),
   });
-  const handleSave = form.handleSubmit((fields) =>
-    save.mutate({ ...fields, ...(trip ? { id: trip.id } : { clientId }) }),
-  );
 
   return (
     <PushedScreen
       title={trip ? 'Edit trip' : 'New trip'}
       backTo="/trips"
-      footer={<Button label="Save trip" busy={save.isPending} onPress={handleSave} />}
+      footer={<Button label="Save trip" busy={editor.saving} onPress={editor.submit} />}
     >
       <Card>
         <ResortField
