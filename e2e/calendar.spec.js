@@ -71,16 +71,22 @@ test('one drag marks a run of days, across weeks and in either direction', async
   await expectStored(rider, 'DDD...........');
 });
 
-test('a finger paints sideways, and scrolls up and down without marking', async ({ openPhone }) => {
+test('a finger paints sideways, still taps if it slides, and scrolls without marking', async ({
+  openPhone,
+}) => {
   const { page } = await openPhone({ path, hasTouch: true });
   await dayOf(page, 15).tap();
   await swipe(page, await centreOf(dayOf(page, 15)), await centreOf(dayOf(page, 18)));
   await expectShown(page, '.....MMMM.....');
 
+  const middle = await centreOf(dayOf(page, 11));
+  await swipe(page, { ...middle, x: middle.x - 15 }, { ...middle, x: middle.x + 15 });
+  await expectShown(page, '.M...MMMM.....');
+
   const before = await centreOf(dayOf(page, 20));
   await swipe(page, before, await centreOf(dayOf(page, 13)));
   await expect.poll(async () => (await centreOf(dayOf(page, 20))).y).toBeLessThan(before.y);
-  await expectShown(page, '.....MMMM.....');
+  await expectShown(page, '.M...MMMM.....');
 });
 
 test('a usual week marks nothing until a tap, which later fills only the new days', async ({

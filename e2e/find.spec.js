@@ -166,8 +166,8 @@ test('a profile lays my days over theirs, and its next chance opens the composer
   await page.getByRole('button', { name: /^Ana, 34/ }).click();
 
   const day = (name) => page.getByRole('button', { name });
-  await expect(day(/10 February, Ana morning, you afternoon$/)).toBeVisible();
-  await expect(day(/11 February, Ana afternoon, you all day, shared afternoon$/)).toBeVisible();
+  await expect(day(/10 February, Morning, you afternoon$/)).toBeVisible();
+  await expect(day(/11 February, Afternoon, you all day, shared afternoon$/)).toBeVisible();
   await expect(cardOf(page, 'Common ground')).toContainText(
     /Zermatt.*Ikon Pass.*10 Feb.*11 Feb.*Park$/,
   );

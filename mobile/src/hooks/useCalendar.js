@@ -37,6 +37,15 @@ export function useMark(resortId, date, saved) {
   return { slot: edit ? edit.slot : saved, waiting: useIsWaiting(edit?.editedAt) };
 }
 
+/** The dates among these days that have no mark, saved or unsent. */
+export function useUnmarkedDates(resortId, days) {
+  return markOutbox.useItems(resortId, (items) =>
+    days
+      .filter(({ date, saved }) => !(unsentEditOn(items, date) ?? { slot: saved }).slot)
+      .map(({ date }) => date),
+  );
+}
+
 /** `saved`, `saving` or `waiting`, over all resorts. */
 export function useSaveState() {
   const lastEditAt = markOutbox.useItems(

@@ -30,6 +30,11 @@ function createMarkEditor(resortId) {
 
   const set = (date, slot) => apply([{ date, slot }]);
 
+  function tap(date) {
+    const { brush } = store.getState();
+    set(date, brush ? brush.slot : nextSlot(markOf(date)));
+  }
+
   return {
     resortId,
     store,
@@ -39,9 +44,8 @@ function createMarkEditor(resortId) {
 
     pickBrush: (brush) => store.setState({ brush }),
 
-    tap(date) {
-      const { brush, stroke } = store.getState();
-      if (!stroke) set(date, brush ? brush.slot : nextSlot(markOf(date)));
+    press(date) {
+      if (!store.getState().stroke) tap(date);
     },
 
     /** Marks only the days that have no mark yet. */
@@ -62,16 +66,19 @@ function createMarkEditor(resortId) {
     /** Without a brush a drag spreads the first day's mark, or all day if it has none. */
     dragTo(date, dates) {
       const { brush, stroke } = store.getState();
-      const run = runBetween(dates, touched, date);
+      const left = date !== touched || stroke?.run.length > 0;
+      const run = left ? runBetween(dates, touched, date) : [];
       if (String(run) === String(stroke?.run)) return;
       store.setState({ stroke: { run, slot: brush ? brush.slot : (markOf(touched) ?? 'all') } });
-      selectionAsync();
+      if (left) selectionAsync();
     },
 
     endDrag(completed) {
       const { stroke } = store.getState();
       if (!stroke) return;
-      if (completed) apply(setTo(stroke.run, stroke.slot));
+      // A drag that never left its first day was a gloved tap that slid.
+      if (completed && stroke.run.length === 0) tap(touched);
+      else if (completed) apply(setTo(stroke.run, stroke.slot));
       // A browser follows a mouse drag with a click on its first day, which is not a tap.
       setTimeout(() => store.setState({ stroke: null }));
     },

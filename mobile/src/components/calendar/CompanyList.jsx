@@ -57,13 +57,13 @@ function CompanyDay({ counts, partners, most, today, onPress }) {
         </Row>
       </Row>
       {who ? (
-        <Row>
+        <Row style={largeText && styles.stacked}>
           <Row gap="xs">
             {partners.slice(0, FACES).map(({ id, photos }) => (
               <Avatar key={id} photo={photos[0]} size={24} />
             ))}
+            <Icon name="account-heart" size={16} color="goodInk" />
           </Row>
-          <Icon name="account-heart" size={16} color="goodInk" />
           <Words variant="small" color="goodInk">
             {who}
           </Words>

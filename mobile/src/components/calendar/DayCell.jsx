@@ -54,7 +54,7 @@ export const DayCell = memo(function DayCell({ editor, ...day }) {
       accessibilityActions={READER_ACTIONS}
       onAccessibilityAction={handleReaderAction}
       onKeyDown={handleKeyDown}
-      onPress={() => editor.tap(date)}
+      onPress={() => editor.press(date)}
       style={[styles.cell, painted !== undefined && styles.painted]}
     >
       <DayNumber date={date} isToday={isToday} />

@@ -9,7 +9,7 @@ import { dateAtPoint, weeksOf } from '../../utils/fortnight';
 import { DayCell } from './DayCell';
 import { WeekdayNames, WeekRows } from './WeekGrid';
 
-// A gloved tap slides a little, and must not become a drag.
+// How far a finger may slide before it is dragging.
 const SLACK = [-14, 14];
 
 /** The fortnight, to tap or drag across. Without a brush, a drag up or down scrolls the screen. */

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Row, Words } from '..';
+import { useUnmarkedDates } from '../../hooks/useCalendar';
 import { createStyles } from '../../theme';
 import { usualDaysIn } from '../../utils/fortnight';
 import { counted } from '../../utils/words';
@@ -9,13 +10,9 @@ import { counted } from '../../utils/words';
 export function UsualWeekOffer({ editor, days, usualWeek }) {
   const styles = useStyles();
   const { slots, newDates, settleOffer } = usualWeek;
-  const open = days.filter(({ date, saved, away }) => newDates.includes(date) && !saved && !away);
-  const offered = slots
-    ? usualDaysIn(
-        open.map(({ date }) => date),
-        slots,
-      )
-    : [];
+  const newDays = days.filter(({ date, away }) => newDates.includes(date) && !away);
+  const open = useUnmarkedDates(editor.resortId, newDays);
+  const offered = slots ? usualDaysIn(open, slots) : [];
   if (offered.length === 0) return null;
 
   function handleFill() {

@@ -60,5 +60,5 @@ const useStyles = createStyles(({ colors, space }) => ({
   shield: { marginRight: -space.sm },
   marks: { marginTop: 2, rowGap: space.xs },
   rule: { height: 1, backgroundColor: colors.hairline },
-  step: { paddingHorizontal: space.md, gap: space.xs },
+  step: { marginLeft: 'auto', paddingHorizontal: 9, gap: space.xs },
 }));

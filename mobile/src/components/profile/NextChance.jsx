@@ -8,18 +8,24 @@ import { WEEK } from '../../utils/fortnight';
 import { dotted } from '../../utils/words';
 import { slotWords } from '../calendar/dayWords';
 
-/** The first half-day that we share. A weekday alone names it only within a week. */
-export function NextChance({ ride: { date, slot }, resort, onPress }) {
+/** "Thursday afternoon". A weekday alone names a day only within a week. */
+function whenIs({ date, slot }, today) {
+  const day = relativeDay(date, today, daysBetween(today, date) < WEEK ? longWeekday : longDay);
+  if (slot === 'all') return `${day}, all day`;
+  return `${date === today ? 'This' : day} ${slotWords(slot)}`;
+}
+
+/** The first half-day that we share. */
+export function NextChance({ ride, resort, onPress }) {
   const styles = useStyles();
   const today = useDateIn(resort.timeZone);
-  const day = relativeDay(date, today, daysBetween(today, date) < WEEK ? longWeekday : longDay);
   return (
     <Card variant="rows" style={styles.card}>
       <ListRow
         icon="calendar-star"
         tone="warm"
-        title={`Next chance: ${day}${slot === 'all' ? ',' : ''} ${slotWords(slot)}`}
-        detail={dotted(resort.name, dayAndMonth(date))}
+        title={`Next chance: ${whenIs(ride, today)}`}
+        detail={dotted(resort.name, dayAndMonth(ride.date))}
         onPress={onPress}
       />
     </Card>

@@ -2,6 +2,7 @@ import { sharedSlot, windowFrom } from '@ski-buddy/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, HalfDayTile, Icon, ListRow, Row, Tappable, Words } from '..';
+import { SLOT_LABELS } from '../../config/labels';
 import { useDateIn } from '../../hooks/useToday';
 import { FIRST_WEEKDAY, longDay } from '../../utils/dates';
 import { weeksOf } from '../../utils/fortnight';
@@ -10,9 +11,9 @@ import { slotWords, spoken } from '../calendar/dayWords';
 import { ResortDayNote } from '../calendar/ResortDayNote';
 import { CardInset, useWeekFits, WeekCard, WeekdayNames, WeekRows } from '../calendar/WeekGrid';
 
-function wordsFor({ theirs, mine, shared, visiting }, name) {
+function wordsFor({ theirs, mine, shared, visiting }) {
   return spoken(
-    `${name} ${slotWords(theirs)}`,
+    SLOT_LABELS[theirs] ?? 'Not free',
     visiting && 'visiting',
     mine && `you ${slotWords(mine)}`,
     shared && `shared ${slotWords(shared)}`,
@@ -51,7 +52,6 @@ export function SharedCalendar({ rider, resort, onPick }) {
   const fits = useWeekFits();
   const today = useDateIn(resort.timeZone);
   const dates = windowFrom(today);
-  const name = rider.displayName;
 
   function dayOn(date) {
     const isThis = (day) => day.date === date && day.resortId === resort.id;
@@ -74,7 +74,7 @@ export function SharedCalendar({ rider, resort, onPick }) {
       <Cell
         accessible
         role={day.onPress ? 'button' : 'img'}
-        aria-label={spoken(longDay(date), wordsFor(day, name))}
+        aria-label={spoken(longDay(date), wordsFor(day))}
         onPress={day.onPress}
         style={styles.cell}
       >
@@ -89,7 +89,7 @@ export function SharedCalendar({ rider, resort, onPick }) {
       key={day.date}
       start={tileOf(day, styles.rowTile)}
       title={longDay(day.date)}
-      detail={wordsFor(day, name)}
+      detail={wordsFor(day)}
       end={null}
       onPress={day.onPress}
     />
@@ -105,7 +105,7 @@ export function SharedCalendar({ rider, resort, onPick }) {
         </Column>
       )}
       <CardInset>
-        {fits ? <Legend name={name} /> : dates.map(dayOn).map(renderRow)}
+        {fits ? <Legend name={rider.displayName} /> : dates.map(dayOn).map(renderRow)}
         <ResortDayNote resort={resort} color="inkSoft" />
       </CardInset>
     </WeekCard>

@@ -29,6 +29,7 @@ export default function FindScreen() {
   const safety = useSafety();
 
   const { resort } = choices;
+  const atHome = resort.id === homeResortId;
   const company = useCompany(resort.id, filters.active);
   const today = useToday(resort, company.data?.today);
   const dates = windowFrom(today);
@@ -62,7 +63,7 @@ export default function FindScreen() {
     </>
   );
 
-  const unseen = resort.id === homeResortId && myDays?.length === 0 && riders.items.length > 0;
+  const unseen = atHome && myDays?.length === 0 && riders.items.length > 0;
   const note = filters.resting ? (
     <RestingFiltersNote onForget={() => filters.save(filters.active)} />
   ) : (
@@ -87,6 +88,7 @@ export default function FindScreen() {
         company={company.data}
         today={today}
         onAddDays={openCalendar}
+        onPlanTrip={atHome ? undefined : () => router.push(`/trips/new?resortId=${resort.id}`)}
         onClearFilters={() => filters.save({})}
         onPickDate={showDate}
         onPickResort={(picked) => {

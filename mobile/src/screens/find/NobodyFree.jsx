@@ -14,6 +14,7 @@ export function NobodyFree({
   company,
   today,
   onAddDays,
+  onPlanTrip,
   onClearFilters,
   onPickDate,
   onPickResort,
@@ -39,6 +40,7 @@ export function NobodyFree({
         action={{ label: 'Add your availability', onPress: onAddDays }}
       >
         {filtered && <Button variant="outline" label="Clear filters" onPress={onClearFilters} />}
+        {onPlanTrip && <Button variant="soft" label="Plan a trip here" onPress={onPlanTrip} />}
       </EmptyState>
       {otherDays.length > 0 && (
         <Section title="Days with riders">
