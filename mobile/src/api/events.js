@@ -1,7 +1,7 @@
 import { instantIn } from '@ski-buddy/rules';
 
-import { startingFromList } from './cachedRow';
 import { http } from './http';
+import { listedRecordQuery } from './listedRecord';
 import { invalidate, queryClient } from './queryClient';
 import { resortQuery } from './resorts';
 import { onServerEvent } from './socket';
@@ -12,11 +12,7 @@ export const ownEventList = { queryKey: [...LISTS, 'mine'], path: '/me/events' }
 
 export const eventListAt = (params) => ({ queryKey: [...LISTS, params], path: '/events', params });
 
-export const eventQuery = (id) => ({
-  queryKey: ['events', 'one', id],
-  queryFn: ({ signal }) => http.get(`/events/${id}`, { signal }),
-  ...startingFromList(LISTS, id),
-});
+export const eventQuery = (id) => listedRecordQuery('events', id);
 
 /** `date` and `time` are what clocks at the resort will show. */
 export async function saveEvent({ id, date, time, ...details }) {

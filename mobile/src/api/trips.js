@@ -1,13 +1,9 @@
-import { startingFromList } from './cachedRow';
 import { http } from './http';
+import { listedRecordQuery } from './listedRecord';
 
 export const tripList = { queryKey: ['trips', 'list'], path: '/trips' };
 
-export const tripQuery = (id) => ({
-  queryKey: ['trips', 'one', id],
-  queryFn: ({ signal }) => http.get(`/trips/${id}`, { signal }),
-  ...startingFromList(tripList.queryKey, id),
-});
+export const tripQuery = (id) => listedRecordQuery('trips', id);
 
 export const tripCompanyList = (id) => ({
   queryKey: ['trips', 'company', id],

@@ -1,0 +1,131 @@
+import { eventDraft } from '../server/tests/support/nearby.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const path = '/nearby?view=events';
+
+const button = (page, name) => page.getByRole('button', { name });
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+async function host(page, title) {
+  await button(page, 'Host an event').click();
+  await page.getByLabel('Title').fill(title);
+  await page.getByLabel('Meeting point').fill('Sunnegga station');
+  await page.getByLabel('Day', { exact: true }).fill('2027-02-13');
+  await page.getByLabel('Start time').fill('08:30');
+  await button(page, 'Create event').click();
+}
+
+test('check 9: a man sees a women-only event with Join disabled, and a woman joins', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, bea] = await Promise.all(
+    ['Ana', 'Bea'].map((displayName) => server.newRider({ displayName, gender: 'woman' })),
+  );
+  const event = await ana.post('/events', eventDraft(server, { womenOnly: true }));
+
+  const { page } = await openPhone({ rider: await server.newRider({ gender: 'man' }), path });
+  await button(page, /First lifts.*Women only/).click();
+  await expect(button(page, 'Join')).toBeDisabled();
+  await expect(page.getByText('This event is for women only')).toBeVisible();
+  await expect(page.getByText(/Sunnegga|Ana, /)).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Report').click();
+  await button(page, /Report this event/).click();
+  await expect(page).toHaveURL(new RegExp(`targetType=event&targetId=${event.id}`));
+
+  const { page: hers } = await openPhone({ rider: bea, path: `/events/${event.id}` });
+  await button(hers, 'Join').click();
+  await expect(hers.getByRole('heading', { name: '2 of 8 going' })).toBeVisible();
+  await button(hers, 'Leave').click();
+  await expect(hers.getByRole('heading', { name: '1 of 8 going' })).toBeVisible();
+});
+
+test('check 10: a second event in one week opens the Paywall, and the draft is kept', async ({
+  openPhone,
+}) => {
+  const { page, rider } = await openPhone({ path, timezoneId: 'America/Denver' });
+  await host(page, 'First lifts');
+  await expect(page.getByText('8:30, resort time')).toBeVisible();
+  expect((await rider.get('/me/events')).items[0].startsAt).toBe('2027-02-13T07:30:00.000Z');
+  await button(page, 'Back').click();
+  await expect(button(page, /First lifts.*Hosting/)).toBeVisible();
+  await expectAccessible(page);
+
+  await host(page, 'Last lifts');
+  await expect(page).toHaveURL(/paywall\?reason=limit_events/);
+  await expect(page.getByRole('heading', { name: 'Unlimited hosting' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByLabel('Title')).toHaveValue('Last lifts');
+  await expectAccessible(page);
+});
+
+test('a guest sees a change at once, and a cancellation on coming back online', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, guest] = await server.newRiders(2);
+  const { id } = await ana.post('/events', eventDraft(server));
+  await guest.post(`/events/${id}/join`);
+  const [{ page: hers }, { page, signal }] = await Promise.all(
+    [ana, guest].map((rider) => openPhone({ rider, path: `/events/${id}` })),
+  );
+  await expect(shown(page, 'Open')).toBeVisible();
+
+  await button(hers, 'Edit').click();
+  await hers.getByLabel('Number of riders').fill('2');
+  await hers.getByLabel('Day', { exact: true }).fill('2027-02-10');
+  await hers.getByLabel('Start time').fill('08:00');
+  await button(hers, 'Save changes').click();
+  await expect(hers.getByText('Choose a start time in the future.')).toBeVisible();
+  await hers.getByLabel('Start time').fill('14:00');
+  await button(hers, 'Save changes').click();
+  await expect(shown(page, 'Full')).toBeVisible();
+  await expect(page.getByText('14:00, resort time')).toBeVisible();
+
+  await signal.cut();
+  await button(hers, 'Cancel event').click();
+  await button(hers.getByRole('dialog'), 'Cancel event').click();
+  await expect(shown(hers, 'Cancelled')).toBeVisible();
+  await signal.restore();
+  await expect(page.getByText('“First lifts” was cancelled.')).toBeVisible();
+  await expect(shown(page, 'Cancelled')).toBeVisible();
+  await expect(button(page, 'Leave')).toHaveCount(0);
+});
+
+test('events are listed by resort and day, and mine wherever they are', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, rider] = await server.newRiders(2, { pro: true });
+  const add = (changes) => ana.post('/events', eventDraft(server, changes));
+  await add({ title: 'Friday laps' });
+  await add({ title: 'Tomorrow’s tour', startsAt: '2027-02-11T08:00:00Z' });
+  await rider.post(`/events/${(await add({ title: 'Back bowls', resortId: 'vail' })).id}/join`);
+  const { page } = await openPhone({ rider, path });
+  const cards = button(page, /\d going/);
+  await expect(cards).toHaveCount(2);
+
+  await button(page, 'Any day').click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await expect(cards).toHaveText([/Tomorrow’s tour/]);
+  await page.getByRole('button', { name: 'Zermatt', exact: true }).click();
+  await page.getByLabel('Search resorts').fill('Vail');
+  await button(page, /^Vail/).first().click();
+  await expect(page.getByText('No events at Vail that day')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Mine' }).click();
+  await expect(cards).toHaveText([/Back bowls/]);
+});
+
+test('an event that has gone since its list was loaded says so', async ({ server, openPhone }) => {
+  const ana = await server.newRider();
+  const { id } = await ana.post('/events', eventDraft(server));
+  const { page } = await openPhone({ path });
+  await button(page, /First lifts/).waitFor();
+  // Only the event's own screen may learn of it.
+  await page.route(/\/events\?/, (call) => call.abort());
+  await ana.post(`/events/${id}/cancel`);
+  await button(page, /First lifts/).click();
+  await expect(page.getByText('That is not available.')).toBeVisible();
+  await expect(button(page, 'Join')).toHaveCount(0);
+});
