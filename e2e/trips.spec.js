@@ -100,3 +100,8 @@ test('after a lapse the extra trip can only be deleted', async ({ server, openPh
   await expect(button(page, 'Delete')).toBeVisible();
   await expect(button(page, 'Edit')).toHaveCount(0);
 });
+
+test('a link from Find starts the trip at its resort', async ({ openPhone }) => {
+  const { page } = await openPhone({ path: '/trips/new?resortId=vail' });
+  await expect(button(page, 'Resort: Vail')).toBeVisible();
+});

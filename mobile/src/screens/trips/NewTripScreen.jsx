@@ -1,5 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { TripEditor } from './TripEditor';
 
 export default function NewTripScreen() {
-  return <TripEditor />;
+  return <TripEditor suggestedResortId={useLocalSearchParams().resortId} />;
 }

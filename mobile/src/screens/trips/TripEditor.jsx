@@ -20,12 +20,12 @@ import { useToday } from '../../hooks/useToday';
 import { useTripEditor } from '../../hooks/useTrips';
 import { offerToClearMarks } from './offerToClearMarks';
 
-const BLANK = { resortId: null, startDate: null, endDate: null };
+const blankTripTo = (resortId = null) => ({ resortId, startDate: null, endDate: null });
 
 /** Edits `trip`, or without one plans a new trip. */
-export function TripEditor({ trip }) {
+export function TripEditor({ trip, suggestedResortId }) {
   const { homeResort } = useMe();
-  const form = useSchemaForm(tripSchema, trip ?? BLANK);
+  const form = useSchemaForm(tripSchema, trip ?? blankTripTo(suggestedResortId));
   const { control } = form;
   const [resortId, startDate] = useWatch({ control, name: ['resortId', 'startDate'] });
   const finder = useResortFinder();
