@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, space } from '../theme';
+import { sizes, space, useLargeText } from '../theme';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -10,10 +10,12 @@ import { Words } from './Words';
 /** A row of a menu or a list. `start` and `end` replace the icon tile and the chevron. */
 export function ListRow({ title, detail, icon, tone, start, end, ...props }) {
   const Box = props.onPress ? Tappable : View;
+  // Large text needs the tile's room.
+  const tile = !useLargeText() && icon && <IconTile icon={icon} tone={tone} size={40} />;
   const chevron = props.onPress && <Icon name="chevron-right" size={22} color="inkSoft" />;
   return (
     <Box style={styles.row} {...props}>
-      {start ?? (icon && <IconTile icon={icon} tone={tone} size={40} />)}
+      {start ?? tile}
       <Column grow>
         <Words variant="strong" color={tone === 'alarm' ? 'alarmInk' : 'ink'}>
           {title}

@@ -4,7 +4,7 @@ import { ABILITY_LABELS, SPORT_LABELS } from '../config/labels';
 import { useLargeText } from '../theme';
 import { dotted } from '../utils/words';
 import { Avatar } from './Avatar';
-import { Badge, ProBadge } from './Badge';
+import { ProBadge } from './Badge';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
@@ -24,7 +24,6 @@ export function RiderIdentity({ rider, size = 56, end, onPress, children }) {
               {rider.displayName}, {rider.age}
             </Words>
             {rider.pro && <ProBadge />}
-            {rider.sample && <Badge label="Sample" />}
           </Row>
           <Words variant="small" color="inkSoft">
             {dotted(SPORT_LABELS[rider.sport], ABILITY_LABELS[rider.ability])}

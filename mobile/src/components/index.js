@@ -14,6 +14,7 @@ export {
   ChipsField,
   DayField,
   PickerField,
+  RowsField,
   SwitchField,
   TimeField,
 } from './forms/fields';

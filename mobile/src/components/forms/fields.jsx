@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { ChipGroup } from '../ChipGroup';
+import { ChoiceRows } from '../ChoiceRows';
 import { SwitchRow } from '../SwitchRow';
 import { Field } from './Field';
 import { PickerBox } from './PickerBox';
@@ -23,6 +24,7 @@ export function BoundField({ as: Control, control, name, label, hint, aside, ...
 }
 
 export const ChipsField = (props) => <BoundField as={ChipGroup} {...props} />;
+export const RowsField = (props) => <BoundField as={ChoiceRows} {...props} />;
 export const PickerField = (props) => <BoundField as={PickerBox} {...props} />;
 export const DayField = (props) => <BoundField as={WhenBox} mode="date" {...props} />;
 export const TimeField = (props) => <BoundField as={WhenBox} mode="time" {...props} />;

@@ -1,6 +1,6 @@
-import { ABILITIES, COUNTRY_NAMES, DAY, LANGUAGE_NAMES, LIFETIMES, LIMITS } from '@ski-buddy/rules';
+import { COUNTRY_NAMES, DAY, LANGUAGE_NAMES, LIFETIMES, LIMITS } from '@ski-buddy/rules';
 
-import { BoundField, ChipsField, ChoiceRow, Column, PickerField, ResortField, TextField } from '..';
+import { BoundField, ChipsField, PickerField, ResortField, RowsField, TextField } from '..';
 import {
   ABILITY_LABELS,
   GENDER_LABELS,
@@ -27,6 +27,10 @@ const SPORTS = optionsOf(SPORT_LABELS).map((sport) => ({
   ...sport,
   icon: SPORT_ICONS[sport.value],
 }));
+const ABILITIES = optionsOf(ABILITY_LABELS).map((ability) => ({
+  ...ability,
+  detail: ABILITY_HINTS[ability.value],
+}));
 const COUNTRIES = optionsOf(COUNTRY_NAMES).sort(byLabel);
 const LANGUAGES = optionsOf(LANGUAGE_NAMES).sort(byLabel);
 
@@ -40,22 +44,6 @@ function passOptions(passes, resort) {
       label: pass.name,
       detail: works(pass) && `Covers ${resort.name}`,
     }));
-}
-
-function AbilityRows({ label, value, onChange }) {
-  return (
-    <Column role="radiogroup" aria-label={label}>
-      {ABILITIES.map((ability) => (
-        <ChoiceRow
-          key={ability}
-          title={ABILITY_LABELS[ability]}
-          detail={ABILITY_HINTS[ability]}
-          selected={ability === value}
-          onPress={() => onChange(ability)}
-        />
-      ))}
-    </Column>
-  );
 }
 
 export function IdentityFields({ control, sources }) {
@@ -86,7 +74,7 @@ export function RidingFields({ control }) {
   return (
     <>
       <ChipsField control={control} name="sport" label="Sport" options={SPORTS} />
-      <BoundField as={AbilityRows} control={control} name="ability" label="Ability" />
+      <RowsField control={control} name="ability" label="Ability" options={ABILITIES} />
     </>
   );
 }

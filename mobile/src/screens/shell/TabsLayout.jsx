@@ -7,7 +7,7 @@ import { useBadges } from '../../hooks/useMe';
 const TABS = [
   { name: 'index', title: 'Find', icons: ['account-search-outline', 'account-search'] },
   { name: 'calendar', title: 'Calendar', icons: ['calendar-month-outline', 'calendar-month'] },
-  { name: 'requests', title: 'Requests', icons: ['hand-wave-outline', 'hand-wave'] },
+  { name: 'requests', title: 'Requests', icons: ['inbox-outline', 'inbox'] },
   { name: 'chats', title: 'Chats', icons: ['chat-outline', 'chat'] },
   { name: 'nearby', title: 'Nearby', icons: ['map-marker-radius-outline', 'map-marker-radius'] },
 ];
