@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { Bubble } from '../src/components/chat/Bubble';
 import { chatRows } from '../src/components/chat/chatRows';
@@ -31,23 +31,31 @@ const rowsOf = (messages, more) => chatRows({ messages, unsent: [], meId: 'me', 
 const PROPS = { today: '2027-02-10', atEnd: true, onAtEnd() {}, onOptions() {} };
 const listOf = (messages) => <MessageList {...PROPS} older={{}} rows={rowsOf(messages)} />;
 
+/** The list draws in steps. */
+const settle = () => act(() => jest.runAllTimersAsync());
+
+async function rowsMountedFor(messages) {
+  render(listOf(messages));
+  await settle();
+  return screen.getAllByTestId('message').length;
+}
+
 beforeEach(() => jest.useFakeTimers());
 
-test('10,000 messages mount no more rows than 100', () => {
-  const [few, many] = [100, 10_000].map((count) => {
-    render(listOf(history(count)));
-    return screen.getAllByTestId('message').length;
-  });
+test('10,000 messages mount no more rows than 100', async () => {
+  const few = await rowsMountedFor(history(100));
+  expect(few).toBeGreaterThanOrEqual(600 / 50);
   expect(few).toBeLessThan(40);
-  expect(many).toBe(few);
+  expect(await rowsMountedFor(history(10_000))).toBe(few);
 });
 
-test('a new message renders one row', () => {
+test('a new message renders one row', async () => {
   const messages = history(10_000);
-  render(listOf(messages));
+  await rowsMountedFor(messages);
   Bubble.mockClear();
 
   screen.rerender(listOf([...messages, message(10_001)]));
+  await settle();
   expect(Bubble.mock.calls.map(([{ text }]) => text)).toEqual(['#10001']);
 });
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, Column, Problem, RoundButton, Row, Words } from '..';
 import { createStyles } from '../../theme';
 import { longDay, relativeDay, timeOfInstant } from '../../utils/dates';
+import { dotted } from '../../utils/words';
 import { Bubble } from './Bubble';
 
 const UNSENT = {
@@ -29,11 +30,11 @@ function Divider({ label, loud }) {
 function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inRoom, onOptions }) {
   const styles = useStyles();
   const { text, sender, createdAt } = message;
+  const divider = dotted(startsUnread && 'New messages', day && relativeDay(day, today, longDay));
   const bubble = { text, pointed: startsRun, status: timeOfInstant(createdAt) };
   return (
     <Column gap="xs" testID="message" style={startsRun ? styles.run : styles.inRun}>
-      {day && <Divider label={relativeDay(day, today, longDay)} />}
-      {startsUnread && <Divider label="New messages" loud />}
+      {divider ? <Divider label={divider} loud={startsUnread} /> : null}
       {inRoom && startsRun && !mine && (
         <Words variant="caption" color="brandInk" style={styles.name}>
           {sender.displayName}

@@ -30,7 +30,7 @@ function Summary({ chat, today }) {
           {whenIs(plan, today)}
         </Words>
         {!brief && (
-          <Words variant="small" color="inkSoft" numberOfLines={2}>
+          <Words variant="small" color="inkSoft" numberOfLines={1}>
             {dotted(plan.meetPoint, plan.resort.name)}
           </Words>
         )}

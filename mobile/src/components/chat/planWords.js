@@ -5,7 +5,7 @@ import { clockTime, longDay } from '../../utils/dates';
 export function planStatus({ plan, planAwaitsMe, title }) {
   if (plan.past) return { label: 'Past ride', icon: 'history', tone: 'neutral' };
   if (plan.confirmed) return { label: 'Confirmed', icon: 'check-circle', tone: 'good' };
-  const label = planAwaitsMe ? `${title} proposed this` : `Waiting for ${title}`;
+  const label = planAwaitsMe ? 'For you to confirm' : `Waiting for ${title}`;
   return { label, icon: 'clock-outline', tone: 'caution' };
 }
 

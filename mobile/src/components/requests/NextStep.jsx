@@ -30,7 +30,7 @@ function stepFor(rider, ride, steps) {
     const status = 'Your request goes as soon as you have signal.';
     return { ...withdrawing, icon: 'clock-outline', status, onPress: () => steps.unqueue(id) };
   }
-  const asking = { label: 'Request', whom: `to ride with ${name}`, icon: 'hand-wave-outline' };
+  const asking = { label: 'Request', whom: `to ride with ${name}`, icon: 'account-plus-outline' };
   if (askAgainAt) {
     const status = `You can ask ${name} again from ${dayAndMonth(dayOf(new Date(askAgainAt)))}.`;
     return { ...asking, status, disabled: true };

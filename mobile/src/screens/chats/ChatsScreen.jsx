@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { EmptyState, RoundButton, TabScreen } from '../../components';
+import { EmptyState, RoundButton, Section, TabScreen } from '../../components';
 import { ChatRow } from '../../components/chat/ChatRow';
 import { useChats } from '../../hooks/useChats';
 import { useMe } from '../../hooks/useMe';
@@ -30,6 +30,11 @@ export default function ChatsScreen() {
       action={{ label: 'Find riders', onPress: () => router.navigate('/') }}
     />
   );
+  const footer = (
+    <Section title="Rooms to join" hint="Group chats for a resort or a season pass.">
+      <Rooms />
+    </Section>
+  );
 
   return (
     <TabScreen
@@ -44,7 +49,7 @@ export default function ChatsScreen() {
         />
       }
 
-      list={{ query, renderItem, empty, footer: <Rooms /> }}
+      list={{ query, renderItem, empty, footer }}
     />
   );
 }

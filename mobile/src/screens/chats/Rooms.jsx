@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Card, ListRow, ResortSheet, Section } from '../../components';
+import { Button, Card, ListRow, ResortSheet } from '../../components';
 import { CHAT_ICONS, ROOM_KINDS } from '../../components/chat/ChatRow';
 import { useJoinRoom, useSuggestedRooms } from '../../hooks/useChats';
 import { useResortFinder } from '../../hooks/useResortFinder';
@@ -25,7 +25,7 @@ export function Rooms() {
   const [searching, setSearching] = useState(false);
 
   return (
-    <Section title="Rooms to join" hint="Group chats for a resort or a season pass.">
+    <>
       <Card variant="rows">
         {suggested.map((room) => (
           <ListRow
@@ -53,6 +53,6 @@ export function Rooms() {
           onClose={() => setSearching(false)}
         />
       )}
-    </Section>
+    </>
   );
 }

@@ -28,7 +28,7 @@ export function useIncomingList(cardProps, steps) {
 
   const empty = (
     <EmptyState
-      icon="hand-wave-outline"
+      icon="inbox-outline"
       title="No requests waiting"
       message="Riders find you on the days you mark. Nobody can message you until you accept."
       action={{ label: 'Mark my free days', onPress: () => router.navigate('/calendar') }}

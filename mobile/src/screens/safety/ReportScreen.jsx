@@ -8,9 +8,9 @@ import {
   Button,
   Callout,
   Card,
-  ChipsField,
   goBack,
   PushedScreen,
+  RowsField,
   showToast,
   SwitchRow,
   TextField,
@@ -70,19 +70,11 @@ export default function ReportScreen() {
       }
     >
       <Card>
-        <ChipsField
+        <RowsField
           control={form.control}
           name="reason"
           label="What is wrong?"
           options={optionsOf(REPORT_REASON_LABELS)}
-        />
-        <TextField
-          control={form.control}
-          name="text"
-          label="What happened? (optional)"
-          hint={`Moderators get a copy of ${requestId ? `their note, ${evidence}` : evidence}. The rider is not told who reported them.`}
-          limit={LIMITS.reportText}
-          multiline
         />
       </Card>
       {riderId ? (
@@ -96,6 +88,16 @@ export default function ReportScreen() {
           />
         </Card>
       ) : null}
+      <Card>
+        <TextField
+          control={form.control}
+          name="text"
+          label="What happened? (optional)"
+          hint={`Moderators get a copy of ${requestId ? `their note, ${evidence}` : evidence}. The rider is not told who reported them.`}
+          limit={LIMITS.reportText}
+          multiline
+        />
+      </Card>
       <Callout tone="caution" icon="phone-alert-outline" title="In danger right now?">
         Call the emergency services or ski patrol.
       </Callout>
