@@ -23,7 +23,7 @@ export async function migrate({ db }) {
 }
 
 /** Ties the database to a mode, so that the fixed code and the samples never meet real riders. */
-export async function claimDeployment({ db }, mode) {
+async function claimDeployment({ db }, mode) {
   const claimed = await db
     .collection('deployment')
     .findOneAndUpdate({ _id: 'deployment' }, [{ $set: { mode: { $ifNull: ['$mode', mode] } } }], {

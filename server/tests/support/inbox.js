@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. It can be stopped, and started again on the same port. */
+/** A real SMTP server on loopback, which takes mail for any domain but `.invalid`. */
 export async function startInbox() {
   const mails = [];
   let smtp;
@@ -13,6 +13,8 @@ export async function startInbox() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onRcptTo: ({ address }, _session, done) =>
+        done(address.endsWith('.invalid') ? new Error(`No such user: ${address}`) : null),
       onData: (stream, { envelope }, done) =>
         simpleParser(stream).then((mail) => {
           mails.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
