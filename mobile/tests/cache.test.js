@@ -37,8 +37,8 @@ test('a purged rider is in no stored answer, whatever its shape', async () => {
   await load('requests', pagesOf([{ id: 'r1', rider: gone }], [{ id: 'r2', rider: stays }]));
   await load('room', { id: 'c1', lastMessage: { text: 'hi', sender: gone } });
   await load('events', [
-    { id: 'e1', host: gone, attendees: [gone] },
-    { id: 'e2', host: stays, attendees: [stays, gone] },
+    { id: 'e1', hostId: gone.id, attendees: [gone] },
+    { id: 'e2', hostId: stays.id, attendees: [stays, gone] },
   ]);
 
   await purgeRider(gone.id);
@@ -49,7 +49,7 @@ test('a purged rider is in no stored answer, whatever its shape', async () => {
   expect(cached('profile')).toBeUndefined();
   expect(cached('requests')).toEqual(pagesOf([], [{ id: 'r2', rider: stays }]));
   expect(cached('room')).toEqual({ id: 'c1', lastMessage: null });
-  expect(cached('events')).toEqual([{ id: 'e2', host: stays, attendees: [stays] }]);
+  expect(cached('events')).toEqual([{ id: 'e2', hostId: stays.id, attendees: [stays] }]);
 });
 
 test('an answer already on its way cannot bring a purged rider back', async () => {

@@ -8,8 +8,7 @@ const departures = createSignal();
 
 /** Whether a record is this rider, or is theirs: a request, chat, message, event or notice. */
 const belongsTo = (riderId, record) =>
-  [record, record.rider, record.sender, record.host].some((who) => who?.id === riderId) ||
-  record.riderId === riderId;
+  [record.id, record.rider?.id, record.sender?.id, record.riderId, record.hostId].includes(riderId);
 
 /** A copy in which the rider's records leave every list and are null anywhere else. */
 function without(riderId, value) {
