@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../rules/index.js';
-import { dayOf, expectShown, expectStored, gridOf, press, spokenDays } from './support/calendar.js';
+import { dayOf, expectShown, expectStored, gridOf, spokenDays } from './support/calendar.js';
 import { expect, markDays, test } from './support/fixtures.js';
+import { press } from './support/signUp.js';
 
 const path = '/calendar';
 

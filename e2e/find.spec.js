@@ -1,7 +1,8 @@
 import { DAY } from '../rules/index.js';
 import { photoForm } from '../server/tests/support/riders.js';
-import { dayOf, press } from './support/calendar.js';
+import { dayOf } from './support/calendar.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import { press } from './support/signUp.js';
 
 const cardOf = (page, name) => page.getByRole('group', { name, exact: true });
 const sheetOf = (page) => page.getByRole('dialog', { name: 'Filters' });

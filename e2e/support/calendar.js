@@ -9,8 +9,6 @@ export const gridOf = (page) => page.getByRole('group', { name: 'My next 14 days
 export const dayOf = (page, number) =>
   gridOf(page).getByRole('button', { name: new RegExp(`^\\w+,? ${number} `) });
 
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 // A fortnight is written as 14 letters: M for morning, A for afternoon, D for all day, or a dot.
 const lettersOf = (slots) => slots.map((slot) => LETTERS[slot] ?? '.').join('');
 

@@ -10,7 +10,7 @@ import { SafetyButton } from '../safety/SafetyButton';
 
 const STANDINGS = {
   asked: { label: 'Asked', icon: 'clock-outline', tone: 'caution' },
-  waiting: { label: 'Waiting for you', icon: 'hand-wave-outline', tone: 'warm' },
+  waiting: { label: 'Waiting for you', icon: 'inbox-outline', tone: 'warm' },
   chatting: { label: 'Chatting', icon: 'chat-outline', tone: 'good' },
 };
 
