@@ -21,7 +21,7 @@ export function useNextSteps() {
     onSettled,
   });
 
-  function ask(rider, { resortId, date, slot } = {}) {
+  function ask(rider, { resortId, date, slot = rider.slot } = {}) {
     const params = Object.entries({ id: rider.id, resortId, date, slot });
     router.push({
       pathname: '/riders/[id]/request',

@@ -1,12 +1,15 @@
+import { SECOND } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { hideToast, showToast } from '../components';
 import { push } from '../services/push';
 
+const LOOK = { icon: 'bell-outline', tone: 'warm', duration: 6 * SECOND };
+
 function show({ title, body, href }) {
   const onPress = href ? () => router.navigate(href) : undefined;
-  showToast({ title, message: body, icon: 'bell-outline', tone: 'warm', onPress });
+  showToast({ ...LOOK, title, message: body, onPress });
 }
 
 /** Shows what the push interface raises. Tapping a notice goes to what it is about. */

@@ -39,7 +39,7 @@ export function ChatRow({ chat, meId, today, draft, unsent, onPress }) {
   return (
     <Card variant="snug" aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress}>
       <Row gap="md">
-        <Avatar photo={rider?.photos[0]} icon={CHAT_ICONS[type]} />
+        {!largeText && <Avatar photo={rider?.photos[0]} icon={CHAT_ICONS[type]} />}
         <Column grow style={styles.lines}>
           <Row spread wrap={largeText}>
             <Words variant="subheading">{title}</Words>

@@ -18,10 +18,9 @@ function Status({ icon, tone, label }) {
   );
 }
 
-function Summary({ chat, today }) {
+function Summary({ chat, today, brief }) {
   const { plan } = chat;
   const warning = dropoutWarning(chat);
-  const brief = useLargeText();
   return (
     <>
       <HalfDayTile slot={plan.slot} size="small" />
@@ -62,7 +61,9 @@ export function PinnedPlan({ chat, today, confirming, onOpen, onConfirm }) {
   const styles = useStyles();
   const { plan, planAwaitsMe } = chat;
   const ahead = plan && !plan.past;
-  const toConfirm = ahead && planAwaitsMe;
+  // Large text leaves no room for the place, so the plan is opened to be confirmed.
+  const brief = useLargeText();
+  const toConfirm = ahead && planAwaitsMe && !brief;
   return (
     <View
       role="region"
@@ -70,7 +71,11 @@ export function PinnedPlan({ chat, today, confirming, onOpen, onConfirm }) {
       style={[styles.pin, { marginHorizontal: useGutter() }]}
     >
       <Tappable onPress={onOpen} style={styles.body}>
-        {ahead ? <Summary chat={chat} today={today} /> : <Invitation again={Boolean(plan)} />}
+        {ahead ? (
+          <Summary chat={chat} today={today} brief={brief} />
+        ) : (
+          <Invitation again={Boolean(plan)} />
+        )}
         {!toConfirm && <Icon name="chevron-right" size={22} color="inkSoft" />}
       </Tappable>
       {toConfirm && <Button compact label="Confirm" busy={confirming} onPress={onConfirm} />}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Callout } from '../../components';
 import { Composer, QuickReplies } from '../../components/chat/Composer';
@@ -20,6 +21,7 @@ function Closed({ chat: { rider, endedByMe } }) {
 /** It holds the draft, so that typing renders nothing else. */
 export function ChatFooter({ chat, onSent }) {
   const { draft, setDraft, problem, canSend, sendDraft, say } = useWriting(chat);
+  const typing = useKeyboardState(({ isVisible }) => isVisible) || draft !== '';
   if (!chat.open) return <Closed chat={chat} />;
 
   function handleSend() {
@@ -34,7 +36,7 @@ export function ChatFooter({ chat, onSent }) {
 
   return (
     <>
-      {chat.type === 'direct' && !draft && <QuickReplies onSay={handleSay} />}
+      {chat.type === 'direct' && !typing && <QuickReplies onSay={handleSay} />}
       <Composer
         draft={draft}
         problem={problem}

@@ -13,8 +13,7 @@ import { ChatFooter } from './ChatFooter';
 import { ChatMenu } from './ChatMenu';
 import { Conversation } from './Conversation';
 
-export default function ChatScreen() {
-  const { id } = useLocalSearchParams();
+function Chat({ id }) {
   const query = useChat(id);
   const history = useHistory(id);
   const confirmation = useConfirmPlan(id);
@@ -75,6 +74,12 @@ export default function ChatScreen() {
       )}
     </PushedScreen>
   );
+}
+
+/** A notice can swap one chat for another on the same screen. */
+export default function ChatScreen() {
+  const { id } = useLocalSearchParams();
+  return <Chat key={id} id={id} />;
 }
 
 const styles = StyleSheet.create({
