@@ -8,6 +8,7 @@ import { NextChance } from '../../components/profile/NextChance';
 import { RiderHero } from '../../components/profile/RiderHero';
 import { SharedCalendar } from '../../components/profile/SharedCalendar';
 import { NextStep } from '../../components/requests/NextStep';
+import { stillAhead } from '../../components/requests/ridesOnOffer';
 import { SafetyButton } from '../../components/safety/SafetyButton';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { usePasses } from '../../hooks/useResorts';
@@ -24,12 +25,11 @@ function resortsWithDays(rider) {
   return used.length > 0 ? used : [resortOf(rider, rider.homeResortId)];
 }
 
-/** What picking a half-day does: ask for it, or plan it in our chat. Otherwise nothing. */
+/** What picking a half-day does: ask for it, or open our chat. Otherwise nothing. */
 function pickerFor(rider, steps) {
-  const { id, standing, askAgainAt } = rider;
-  if (standing.state === 'chatting') return () => steps.openChat(standing.chatId);
-  const mayAsk = standing.state === 'none' && !askAgainAt && !steps.queuedIds.includes(id);
-  return mayAsk ? (ride) => steps.ask(rider, ride) : undefined;
+  const { state, chatId } = rider.standing;
+  if (state === 'chatting') return () => steps.openChat(chatId);
+  return steps.mayAsk(rider) ? (ride) => steps.ask(rider, ride) : undefined;
 }
 
 function Profile({ rider, resortId, passes, onPick }) {
@@ -39,14 +39,11 @@ function Profile({ rider, resortId, passes, onPick }) {
     .find(Boolean);
   const resort = shown ?? resorts[0];
 
-  // A cached profile can hold days that have passed.
   const now = useMinute();
-  const chances = rider.sharedHalfDays.filter(
-    (ride) => ride.date >= todayIn(resortOf(rider, ride.resortId).timeZone, now),
-  );
-  const [next] = chances;
-  const shared = chances
-    .filter((ride) => ride.resortId === resort.id)
+  const [next] = stillAhead(rider.sharedHalfDays, rider.resorts, now);
+  // A cached profile can hold days that have passed.
+  const shared = rider.sharedHalfDays
+    .filter((ride) => ride.resortId === resort.id && ride.date >= todayIn(resort.timeZone, now))
     .reduce((halves, { slot }) => halves + (slot === 'all' ? 2 : 1), 0);
 
   return (
