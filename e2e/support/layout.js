@@ -30,7 +30,7 @@ export const wordsCutOff = (page) =>
     const walker = document.createTreeWalker(top, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
-      for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}]+/gu)) {
+      for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}@.]+/gu)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);

@@ -1,0 +1,61 @@
+import { button, messageBox, ridersNamed, tab, bubble } from './support/chat.js';
+import { dayOf, expectStored } from './support/calendar.js';
+import { expect, markDays, test } from './support/fixtures.js';
+
+const MOST_STOPS = 80;
+
+/** Presses Tab until the control has focus. No stop on the way may be out of sight. */
+async function tabTo(control) {
+  const page = control.page();
+  await control.waitFor();
+  for (let stop = 0; stop < MOST_STOPS; stop += 1) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+  }
+  throw new Error(`The Tab key never reached ${control}`);
+}
+
+async function activate(control, key = 'Enter') {
+  await tabTo(control);
+  await control.page().keyboard.press(key);
+}
+
+test('the main job can be done by keyboard alone', async ({ server, openPhone }) => {
+  const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
+  await markDays(ben, { 0: 'all' });
+  const { page: anas } = await openPhone({ rider: ana });
+
+  await activate(tab(anas, 'Calendar'), 'Space');
+  await activate(dayOf(anas, 10));
+  await expectStored(ana, 'M.............');
+
+  await activate(tab(anas, 'Find'));
+  await activate(button(anas, 'Request to ride with Ben'));
+  await activate(button(anas, 'Send request'));
+  await expect(button(anas, 'Withdraw your request to Ben')).toBeVisible();
+
+  const { page: bens } = await openPhone({ rider: ben });
+  await activate(tab(bens, 'Requests'));
+  await activate(button(bens, 'Accept'));
+  await tabTo(messageBox(bens));
+  await bens.keyboard.type('See you at the lift');
+  await activate(button(bens, 'Send'));
+
+  await activate(tab(anas, 'Chats'));
+  await activate(anas.getByRole('main').getByRole('button', { name: /^Ben/ }));
+  await expect(bubble(anas, 'See you at the lift')).toBeVisible();
+});
+
+test('focus moves into a new screen, and back to the control that opened it', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone();
+  await activate(button(page, 'Settings'));
+  await expect(page).toHaveTitle('Settings · Ski Buddy');
+
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Back')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Settings')).toBeFocused();
+});
