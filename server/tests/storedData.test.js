@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdir, readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+
+import { mongo } from 'mongoose';
+
+import { migrate, openDeployment } from '../migrations/index.js';
+import { openDatabase } from '../services/database.js';
+import { embeddedUriFor } from '../services/embeddedMongo.js';
+import { createClient } from './support/client.js';
+import { removeFolder, scratchFolder, startTestServer } from './support/testServer.js';
+
+const FIXTURES = join(import.meta.dirname, 'fixtures/databases');
+const scratch = await scratchFolder();
+after(() => removeFolder(scratch));
+
+/** Ann, of support/saveDatabaseFixture.js, finds everything as she left it. */
+async function assertWhole(dataDir, { now, token, email }) {
+  const server = await startTestServer({ uri: embeddedUriFor(dataDir), now });
+  const ann = createClient(server.url, token);
+  const only = async (path) => {
+    const { items } = await ann.get(path);
+    assert.equal(items.length, 1, path);
+    return items[0];
+  };
+  try {
+    const { user } = await server.signIn(email);
+    assert.deepEqual([user.displayName, user.tier], ['Ann', 'pro']);
+    assert.notEqual((await ann.get(user.photos[0].url)).length, 0);
+    assert.equal((await only('/find?date=2027-02-11')).slot, 'am');
+    for (const path of ['/requests', '/trips', '/me/events', '/blocks', '/map']) await only(path);
+    const chat = await only('/chats');
+    assert.equal((await only(`/chats/${chat.id}/messages`)).text, 'See you there');
+    assert.equal((await ann.get(`/chats/${chat.id}`)).plan.slot, 'am');
+    const moderator = await server.signInModerator();
+    assert.equal((await moderator.get('/moderation/reports')).items.length, 1);
+  } finally {
+    await server.stop();
+  }
+}
+
+async function withDatabase(dataDir, work) {
+  const { connection, close } = await openDatabase({ dataDir });
+  await work(connection).finally(close);
+}
+
+for (const file of await readdir(FIXTURES)) {
+  test(`${file} opens whole, and again from a backup of its folder`, async () => {
+    const fixture = mongo.BSON.EJSON.parse(await readFile(join(FIXTURES, file), 'utf8'));
+    const [dataDir, restored] = [join(scratch, file), join(scratch, `restored-${file}`)];
+    await withDatabase(dataDir, async ({ db }) => {
+      for (const [name, documents] of Object.entries(fixture.collections)) {
+        await db.collection(name).insertMany(documents);
+      }
+      await assertWhole(dataDir, fixture);
+    });
+
+    await mkdir(restored);
+    execFileSync('tar', ['-cf', `${dataDir}.tar`, '-C', dataDir, 'db']);
+    execFileSync('tar', ['-xf', `${dataDir}.tar`, '-C', restored]);
+    await withDatabase(restored, () => assertWhole(restored, fixture));
+  });
+}
+
+test('a database is not migrated by the other mode, nor opened by an older server', () =>
+  withDatabase(join(scratch, 'guarded'), async (connection) => {
+    const migrations = connection.db.collection('migrations');
+    await openDeployment(connection, 'serve');
+    await migrations.deleteMany();
+    await assert.rejects(openDeployment(connection, 'local'), /made by "ski-buddy serve"/);
+    assert.equal(await migrations.countDocuments(), 0);
+
+    await migrations.insertOne({ migrationName: '999-from-the-future' });
+    await assert.rejects(migrate(connection), /from a newer Ski Buddy/);
+  }));
