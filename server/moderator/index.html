@@ -46,15 +46,15 @@
       </section>
 
       <section id="queue" aria-label="Reports" hidden>
+        <div id="states" class="row" role="group" aria-label="Which reports">
+          <button class="chip" value="open">Open</button>
+          <button class="chip" value="actioned">Actioned</button>
+          <button class="chip" value="dismissed">Dismissed</button>
+        </div>
         <div class="row">
-          <div id="states" class="row" role="group" aria-label="Which reports">
-            <button class="chip" value="open">Open</button>
-            <button class="chip" value="actioned">Actioned</button>
-            <button class="chip" value="dismissed">Dismissed</button>
-          </div>
+          <p id="summary" class="soft" role="status"></p>
           <button id="refresh">Refresh</button>
         </div>
-        <p id="summary" class="soft" role="status"></p>
         <p id="queue-problem" class="problem" role="alert"></p>
         <ol id="reports"></ol>
         <button id="more" hidden>Show more</button>

@@ -2,7 +2,7 @@ import { call } from './api.js';
 import { attempt, byId, element, moment } from './dom.js';
 import { describeEvidence } from './evidence.js';
 
-const SUBJECTS = { user: 'Rider', message: 'Message from', event: 'Event by' };
+const SUBJECTS = { user: 'Profile of', message: 'Message from', event: 'Event by' };
 
 /** For each action: its button, its undo button, and what the log says of either. */
 const wordsFor = (content) => ({

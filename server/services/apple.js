@@ -31,8 +31,10 @@ export function createApple({ clientId, teamId, keyId, privateKey, origin = ISSU
       body: new URLSearchParams({ client_id: clientId, client_secret: clientSecret, ...fields }),
       signal: AbortSignal.timeout(PATIENCE_MS),
     });
-    if (!response.ok) throw new Error(`Apple answered ${response.status} at ${path}`);
-    return response;
+    // A refusal's body names the cause, such as `invalid_client` for a wrong key.
+    const body = await response.text();
+    if (!response.ok) throw new Error(`Apple answered ${response.status} at ${path}: ${body}`);
+    return body;
   }
 
   return {
@@ -49,14 +51,15 @@ export function createApple({ clientId, teamId, keyId, privateKey, origin = ISSU
       });
       if (payload.nonce !== sha256(nonce)) throw notFromApple();
 
+      // Apple sends this as a boolean or as a string.
       const verified = String(payload.email_verified) === 'true';
       return { sub: payload.sub, email: (verified && payload.email?.toLowerCase()) || null };
     },
 
     async refreshTokenFor(code) {
       if (!privateKey || !code) return undefined;
-      const response = await post('/auth/token', { code, grant_type: 'authorization_code' });
-      return (await response.json()).refresh_token;
+      const tokens = await post('/auth/token', { code, grant_type: 'authorization_code' });
+      return JSON.parse(tokens).refresh_token;
     },
 
     revoke: (token) => post('/auth/revoke', { token, token_type_hint: 'refresh_token' }),

@@ -9,7 +9,7 @@ const FEATURES = {
   limit_requests: {
     icon: 'send-outline',
     title: 'Unlimited requests',
-    detail: `Free riders send ${free.requestsPerDay} a day. The count starts again at midnight.`,
+    detail: `Without Pro you can send ${free.requestsPerDay} a day.`,
   },
   limit_note: {
     icon: 'message-text-outline',
@@ -19,12 +19,12 @@ const FEATURES = {
   limit_resort: {
     icon: 'calendar-check-outline',
     title: 'Free days at any resort',
-    detail: 'Free riders mark days at their home resort only.',
+    detail: 'Without Pro, only at your home resort.',
   },
   limit_trips: {
     icon: 'bag-suitcase-outline',
     title: 'Unlimited trips',
-    detail: `Free riders plan ${counted(free.trips, 'trip')} at a time.`,
+    detail: `Without Pro you can plan ${counted(free.trips, 'trip')} at a time.`,
   },
   limit_filters: {
     icon: 'tune-variant',
@@ -39,12 +39,12 @@ const FEATURES = {
   limit_map: {
     icon: 'map-outline',
     title: 'The whole map',
-    detail: `Free riders see the nearest ${free.mapRiders}.`,
+    detail: `Without Pro you see the nearest ${free.mapRiders} riders.`,
   },
   limit_events: {
     icon: 'flag-outline',
     title: 'Unlimited hosting',
-    detail: `Free riders host ${counted(free.eventsPerWeek, 'event')} a week.`,
+    detail: `Without Pro you can host ${counted(free.eventsPerWeek, 'event')} a week.`,
   },
   priority: {
     icon: 'star-four-points-outline',

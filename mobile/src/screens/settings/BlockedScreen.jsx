@@ -44,7 +44,7 @@ export default function BlockedScreen() {
           <EmptyState
             icon="cancel"
             title="You have not blocked anyone"
-            message="Block is in the menu of every profile, request and chat."
+            message="You can block a rider from their profile, request or chat."
           />
         ),
       }}

@@ -19,7 +19,7 @@ const WHAT_STAYS = [
   },
   {
     icon: 'shield-outline',
-    title: 'Evidence for reports',
+    title: 'Evidence for reports about you',
     detail: `Only moderators see it, for at most ${LIFETIMES.evidence / DAY} days.`,
   },
   {

@@ -24,7 +24,7 @@ const TIPS = [
   {
     icon: 'flag-outline',
     title: 'Leave if it feels wrong',
-    detail: 'You owe nobody a reason. Block and Report are in the menu of every profile and chat.',
+    detail: 'You owe nobody a reason. You can block and report from every profile and chat.',
   },
 ];
 
