@@ -29,4 +29,6 @@ module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 120_000,
   maxWorkers: 2,
+  // The query cache keeps timers that run for days.
+  forceExit: true,
 };

@@ -1,3 +1,6 @@
+import { Refusal } from '../../rules/index.js';
+
+const UNAVAILABLE = { status: 503, json: { error: new Refusal('unavailable') } };
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 
 // A phone holds its own code, so the app's files stay reachable whatever the signal.
@@ -15,13 +18,15 @@ export async function controlSignal(context) {
       const { hostname } = new URL(route.request().url());
       if (!LOOPBACK.includes(hostname) || state === 'cut') return route.abort();
       if (state === 'good') return route.continue();
+      if (state === 'unavailable') return route.fulfill(UNAVAILABLE);
       held.add(route);
       if (state === 'deaf') await route.fetch().catch(() => {});
     },
   );
 
   await context.routeWebSocket(/.*/, (page) => {
-    if (!LOOPBACK.includes(new URL(page.url()).hostname) || state === 'cut') return page.close();
+    const refused = state === 'cut' || state === 'unavailable';
+    if (refused || !LOOPBACK.includes(new URL(page.url()).hostname)) return page.close();
     const server = page.connectToServer();
     sockets.add(page).add(server);
     page.onMessage((frame) => state !== 'hanging' && server.send(frame));
@@ -43,6 +48,11 @@ export async function controlSignal(context) {
     /** Calls fail at once and the socket drops. */
     async cut() {
       state = 'cut';
+      await dropAll();
+    },
+    /** Every call gets a 503, and the socket drops. */
+    async answerUnavailable() {
+      state = 'unavailable';
       await dropAll();
     },
     /** Calls and socket frames go nowhere, and nothing says so. */
