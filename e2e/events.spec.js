@@ -129,3 +129,21 @@ test('an event that has gone since its list was loaded says so', async ({ server
   await expect(page.getByText('That is not available.')).toBeVisible();
   await expect(button(page, 'Join')).toHaveCount(0);
 });
+
+test('offline, an event opens from its list, and blocking its host takes it away', async ({
+  server,
+  openPhone,
+}) => {
+  const ana = await server.newRider({ displayName: 'Ana' });
+  await ana.post('/events', eventDraft(server));
+  const { page, signal } = await openPhone({ path });
+  await expect(button(page, /First lifts/)).toBeVisible();
+  await signal.cut();
+  await button(page, /First lifts/).click();
+  await expect(page.getByText('Sunnegga station')).toBeVisible();
+
+  await button(page, 'Block or report Ana').first().click();
+  await button(page, /^Block Ana/).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText('No events at Zermatt yet')).toBeVisible();
+});
