@@ -3,7 +3,7 @@ import multer from 'multer';
 import { LIMITS, Refusal } from '../../rules/index.js';
 
 const readForm = multer({
-  limits: { fileSize: LIMITS.photoBytes + 1, files: 1, fields: 4, fieldSize: 1024 },
+  limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 1024 },
 }).single('photo');
 
 /** Reads a multipart form into `request.body`, with the file's bytes as `photo`. */

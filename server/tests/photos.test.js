@@ -68,7 +68,7 @@ test('a photo can have 15 MB and 60 megapixels, and no more', async () => {
   const account = await server.signIn();
   const paddedTo = (length) => Buffer.concat([PICTURE], length);
   assert.ok((await upload(account, paddedTo(LIMITS.photoBytes))).id);
-  const heavy = await refused(upload(account, paddedTo(LIMITS.photoBytes + 2)), 'too_large');
+  const heavy = await refused(upload(account, paddedTo(LIMITS.photoBytes + 1)), 'too_large');
   assert.match(heavy.fields.photo, /15 MB/);
 
   // Its frame header claims 8,000 by 8,000 pixels.
