@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { useArrival } from './useArrival';
+import { useHiddenWhenCovered } from './useHiddenWhenCovered';
 
 /** What every screen has: the page, a strip behind the status bar, and the offline banner. */
 export function ScreenFrame({ title, topColor = 'page', children }) {
@@ -13,11 +14,12 @@ export function ScreenFrame({ title, topColor = 'page', children }) {
   const { top } = useSafeAreaInsets();
   const current = useIsFocused();
   const arrival = useArrival(title);
+  const hidden = useHiddenWhenCovered();
   return (
     <View
       role="main"
       {...arrival}
-      style={[{ flex: 1, backgroundColor: colors.page }, arrival?.style]}
+      style={[{ flex: 1, backgroundColor: colors.page }, arrival?.style, hidden]}
     >
       {current && <StatusBar style={topColor === 'band' ? 'light' : 'auto'} />}
       <View style={{ height: top, backgroundColor: colors[topColor] }} />

@@ -5,6 +5,7 @@ import { CountDot } from '../CountDot';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Words } from '../Words';
+import { useHiddenWhenCovered } from './useHiddenWhenCovered';
 
 function Tab({ title, icons: [idleIcon, currentIcon], count, current, onPress }) {
   const styles = useStyles();
@@ -22,12 +23,12 @@ function Tab({ title, icons: [idleIcon, currentIcon], count, current, onPress })
           size={22}
           color={current ? 'onAction' : 'onBandSoft'}
         />
-        <CountDot count={count} style={[styles.count, current && styles.countOnPill]} />
       </View>
       {/* Five labels share the width, so they stay as they are, as in the system's tab bars. */}
       <Words variant="caption" color={current ? 'onBandWarm' : 'onBandSoft'} maxScale={1}>
         {title}
       </Words>
+      <CountDot count={count} style={[styles.count, current && styles.countOnPill]} />
     </Tappable>
   );
 }
@@ -36,6 +37,7 @@ function Tab({ title, icons: [idleIcon, currentIcon], count, current, onPress })
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const inset = useGutter() === space.xxl ? space.xl : space.sm;
+  const hidden = useHiddenWhenCovered();
 
   function handlePress(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -47,6 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       role="navigation"
       style={[
         styles.dock,
+        hidden,
         { left: inset, right: inset, bottom: Math.max(insets.bottom, space.md) },
       ]}
     >
@@ -96,6 +99,6 @@ const useStyles = createStyles(({ colors, corners, dark, shadows, sizes }) => ({
     borderRadius: corners.pill,
   },
   currentPill: { backgroundColor: colors.action },
-  count: { position: 'absolute', top: -5, left: 30 },
+  count: { position: 'absolute', top: 7, left: '50%', marginLeft: 6 },
   countOnPill: { borderColor: colors.band, backgroundColor: colors.onBand },
 }));

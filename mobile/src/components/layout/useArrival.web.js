@@ -26,7 +26,6 @@ export function useArrival(title) {
     onFocus(event) {
       if (frame.current?.contains(event.target)) lastFocused.current = event.target;
     },
-    // Tabs that are not showing stay in the page, where the keyboard would reach them.
-    style: { outlineStyle: 'none', visibility: current ? 'visible' : 'hidden' },
+    style: { outlineStyle: 'none' },
   };
 }
