@@ -227,14 +227,30 @@ test('a block from a chat takes it from both riders at once', async ({ server, o
   await expect(bens.locator('body')).not.toContainText('Ana');
 });
 
-test("a deleted rider's chat stays readable, and closed", async ({ server, openPhone }) => {
-  const { ana, ben, path, say } = await anaAndBen(server);
-  await say('Bye');
-  const { page } = await openPhone({ rider: ana, path });
-  await expect(bubble(page, 'Bye')).toBeVisible();
+for (const order of ['before', 'after']) {
+  test(`a deleted rider's chat stays readable if word of it comes ${order} the refetch`, async ({
+    server,
+    openPhone,
+  }) => {
+    const { ana, ben, path, say } = await anaAndBen(server);
+    await say('Bye');
+    const { page, visit } = await openPhone({ rider: ana, path: '/chats' });
+    let connected, sayGone;
+    await page.routeWebSocket(/socket\.io/, (phone) =>
+      phone.connectToServer().onMessage((frame) => {
+        connected ||= frame.startsWith('40');
+        if (order === 'after' && frame.includes('rider:gone')) sayGone = () => phone.send(frame);
+        else phone.send(frame);
+      }),
+    );
+    await visit(path);
+    await expect(bubble(page, 'Bye')).toBeVisible();
+    await expect.poll(() => connected).toBe(true);
 
-  await ben.delete('/me');
-  await expect(page.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
-  await expect(bubble(page, 'Bye')).toBeVisible();
-  await expect(messageBox(page)).toHaveCount(0);
-});
+    await ben.delete('/me');
+    await expect(page.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
+    sayGone?.();
+    await expect(button(bubble(page, 'Bye'), 'Block or report Deleted user')).toBeVisible();
+    await expect(messageBox(page)).toHaveCount(0);
+  });
+}

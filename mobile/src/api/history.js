@@ -1,4 +1,4 @@
-import { LIMITS } from '@ski-buddy/rules';
+import { LIMITS, ROOM_TYPES } from '@ski-buddy/rules';
 
 import { cachedChat, chatQuery, isInView } from './chats';
 import { http } from './http';
@@ -21,6 +21,8 @@ const MOST_CATCH_UP_PAGES = 5;
 const recentKey = (chatId) => ['messages', 'recent', chatId];
 const olderKey = (chatId) => ['messages', 'older', chatId];
 const cachedRecent = (chatId) => queryClient.getQueryData(recentKey(chatId));
+
+const isRoom = (chat) => ROOM_TYPES.includes(chat?.type);
 
 const readPage = (chatId, params, signal) =>
   http.get(`/chats/${chatId}/messages`, { params: { limit: PAGE, ...params }, signal });
@@ -104,10 +106,9 @@ function startingWith(items) {
 export function addToHistory(message) {
   const { chatId, seq } = message;
   const inView = isInView(chatId);
-  const isRoom = (cachedChat(chatId)?.type ?? 'direct') !== 'direct';
 
   queryClient.setQueryData(recentKey(chatId), (recent) => {
-    if (!recent) return isRoom && !inView ? undefined : startingWith([message]);
+    if (!recent) return isRoom(cachedChat(chatId)) && !inView ? undefined : startingWith([message]);
     if (seq < recent.from) return undefined;
     const items = inOrder([message, ...recent.items]);
     return !inView && items.length > 2 * PAGE
@@ -126,11 +127,12 @@ onServerEvent('message:removed', ({ chatId, seq }) => {
   );
 });
 
-// Their direct chat has left the cache. If they deleted their account it comes back, renamed.
+// The purge took their messages, and a catch-up would not bring them back. But a rider who deleted
+// their account stays readable, so a direct chat that has lost its rider is read afresh.
 onRiderGone(() => {
   for (const [key, recent] of queryClient.getQueriesData({ queryKey: ['messages', 'recent'] })) {
-    if (recent && !cachedChat(key.at(-1))) {
-      queryClient.setQueryData(key, { ...recent, items: [], visit: null });
-    }
+    const chat = cachedChat(key.at(-1));
+    if (!recent || chat?.rider || isRoom(chat)) continue;
+    queryClient.setQueryData(key, { ...recent, items: chat ? recent.items : [], visit: null });
   }
 });
