@@ -62,6 +62,15 @@ test('an item that cannot be stored is refused, and never sent', async () => {
   expect(send).not.toHaveBeenCalled();
 });
 
+test('a full disk delays a stored item, and does not count as a refusal', async () => {
+  await notes.add({ text: 'hello' });
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await pass(5000);
+
+  expect(onRefused).not.toHaveBeenCalled();
+  expect(sentTexts()).toEqual(['hello']);
+});
+
 test('a lane keeps its order through failures, and repeats the same clientId', async () => {
   send.mockRejectedValueOnce(unreachable()).mockRejectedValueOnce(unreachable());
   await notes.add({ text: 'one' });

@@ -2,11 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 
 import { isOnline } from '../connectivity';
-import { Failure } from '../failure';
 import { dispatch, isInFlight, kinds } from './courier';
 import { allItems, appendItem, patchItems, removeItem, useOutboxStore } from './store';
-
-const NOT_STORED = 'That could not be saved on this device. Free some space and try again.';
 
 /**
  * Declares a kind of write that is stored first and sent when it can be.
@@ -44,9 +41,9 @@ export function defineOutbox(kind, options) {
       state: isOnline() ? 'sending' : 'failed',
       failure: null,
     };
-    await appendItem(item).catch(() => {
-      removeItem(id).catch(() => {});
-      throw new Failure({ code: 'not_stored', message: NOT_STORED });
+    await appendItem(item).catch((failure) => {
+      removeItem(id);
+      throw failure;
     });
     dispatch(item, { wait });
   }

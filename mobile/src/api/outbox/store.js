@@ -1,4 +1,5 @@
 import { createAccountStore } from '../accountStorage';
+import { notStored } from '../failure';
 
 // An item is `{ id, kind, lane, payload, queuedAt, state, failure }`, oldest first. Its state is
 // `sending`, `failed` (it will be tried again by itself) or `refused` (it will not).
@@ -7,7 +8,14 @@ export const useOutboxStore = createAccountStore('outbox', { items: [] });
 export const allItems = () => useOutboxStore.getState().items;
 
 /** Shows the change at once, and resolves when it is on disk. */
-const change = (revise) => useOutboxStore.setState({ items: revise(allItems()) });
+function change(revise) {
+  const stored = useOutboxStore.setState({ items: revise(allItems()) }).catch(() => {
+    throw notStored();
+  });
+  // Not every caller waits. Each write stores the whole list, so the next one makes up for this.
+  stored.catch(() => {});
+  return stored;
+}
 
 export const appendItem = (item) => change((items) => [...items, item]);
 
