@@ -32,10 +32,10 @@ describe('the plain plot', () => {
 
   test('keeps its scale for a rider far away, who sits on the rim', () => {
     const near = [pinAt('near', 1500)];
-    const { spots, hasFarPins } = plot([...near, pinAt('far', -3_000_000)]);
+    const { spots, farCount } = plot([...near, pinAt('far', -3_000_000)]);
     expect(spots[0]).toEqual(plot(near).spots[0]);
     expect(spots[1].y).toBeCloseTo(100);
-    expect(hasFarPins).toBe(true);
+    expect(farCount).toBe(1);
   });
 
   test('loses no pin of a crowd, and lets no two spots touch', () => {

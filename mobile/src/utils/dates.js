@@ -25,6 +25,7 @@ export const dayAndMonth = dayFormatter({ day: 'numeric', month: 'short' });
 export const dayWithYear = dayFormatter({ day: 'numeric', month: 'long', year: 'numeric' });
 export const longWeekday = dayFormatter({ weekday: 'long' });
 export const shortWeekday = dayFormatter({ weekday: 'short' });
+export const shortMonth = dayFormatter({ month: 'short' });
 export const dayNumber = (day) => String(noonOf(day).getDate());
 
 export const dayRange = (first, last) =>

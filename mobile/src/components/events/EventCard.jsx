@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { createStyles, useLargeText } from '../../theme';
-import { clockTime, dayNumber, shortDay, shortWeekday } from '../../utils/dates';
+import { clockTime, dayNumber, longWeekday, shortDay, shortMonth } from '../../utils/dates';
 import { dotted } from '../../utils/words';
 import { Card, Column, Row, Words } from '..';
 import { EventBadges } from './EventBadges';
@@ -16,9 +16,9 @@ export function EventCard({ event, myId }) {
     <Card variant="snug" onPress={() => router.push(`/events/${event.id}`)}>
       <Row gap="md" style={styles.top}>
         {!largeText && (
-          <View aria-hidden style={styles.leaf}>
+          <View style={styles.leaf}>
             <Words variant="caption" color="actionInk" maxScale={1.2}>
-              {shortWeekday(date)}
+              {shortMonth(date)}
             </Words>
             <Words variant="heading" color="actionInk" maxScale={1.2}>
               {dayNumber(date)}
@@ -28,7 +28,7 @@ export function EventCard({ event, myId }) {
         <Column grow gap="xs">
           <Words variant="subheading">{event.title}</Words>
           <Words variant="small" color="inkSoft">
-            {dotted(shortDay(date), clockTime(time))}
+            {dotted(largeText ? shortDay(date) : longWeekday(date), clockTime(time))}
             {'\n'}
             {dotted(event.resort.name, seatsOf(event))}
           </Words>

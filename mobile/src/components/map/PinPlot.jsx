@@ -4,7 +4,7 @@ import { createStyles, sizes } from '../../theme';
 import { roughDistance } from '../../utils/distance';
 import { counted } from '../../utils/words';
 import { Avatar, CountDot, Icon, Tappable, Words } from '..';
-import { layOutPlot } from './plotLayout';
+import { layOutPlot, WIDEST } from './plotLayout';
 
 const RADIUS = 116;
 const SPOT = sizes.target;
@@ -17,6 +17,12 @@ const around = (x, y, size) => ({
   width: size,
   height: size,
 });
+
+function legendFor(rings, farCount, count) {
+  if (count > 0 && farCount === count) return `Everyone is over ${roughDistance(WIDEST)} away`;
+  const ranges = rings.map(({ metres }) => roughDistance(metres)).join(' and ');
+  return `Rings at ${ranges}${farCount > 0 ? ' or more' : ''}`;
+}
 
 function Spot({ x, y, pins, onPress }) {
   const styles = useStyles();
@@ -36,7 +42,7 @@ function Spot({ x, y, pins, onPress }) {
 /** The pins by direction and distance from `origin`, for wherever no map can be drawn. */
 export function PinPlot({ origin, pins, onPick }) {
   const styles = useStyles();
-  const { rings, spots, hasFarPins } = layOutPlot({ origin, pins, radius: RADIUS, spotSize: SPOT });
+  const { rings, spots, farCount } = layOutPlot({ origin, pins, radius: RADIUS, spotSize: SPOT });
   return (
     <View style={styles.plot}>
       <View style={styles.field}>
@@ -51,8 +57,7 @@ export function PinPlot({ origin, pins, onPick }) {
         ))}
       </View>
       <Words variant="caption" color="inkSoft" maxScale={1}>
-        Rings at {rings.map(({ metres }) => roughDistance(metres)).join(' and ')}
-        {hasFarPins && ' or more'}
+        {legendFor(rings, farCount, pins.length)}
       </Words>
       <View aria-hidden style={styles.north}>
         <Icon name="navigation" size={16} color="inkSoft" />

@@ -11,7 +11,7 @@ const RINGS = [
   [5, 20],
   [10, 50],
 ].map((pair) => pair.map((units) => units * UNIT_METRES));
-const [, WIDEST] = RINGS.at(-1);
+export const [, WIDEST] = RINGS.at(-1);
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
@@ -49,7 +49,7 @@ export function layOutPlot({ origin, pins, radius, spotSize }) {
   });
   return {
     rings: ranges.map((metres) => ({ metres, radius: reach(metres) })),
-    hasFarPins: near.length < pins.length,
+    farCount: pins.length - near.length,
     spots: gather(points, spotSize),
   };
 }
