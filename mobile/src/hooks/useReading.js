@@ -18,20 +18,22 @@ export function useReading({ chat, chatIsFresh, history, atEnd }) {
   const foreground = useSyncExternalStore(onForegroundChange, isForeground);
   const online = useOnline();
   const [onArrival, setOnArrival] = useState(undefined);
+  const [seen, setSeen] = useState(0);
 
   const { id: chatId, readSeq, unread, lastMessage } = chat;
   if (onArrival === undefined && chatIsFresh) {
     setOnArrival(unread > 0 ? { after: readSeq, upTo: lastMessage.seq } : null);
   }
 
-  const looking = focused && foreground && online && atEnd;
+  // Opening a chat reads what was waiting, however soon the rider scrolls away from it.
+  const inSight = atEnd ? history.messages?.at(-1)?.seq : onArrival?.upTo;
   const ready = history.isFresh && onArrival !== undefined;
-  const newest = history.messages?.at(-1)?.seq;
-  const seen = useDebounced(looking && ready && unread > 0 && newest > readSeq ? newest : 0);
+  if (focused && foreground && ready && inSight > seen) setSeen(inSight);
 
+  const toReport = useDebounced(online && unread > 0 && seen > readSeq ? seen : 0);
   useEffect(() => {
-    if (seen) markRead(chatId, seen);
-  }, [chatId, seen]);
+    if (toReport) markRead(chatId, toReport);
+  }, [chatId, toReport]);
 
   useEffect(() => (focused ? enterChat(chatId) : undefined), [chatId, focused]);
 
