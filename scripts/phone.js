@@ -4,7 +4,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { installIfStale } from './lib/install.js';
-import { announce, expo, ROOT } from './lib/run.js';
+import { announce, endWithNpm, expo, ROOT } from './lib/run.js';
 
 const lanAddress = () =>
   Object.values(networkInterfaces())
@@ -25,6 +25,7 @@ if (!address) {
   process.exit(1);
 }
 
+endWithNpm();
 installIfStale();
 
 const serverUrl = `http://${address}:${port}`;

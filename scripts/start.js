@@ -1,7 +1,8 @@
 import { installIfStale } from './lib/install.js';
-import { announce } from './lib/run.js';
+import { announce, endWithNpm } from './lib/run.js';
 import { buildWebIfStale } from './lib/webApp.js';
 
+endWithNpm();
 installIfStale();
 buildWebIfStale();
 

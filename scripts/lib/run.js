@@ -27,3 +27,14 @@ export const expo = (args, { env, ...options } = {}) => [
     ...options,
   },
 ];
+
+/** npm hands a signal to the shell that runs the script, and some shells die without passing it on. */
+export function endWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}
