@@ -19,6 +19,9 @@ async function acquaintanceIdsOf({ db }, { _id }) {
 /** What suspension and deletion share: the rider leaves everyone's view at once. */
 async function takeOutOfView(tx, rider) {
   tx.live.tell(await acquaintanceIdsOf(tx, rider), 'rider:gone', { id: rider._id });
+  for (const chatId of Object.keys(rider.rooms ?? {})) {
+    tx.live.tellRoom(chatId, [], 'rider:gone', { id: rider._id });
+  }
   await endSessionsOf(tx, rider);
   await voidRequests(tx, rider._id);
   await tx.db.Notice.deleteMany({ aboutId: rider._id, kind: 'alert' });
@@ -35,9 +38,6 @@ export async function suspend(tx, rider) {
 
   await freezeChats(tx, { memberIds: rider._id }, `suspension:${rider._id}`);
   await tx.db.Message.updateMany(roomMessagesBy(rider), { $addToSet: { hiddenBy: 'suspension' } });
-  for (const chatId of Object.keys(rider.rooms)) {
-    tx.live.tellRoom(chatId, [], 'rider:gone', { id: rider._id });
-  }
 }
 
 /** Closed requests and cancelled events stay as they are. */
@@ -52,8 +52,11 @@ export async function reinstate(tx, rider) {
 
 async function erase(tx, me) {
   const { db } = tx;
-  const { _id, authId, trialUsed, hiddenIds } = me;
+  const { _id, authId, trialUsed, hiddenIds, firstId = _id } = me;
   const now = tx.clock.now();
+  // First, because notices quote an event's title, and that may hold the rider's name.
+  await db.Event.updateMany({ hostId: _id }, { title: 'Event by a deleted user', meetPoint: '' });
+  await db.Notice.deleteMany({ aboutId: _id });
   await takeOutOfView(tx, me);
   await endConnections(tx, me, await db.Chat.find({ memberIds: _id }));
 
@@ -62,10 +65,9 @@ async function erase(tx, me) {
   await db.Entitlement.deleteMany({ userId: _id });
   await db.Notice.deleteMany({ riderId: _id });
   await db.Block.deleteMany({ blockerId: _id });
-  await db.Event.updateMany({ hostId: _id }, { title: 'Event by a deleted user', meetPoint: '' });
   await db.Photo.updateMany({ authId }, { discardAt: now });
   await db.User.deleteOne({ _id });
-  const trace = { _id, authId, trialUsed, hiddenIds, status: 'deleted', deletedAt: now };
+  const trace = { _id, authId, firstId, trialUsed, hiddenIds, status: 'deleted', deletedAt: now };
   await db.User.insertMany([trace], { lean: true });
 
   const links = await db.AppleLink.find({ authId, refreshToken: { $exists: true } });

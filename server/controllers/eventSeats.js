@@ -33,7 +33,8 @@ export function noticeToGuests(tx, { _id, hostId, attendeeIds }, kind, text) {
 }
 
 export async function callOff(tx, event) {
-  await noticeToGuests(tx, event, 'event_cancelled', `“${event.title}” was cancelled.`);
+  const name = event.hidden ? 'An event that you joined' : `“${event.title}”`;
+  await noticeToGuests(tx, event, 'event_cancelled', `${name} was cancelled.`);
   return saveEvent(tx, event, { state: 'cancelled' });
 }
 

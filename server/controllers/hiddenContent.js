@@ -32,6 +32,7 @@ async function setMessageHidden(tx, { targetId }, hidden) {
 
 async function setEventHidden(tx, { targetId }, hidden) {
   const event = await tx.db.Event.findOneAndUpdate({ _id: targetId }, { hidden });
+  if (hidden) await tx.db.Notice.deleteMany({ eventId: targetId });
   const state = hidden ? 'cancelled' : eventStateAt(event, tx.clock.now());
   tx.live.tell(event.attendeeIds, 'event:update', { id: targetId, state });
 }
@@ -41,11 +42,9 @@ async function setNoteHidden(tx, { requestId }, noteHidden) {
   if (request?.state === 'pending') announceRequest(tx, request);
 }
 
-async function setPhotosHidden(tx, { targetId, evidence: { photoIds } }, hidden) {
-  const change = hidden
-    ? { $addToSet: { hiddenPhotoIds: { $each: photoIds } } }
-    : { $pull: { hiddenPhotoIds: { $in: photoIds } } };
-  await tx.db.User.updateOne({ _id: targetId, deletedAt: null }, change);
+async function setPhotosHidden(tx, { targetId }, _hidden, holders) {
+  const hiddenPhotoIds = [...new Set(holders.flatMap(({ evidence }) => evidence.photoIds ?? []))];
+  await tx.db.User.updateOne({ _id: targetId, deletedAt: null }, { hiddenPhotoIds });
   await relistEverywhere(tx, targetId);
   tx.live.tell([targetId], 'me:update', {});
 }
@@ -63,5 +62,6 @@ export function contentOf({ targetType, evidence }) {
   return evidence.note ? 'note' : 'photos';
 }
 
-export const setContentHidden = (tx, report, hidden) =>
-  SETTERS[contentOf(report)](tx, report, hidden);
+/** Content is hidden while any report holds it. `holders` are the reports that do. */
+export const setContentHidden = (tx, report, holders) =>
+  SETTERS[contentOf(report)](tx, report, holders.length > 0, holders);

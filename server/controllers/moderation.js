@@ -12,8 +12,8 @@ async function viewReports(world, reports) {
   const [riders, counts] = await Promise.all([
     loadRiders(world, [...accusedIds, ...reports.map((report) => report.reporterId)]),
     world.db.Report.aggregate([
-      { $match: { accusedId: { $in: accusedIds } } },
-      { $group: { _id: '$accusedId', count: { $sum: 1 } } },
+      { $match: { personId: { $in: reports.map((report) => report.personId) } } },
+      { $group: { _id: '$personId', count: { $sum: 1 } } },
     ]).then(byId),
   ]);
   const party = (id) => ({
@@ -31,7 +31,7 @@ async function viewReports(world, reports) {
     evidence: report.evidence,
     reporter: party(report.reporterId),
     accused: party(report.accusedId),
-    otherReports: counts.get(report.accusedId).count - 1,
+    otherReports: counts.get(report.personId).count - 1,
     state: report.state,
     actions: report.actions,
     log: report.log,
@@ -67,7 +67,8 @@ const EFFECTS = {
     const isSame = (other) =>
       contentOf(other) === contentOf(report) &&
       (contentOf(report) !== 'note' || other.requestId === requestId);
-    if (inForce || !others.some(isSame)) await setContentHidden(tx, report, inForce);
+    const holders = others.filter(isSame).concat(inForce ? report : []);
+    await setContentHidden(tx, report, holders);
   },
   async suspend(tx, { _id }, inForce, accounts) {
     const accusedId = { $in: accounts.map((rider) => rider._id) };

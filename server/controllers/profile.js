@@ -73,6 +73,7 @@ export async function createProfile(world, { authId, email }, { clientId, ...pro
       email,
       clientKey,
       createdAt: now,
+      firstId: former?.firstId,
       trialUsed: former?.trialUsed,
       hiddenIds: former ? await inheritBlocks(tx, former._id, _id) : [],
     });

@@ -60,14 +60,14 @@ const GATHER = {
 export async function fileReport(world, caller, { clientId, ...report }) {
   const { accusedId, ...copy } = await GATHER[report.targetType](world, caller, report);
   if (accusedId === caller._id) throw Refusal.ofField('targetId', 'You cannot report yourself.');
-  const displayName = nameOf(await world.db.User.findById(accusedId, 'displayName'));
-  const evidence = JSON.parse(JSON.stringify({ displayName, ...copy }));
+  const accused = await world.db.User.findById(accusedId, 'displayName firstId');
+  const evidence = JSON.parse(JSON.stringify({ displayName: nameOf(accused), ...copy }));
 
   const { isNew, record } = await actingAs(world, [caller._id], (tx, me) =>
     createOnce(tx.db.Report, me._id, clientId, async (clientKey) => {
       const now = tx.clock.now();
       await saveTally(tx, me, 'reports', spendRate(me.tallies.reports, tx.rates.reports, now));
-      const parties = { reporterId: me._id, accusedId };
+      const parties = { reporterId: me._id, accusedId, personId: accused?.firstId ?? accusedId };
       return insertRecord(tx.db.Report, {
         ...report,
         ...parties,

@@ -1,4 +1,4 @@
-import { DAY, LIFETIMES, shiftDay, todayIn } from '../../rules/index.js';
+import { DAY, DELETED_RIDER_NAME, LIFETIMES, shiftDay, todayIn } from '../../rules/index.js';
 import { staleBefore } from './map.js';
 
 // Every deadline is checked when it is read. These only remove what nobody can reach any more.
@@ -34,7 +34,10 @@ export async function forgetDeletedRiders({ db, clock }) {
   const ids = {
     $in: await db.User.distinct('_id', { deletedAt: ago(now, LIFETIMES.evidence - DAY) }),
   };
-  await db.Report.deleteMany({ accusedId: ids });
+  await db.Report.deleteMany({ accusedId: ids, actions: { $ne: 'suspend' } });
+  // A suspension outlives its evidence, and its report is the only way to undo it.
+  const blank = { evidence: { displayName: DELETED_RIDER_NAME }, text: null };
+  await db.Report.updateMany({ accusedId: ids }, blank);
   await db.Request.deleteMany({ $or: [{ fromId: ids }, { toId: ids }] });
 
   const forgotten = await db.User.find({ deletedAt: ago(now, LIFETIMES.deletedAccountTrace) });

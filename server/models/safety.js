@@ -12,6 +12,8 @@ export const Report = recordSchema(
   {
     reporterId: String,
     accusedId: String,
+    // The accused's first account, which stays the same if they delete and sign up again.
+    personId: String,
     targetType: enumOf(REPORT_TARGETS),
     targetId: String,
     requestId: orNull(String),
@@ -26,5 +28,11 @@ export const Report = recordSchema(
     createdAt: Date,
     clientKey: String,
   },
-  [[{ state: 1, createdAt: 1, _id: 1 }], [{ accusedId: 1 }], [{ reporterId: 1 }], uniqueClientKey],
+  [
+    [{ state: 1, createdAt: 1, _id: 1 }],
+    [{ accusedId: 1 }],
+    [{ personId: 1 }],
+    [{ reporterId: 1 }],
+    uniqueClientKey,
+  ],
 );

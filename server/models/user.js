@@ -51,6 +51,7 @@ export const User = recordSchema(
     suspended: Boolean,
     deletedAt: Date,
     successorId: String,
+    firstId: String,
   },
   [[{ authId: 1 }, { unique: true }], wherePresent('deletedAt')],
 );

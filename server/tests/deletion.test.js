@@ -67,27 +67,23 @@ async function busyRider(displayName) {
   return { rider, friend, asked, socket, chatId, roomId, event, photos };
 }
 
-test(
-  'no collection keeps the address, and the name stays only as evidence, for under 30 days',
-  { todo: true },
-  async () => {
-    const { rider } = await busyRider('Quirinella');
-    assert.deepEqual(await collectionsHolding(rider.email), ['sessions', 'users']);
-    await rider.delete('/me');
+test('no collection keeps the address, and the name stays only as evidence, for under 30 days', async () => {
+  const { rider } = await busyRider('Quirinella');
+  assert.deepEqual(await collectionsHolding(rider.email), ['sessions', 'users']);
+  await rider.delete('/me');
 
-    assert.deepEqual(await collectionsHolding(rider.email, '1987-11-23'), []);
-    assert.deepEqual(await collectionsHolding('Quirinella'), ['reports', 'requests']);
-    for (const model of ['Availability', 'Trip', 'Entitlement']) {
-      assert.equal(await server.db[model].countDocuments({ userId: rider.id }), 0, model);
-    }
-    assert.equal(await server.db.Location.findById(rider.id), null);
+  assert.deepEqual(await collectionsHolding(rider.email, '1987-11-23'), []);
+  assert.deepEqual(await collectionsHolding('Quirinella'), ['reports', 'requests']);
+  for (const model of ['Availability', 'Trip', 'Entitlement']) {
+    assert.equal(await server.db[model].countDocuments({ userId: rider.id }), 0, model);
+  }
+  assert.equal(await server.db.Location.findById(rider.id), null);
 
-    server.clock.advance(29 * DAY);
-    await server.runJobs();
-    assert.deepEqual(await collectionsHolding('Quirinella'), []);
-    assert.doesNotMatch(server.logs.join(), RegExp(`Quirinella|${rider.email}`));
-  },
-);
+  server.clock.advance(29 * DAY);
+  await server.runJobs();
+  assert.deepEqual(await collectionsHolding('Quirinella'), []);
+  assert.doesNotMatch(server.logs.join(), RegExp(`Quirinella|${rider.email}`));
+});
 
 test('the rider is signed out and gone from view at once, and their photos from the store', async () => {
   const { rider, friend, asked, socket, event, photos } = await busyRider('Vanishing Val');
@@ -107,7 +103,7 @@ test('the rider is signed out and gone from view at once, and their photos from 
   }
 });
 
-test('messages stay, from "Deleted user", in a chat that is closed', { todo: true }, async () => {
+test('messages stay, from "Deleted user", in a chat that is closed', async () => {
   const { rider, friend, chatId, roomId } = await busyRider('Chatty Chas');
   const roomMate = await server.newRider();
   await roomMate.post('/rooms/join', ROOM);
@@ -156,22 +152,19 @@ test('deleting before the moderator acts is no escape from a suspension', async 
   for (const { email } of [gone, returned]) await refused(server.signIn(email), 'suspended');
 });
 
-test(
-  'such a suspension can still be undone once the evidence has gone',
-  { todo: true },
-  async () => {
-    const [rider, reporter] = await server.newRiders(2);
-    const { id } = await report(reporter, rider);
-    const again = await deleteAndReturn(rider);
-    const moderator = await server.signInModerator();
-    await moderator.put(`/moderation/reports/${id}/suspend`);
-    server.clock.advance(31 * DAY);
-    await server.runJobs();
+test('such a suspension can still be undone once the evidence has gone', async () => {
+  const [rider, reporter] = await server.newRiders(2);
+  const { id } = await report(reporter, rider);
+  const again = await deleteAndReturn(rider);
+  const moderator = await server.signInModerator();
+  await moderator.put(`/moderation/reports/${id}/suspend`);
+  server.clock.advance(31 * DAY);
+  await server.runJobs();
 
-    await moderator.delete(`/moderation/reports/${id}/suspend`);
-    assert.equal((await server.signIn(rider.email)).id, again.id);
-  },
-);
+  assert.deepEqual(await collectionsHolding(`"${rider.displayName}"`), []);
+  await moderator.delete(`/moderation/reports/${id}/suspend`);
+  assert.equal((await server.signIn(rider.email)).id, again.id);
+});
 
 test('after a year nothing is left of the account', async () => {
   const [rider, blocker] = [await server.newRider({ pro: true }), await server.newRider()];

@@ -68,7 +68,7 @@ test('the queue is oldest first, with content as it was and a count of other rep
   assert.match(queue[1].evidence.photos[0], /^data:image\/jpeg;base64,/);
 });
 
-test('signing up again does not reset the count of other reports', { todo: true }, async () => {
+test('signing up again does not reset the count of other reports', async () => {
   const [rider, reporter] = await server.newRiders(2);
   await report(reporter, 'user', rider);
   await rider.delete('/me');
@@ -130,7 +130,7 @@ test('a hidden event is gone for its guests, and comes back with their seats', a
   assert.equal((await guest.get(`/events/${event.id}`)).attendees.length, 2);
 });
 
-test("a hidden event's title does not reach its guests in a notice", { todo: true }, async () => {
+test("a hidden event's title does not reach its guests in a notice", async () => {
   const [host, guest] = await server.newRiders(2);
   const event = await eventWithGuest(host, guest, 'A rude title');
   await host.patch(`/events/${event.id}`, { capacity: 5 });
@@ -153,27 +153,23 @@ test('a hidden note leaves its request, and comes back', async () => {
   assert.equal(await note(), 'A rude note');
 });
 
-test(
-  'hidden photos are not served, and each comes back once no report holds it',
-  { todo: true },
-  async () => {
-    const [rider, viewer] = await server.newRiders(2);
-    const [[first], second] = [rider.user.photos, await rider.post('/photos', photoForm())];
-    const early = await report(viewer, 'user', rider);
-    await rider.patch('/me', { photoIds: [first.id, second.id] });
-    const late = await report(viewer, 'user', rider);
-    const shown = async () => (await viewer.get(`/riders/${rider.id}`)).photos;
+test('hidden photos are not served, and each comes back once no report holds it', async () => {
+  const [rider, viewer] = await server.newRiders(2);
+  const [[first], second] = [rider.user.photos, await rider.post('/photos', photoForm())];
+  const early = await report(viewer, 'user', rider);
+  await rider.patch('/me', { photoIds: [first.id, second.id] });
+  const late = await report(viewer, 'user', rider);
+  const shown = async () => (await viewer.get(`/riders/${rider.id}`)).photos;
 
-    await early.take('hide');
-    await late.take('hide');
-    assert.deepEqual(await shown(), []);
-    await refused(server.visitor.get(first.url), 'not_found');
-    await late.undo('hide');
-    assert.deepEqual(await shown(), [second]);
-    await early.undo('hide');
-    assert.deepEqual(await shown(), [first, second]);
-  },
-);
+  await early.take('hide');
+  await late.take('hide');
+  assert.deepEqual(await shown(), []);
+  await refused(server.visitor.get(first.url), 'not_found');
+  await late.undo('hide');
+  assert.deepEqual(await shown(), [second]);
+  await early.undo('hide');
+  assert.deepEqual(await shown(), [first, second]);
+});
 
 test('a suspension takes the rider out at once, tells them whom to ask, and can be undone', async () => {
   const [rider, partner] = await server.newRiders(2);

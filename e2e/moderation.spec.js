@@ -1,0 +1,107 @@
+import { bubble, button, ridersNamed, shown } from './support/chat.js';
+import { connectRiders, expect, expectAccessible, test } from './support/fixtures.js';
+
+const MARKUP = ['<b>hi</b>', '<img src=x>', '=1+1', '{"$ne":null}', '(a+)+$'];
+
+async function signIn(page, server, email = 'moderator@example.com') {
+  await page.goto(`${server.url}/moderator/`);
+  await page.getByLabel('E-mail address').fill(email);
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Code').fill('123456');
+  await page.keyboard.press('Enter');
+}
+
+test('a report goes from the app through each moderator action and its undo', async ({
+  server,
+  openPhone,
+  page: desk,
+}) => {
+  const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
+  const room = { type: 'resort', refId: 'zermatt' };
+  const [{ chatId }] = await Promise.all([ana, ben].map((one) => one.post('/rooms/join', room)));
+  const socket = await ben.connect();
+  await socket.say(chatId, 'Nice day');
+  await socket.say(chatId, 'Something vile');
+  const { page } = await openPhone({ rider: ana, path: `/chats/${chatId}` });
+  const accused = await openPhone({ rider: ben, path: '/settings' });
+
+  await button(bubble(page, 'Something vile'), 'Block or report Ben').click();
+  await button(page, /^Report this message/).click();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await button(page, 'Send report').click();
+  await expect(page).toHaveURL(/chats/);
+
+  await signIn(desk, server);
+  const card = desk.getByRole('article');
+  await expect(card).toContainText('Something vile');
+  await expect(card).toContainText('No other reports');
+
+  await button(card, 'Dismiss').click();
+  await expect(card.getByRole('log')).toContainText('moderator@example.com dismissed this');
+  await button(desk, 'Refresh').click();
+  await expect(desk.getByRole('status')).toHaveText('No open reports.');
+  await button(desk, 'Dismissed').click();
+  await button(card, 'Undo dismissal').click();
+
+  await button(card, 'Hide message').click();
+  await expect(bubble(page, 'Something vile')).toBeHidden();
+  await expect(bubble(page, 'Nice day')).toBeVisible();
+  await button(card, 'Undo hiding').click();
+  await expect(button(card, 'Hide message')).toBeVisible();
+  await page.reload();
+  await expect(bubble(page, 'Something vile')).toBeVisible();
+
+  await button(card, 'Suspend user').click();
+  await button(desk.getByRole('dialog'), 'Suspend').click();
+  await expect(bubble(page, 'Nice day')).toBeHidden();
+  await accused.page.getByRole('textbox').fill(ben.email);
+  await accused.page.keyboard.press('Enter');
+  await accused.page.getByRole('textbox', { name: /code/i }).fill('123456');
+  await expect(shown(accused.page, /suspended.*moderator@example.com/)).toBeVisible();
+
+  await button(card, 'Undo suspension').click();
+  await expect(card.getByRole('log').getByRole('listitem')).toHaveCount(6);
+  expect((await server.signIn(ben.email)).id).toBe(ben.id);
+});
+
+test("riders' text stays text in the queue, which is accessible in light and dark", async ({
+  server,
+  page,
+}) => {
+  const [name, note, ...lines] = MARKUP;
+  const rider = await server.newRider({ displayName: name, pro: true });
+  const reporter = await server.newRider({ displayName: '<i>me</i>' });
+  const chatId = await connectRiders(rider, reporter, { note });
+  const socket = await rider.connect();
+  for (const line of lines) await socket.say(chatId, line);
+  const [{ requestId }] = (await reporter.get('/me/contacts')).items;
+  const filed = { targetType: 'user', targetId: rider.id, requestId, reason: 'spam' };
+  await reporter.post('/reports', { ...filed, text: '<u>why</u>' });
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, server, 'rider@example.com');
+  await expect(shown(page, 'This is for moderators only.')).toBeVisible();
+  await expectAccessible(page);
+  await signIn(page, server);
+  const card = page.getByRole('article');
+  await card.locator('summary').click();
+  await button(card, 'Hide note').click();
+  await expect(button(card, 'Undo hiding')).toBeFocused();
+
+  for (const text of [...MARKUP, '<i>me</i>', '<u>why</u>']) await expect(card).toContainText(text);
+  await expect(card.locator('b, i, u, img[src=x]')).toHaveCount(0);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    await expectAccessible(page);
+  }
+
+  await button(card, 'Suspend user').click();
+  await expect(page.getByRole('dialog')).toHaveAccessibleName(/^Suspend <b>hi<\/b>/);
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await button(page, 'Sign out').click();
+  await expect(card).toHaveCount(0);
+  await expect.poll(() => server.db.Session.countDocuments({ role: 'moderator' })).toBe(0);
+  expect((await rider.call('GET', '/me')).status).toBe(200);
+});

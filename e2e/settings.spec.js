@@ -1,0 +1,85 @@
+import { anaAndBen, bubble, button, ridersNamed, shown, write } from './support/chat.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+test('deleting an account says what happens, and leaves messages from "Deleted user"', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, path, say } = await anaAndBen(server);
+  await say('See you at the lift');
+  const partner = await openPhone({ rider: ana, path });
+  await expect(bubble(partner.page, 'See you at the lift')).toBeVisible();
+  const { page } = await openPhone({ rider: ben, path: '/settings' });
+
+  await button(page, 'Delete account').click();
+  await expect(shown(page, 'Signing up again does not undo a block')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Delete my account').click();
+  await button(page, 'Keep my account').click();
+  expect((await ben.call('GET', '/me')).status).toBe(200);
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+
+  await expect(page).toHaveURL(/sign-in/);
+  await expect(shown(page, 'Your account is deleted')).toBeVisible();
+  await expect.poll(() => stored(page)).not.toContain(ben.email);
+  await expect(partner.page.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
+  await expect(bubble(partner.page, 'See you at the lift')).toBeVisible();
+});
+
+test('signing out asks first when something is unsent', async ({ server, openPhone }) => {
+  const { ana, path } = await anaAndBen(server);
+  const { page, signal, visit } = await openPhone({ rider: ana, path });
+  await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
+  await signal.cut();
+  await write(page, 'Running late');
+  await expect.poll(() => stored(page)).toMatch(/queuedAt/);
+  await expect.poll(() => stored(page)).toContain(ana.email);
+  await visit('/settings');
+
+  await button(page, 'Sign out').click();
+  await button(page, 'Stay signed in').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(page).toHaveURL(/sign-in/);
+  await expect.poll(() => stored(page)).not.toContain('Running late');
+});
+
+test('a choice of who can ask is saved, and goes back when it cannot be', async ({ openPhone }) => {
+  const { page, rider, signal } = await openPhone({ path: '/settings/who-can-ask' });
+  const choice = (name) => page.getByRole('radio', { name });
+  await choice(/^Nobody/).click();
+  await expect.poll(async () => (await rider.get('/me')).whoCanAsk).toBe('nobody');
+  await expect(choice(/^Women only/)).toHaveCount(0);
+
+  await signal.cut();
+  await choice(/^Everyone/).click();
+  await expect(choice(/^Nobody/)).toBeChecked();
+});
+
+test('a blocked rider can still be reported with their note, and unblocked', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await ridersNamed(server, 'Ana');
+  const ben = await server.newRider({ displayName: 'Ben', pro: true });
+  await ben.post('/requests', { toId: ana.id, note: 'A rude note' });
+  await ana.put(`/blocks/${ben.id}`);
+  const { page } = await openPhone({ rider: ana, path: '/settings' });
+
+  await button(page, 'Report a past contact').click();
+  await button(page, 'Report Ben').click();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await button(page, 'Send report').click();
+  await expect(page).toHaveURL(/contacts$/);
+  expect((await server.db.Report.findOne()).evidence.note).toBe('A rude note');
+
+  await page.goBack();
+  await button(page, 'Blocked riders').click();
+  await button(page, 'Unblock Ben').click();
+  await button(page.getByRole('dialog'), 'Unblock').click();
+  await expect(shown(page, 'You have not blocked anyone')).toBeVisible();
+  expect((await ana.call('GET', `/riders/${ben.id}`)).status).toBe(200);
+});
