@@ -29,7 +29,6 @@ test('check 12: the code screen and its digits survive a visit to the mail app',
   await expect(codeInput(page)).toHaveValue('123');
   await expectAccessible(page);
 
-  await codeInput(page).press('End');
   await codeInput(page).pressSequentially('456');
   await expect(page.getByLabel('Birth date')).toBeVisible();
 });

@@ -66,6 +66,7 @@ export function SearchSheet({
     return (
       <ListRow
         aria-current={selected}
+        accessibilityState={{ selected }}
         end={selected ? <Icon name="check-circle" size={24} color="actionEdge" /> : null}
         onPress={() => handlePick(option)}
         {...row}

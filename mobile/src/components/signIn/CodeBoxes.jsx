@@ -52,6 +52,7 @@ export function CodeBoxes({ label, value, invalid, onChange }) {
         autoComplete="one-time-code"
         inputMode="numeric"
         value={value}
+        selection={{ start: value.length, end: value.length }}
         onChangeText={handleText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -1,5 +1,5 @@
 import { codeRequestSchema, LIMITS } from '@ski-buddy/rules';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Card, Column, Row, TextField, useSchemaForm, Words } from '../../components';
@@ -49,7 +49,7 @@ export default function WelcomeScreen() {
 
   return (
     <ScreenFrame title="Sign in">
-      <ScreenBody bottomSpace={bottom} style={{ paddingTop: space.lg }}>
+      <ScreenBody bottomSpace={bottom} top={<View style={{ height: space.lg }} />}>
         <WelcomeHero />
         <Card>
           <TextField
