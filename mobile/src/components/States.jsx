@@ -29,7 +29,7 @@ export function EmptyState({ icon, tone = 'warm', title, message, action, childr
   );
 }
 
-export function LoadingState() {
+function LoadingState() {
   return (
     <Card role="status" aria-busy style={[styles.card, styles.centred]}>
       <Spinner />

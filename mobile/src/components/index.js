@@ -18,9 +18,7 @@ export {
   SwitchField,
   TimeField,
 } from './forms/fields';
-export { PickerBox } from './forms/PickerBox';
 export { ResortField } from './forms/ResortField';
-export { SelectBox } from './forms/SelectBox';
 export { TextBox } from './forms/TextBox';
 export { TextField } from './forms/TextField';
 export { useLeaveGuard } from './forms/useLeaveGuard';
@@ -33,8 +31,7 @@ export { TabScreen } from './layout/TabScreen';
 export { ChoiceRow, ListRow } from './ListRow';
 export { ActionMenu, MenuButton } from './overlays/ActionMenu';
 export { confirm } from './overlays/confirm';
-export { Dialog } from './overlays/Dialog';
-export { PickerSheet, SearchSheet } from './overlays/PickerSheet';
+export { SearchSheet } from './overlays/PickerSheet';
 export { Sheet } from './overlays/Sheet';
 export { hideToast, showToast } from './overlays/toast';
 export { PagedList } from './PagedList';
@@ -45,7 +42,7 @@ export { Row } from './Row';
 export { Section } from './Section';
 export { Segments } from './Segments';
 export { Spinner } from './Spinner';
-export { EmptyState, ErrorState, LoadingState, QueryState } from './States';
+export { EmptyState, ErrorState, QueryState } from './States';
 export { SwitchRow } from './SwitchRow';
 export { Tappable } from './Tappable';
 export { Words } from './Words';

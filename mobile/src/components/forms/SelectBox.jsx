@@ -7,20 +7,12 @@ import { Words } from '../Words';
 import { useBoxStyles } from './boxStyles';
 
 /** Looks like a field, and opens a picker. */
-export function SelectBox({
-  label,
-  text,
-  placeholder = 'Choose',
-  icon,
-  invalid,
-  locked,
-  ...props
-}) {
+export function SelectBox({ label, text, placeholder = 'Choose', icon, invalid, ...props }) {
   const box = useBoxStyles();
   return (
     <Tappable
-      aria-label={`${label}: ${text || placeholder}${locked ? ', part of Pro' : ''}`}
-      aria-haspopup={locked ? undefined : 'dialog'}
+      aria-label={`${label}: ${text || placeholder}`}
+      aria-haspopup="dialog"
       style={[box.box, styles.select, invalid && box.invalid]}
       {...props}
     >
@@ -28,11 +20,7 @@ export function SelectBox({
       <Words variant="input" color={text ? 'ink' : 'inkSoft'} style={styles.text}>
         {text || placeholder}
       </Words>
-      <Icon
-        name={locked ? 'lock' : 'chevron-down'}
-        size={22}
-        color={locked ? 'proInk' : 'inkSoft'}
-      />
+      <Icon name="chevron-down" size={22} color="inkSoft" />
     </Tappable>
   );
 }
