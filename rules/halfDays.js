@@ -21,10 +21,11 @@ export function fortnightOf(days, today) {
     .reduce((bits, { date, slot }) => bits | (bitsOf(slot) << (2 * dates.indexOf(date))), 0);
 }
 
+/** Sums neighbouring bits in parallel, without a branch: Find does this for every rider. */
 export function countBits(bits) {
-  let count = 0;
-  for (let rest = bits; rest; rest &= rest - 1) count += 1;
-  return count;
+  const pairs = bits - ((bits >> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
 }
 
 /** A rider's free days at one resort: each mark, and all day on a trip's unmarked dates. */

@@ -2,8 +2,9 @@ import { createHmac } from 'node:crypto';
 
 import AsyncLock from 'async-lock';
 
-import { createAlerts } from './controllers/alerts.js';
 import { createDelivery } from './controllers/delivery.js';
+import { createMarkNews } from './controllers/markNews.js';
+import { createPairLookup } from './controllers/requestStates.js';
 import { createRosters } from './controllers/rosters.js';
 import { createSessionLookup } from './controllers/sessions.js';
 import { openDeployment } from './migrations/index.js';
@@ -34,11 +35,12 @@ export function createWorld({ secret, ...given }) {
     background: createBackground(log),
     queues: new AsyncLock({ maxPending: Infinity }),
     keyedHash: (value) => createHmac('sha256', secret).update(value).digest('hex').slice(0, 32),
+    lookUpPairs: createPairLookup(db),
     lookUpSession: createSessionLookup(db),
   };
   return Object.assign(world, {
     rosterAt: createRosters(world),
     deliver: createDelivery(world),
-    alertOn: createAlerts(world),
+    spreadMarkNews: createMarkNews(world),
   });
 }

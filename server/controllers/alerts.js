@@ -1,14 +1,6 @@
 import { format } from 'date-fns/format';
 
-import {
-  dailyReset,
-  fortnightOf,
-  noonOf,
-  perksOf,
-  usedOf,
-  withOneMore,
-} from '../../rules/index.js';
-import { inBatches } from '../services/batches.js';
+import { dailyReset, fortnightOf, noonOf, usedOf, withOneMore } from '../../rules/index.js';
 import { matcherFor } from './filters.js';
 import { postNotices } from './notices.js';
 import { inTransaction } from './transactions.js';
@@ -16,30 +8,46 @@ import { canSee } from './visibility.js';
 
 const notAlertedToday = (now) => ({ 'tallies.alerts.resetAt': { $not: { $gt: now } } });
 
-/** For each subscriber at the resort, the saves with a mark that meets one of their half-days. */
-async function matchesAt(world, resort, saves) {
-  const { listings, today } = await world.rosterAt(resort);
-  const now = world.clock.now();
-  const news = saves.flatMap(({ rider, marks }) =>
-    marks.map((mark) => ({ rider, resort, date: mark.date, bits: fortnightOf([mark], today) })),
-  );
+/** Each day on which a save made its rider free for a half-day that was not free before. */
+const newsIn = (saves, today) =>
+  saves
+    .flatMap(({ rider, changes }) =>
+      changes.map(({ date, slot, was }) => {
+        const [after, before] = [slot, was].map((one) => fortnightOf([{ date, slot: one }], today));
+        return { rider, date, bits: after & ~before };
+      }),
+    )
+    .filter(({ bits }) => bits !== 0);
 
-  const matches = [];
-  for (const { id, rider: subscriber, fortnight } of listings.values()) {
-    if (!subscriber.alertsOn || !perksOf(subscriber, now).alerts) continue;
-    const passes = matcherFor(subscriber.alertFilters, now);
+async function alertAt(world, resort, saves) {
+  const { table, today } = await world.rosterAt(resort);
+  const news = newsIn(saves, today);
+  const anyBits = news.reduce((all, { bits }) => all | bits, 0);
+  const concerned = [...table.subscribers].filter(({ fortnight }) => fortnight & anyBits);
+  if (concerned.length === 0) return;
+
+  const now = world.clock.now();
+  const these = { _id: { $in: concerned.map(({ id }) => id) }, ...notAlertedToday(now) };
+  const dueIds = new Set(await world.db.User.distinct('_id', these));
+  const matches = new Map();
+  for (const {
+    id,
+    rider: { alertFilters },
+    fortnight,
+  } of concerned.filter(({ id }) => dueIds.has(id))) {
+    const passes = matcherFor(alertFilters, now);
     const found = news.filter(
       ({ rider, bits }) => bits & fortnight && rider._id !== id && passes(rider),
     );
-    if (found.length > 0) matches.push([id, found]);
+    if (found.length > 0) matches.set(id, found);
   }
-  return new Map(matches);
+  if (matches.size > 0) await inTransaction(world, (tx) => alertOnceEach(tx, resort, matches));
 }
 
-async function alertOnceEach(tx, subscriberIds, matches) {
+async function alertOnceEach(tx, resort, matches) {
   const now = tx.clock.now();
   const subscribers = await tx.db.User.find(
-    { _id: { $in: subscriberIds } },
+    { _id: { $in: [...matches.keys()] } },
     'timeZone hiddenIds tallies',
   );
   const alerts = subscribers
@@ -55,7 +63,7 @@ async function alertOnceEach(tx, subscriberIds, matches) {
   );
   await postNotices(
     tx,
-    alerts.map(({ to, match: { rider, resort, date } }) => ({
+    alerts.map(({ to, match: { rider, date } }) => ({
       riderId: to._id,
       kind: 'alert',
       aboutId: rider._id,
@@ -66,20 +74,13 @@ async function alertOnceEach(tx, subscriberIds, matches) {
   );
 }
 
-/** A function that takes `{ rider, resort, marks }` after a save, and alerts whom it concerns. */
-export const createAlerts = (world) =>
-  inBatches(async (saves) => {
-    const withMarks = saves.filter(({ marks }) => marks.some(({ slot }) => slot));
-    for (const resort of new Set(withMarks.map((save) => save.resort))) {
-      const here = withMarks.filter((save) => save.resort === resort);
-      const matches = await matchesAt(world, resort, here);
-      if (matches.size === 0) continue;
-
-      const dueIds = await world.db.User.distinct('_id', {
-        _id: { $in: [...matches.keys()] },
-        ...notAlertedToday(world.clock.now()),
-      });
-      if (dueIds.length > 0) await inTransaction(world, (tx) => alertOnceEach(tx, dueIds, matches));
-    }
-    return [];
-  });
+/** Alerts each subscriber who is free when one of these saves makes a matching rider free. */
+export async function sendAlerts(world, saves) {
+  for (const resort of new Set(saves.map((save) => save.resort))) {
+    await alertAt(
+      world,
+      resort,
+      saves.filter((save) => save.resort === resort),
+    );
+  }
+}

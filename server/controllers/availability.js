@@ -2,12 +2,13 @@ import { mayMarkAt, Refusal, supersedes, todayIn, windowFrom } from '../../rules
 import { markIdOf } from '../models/calendar.js';
 import { loadCalendars } from './calendars.js';
 import { requireResort, resortView } from './resorts.js';
-import { flagPlansOn } from './ridePlans.js';
 import { relist } from './rosters.js';
 import { actingAs } from './transactions.js';
 
 async function loadMarks({ db }, userId, resortId, today) {
-  const marks = await db.Availability.find({ userId, resortId, date: { $gte: today } });
+  const marks = await db.Availability.collection
+    .find({ userId, resortId, date: { $gte: today } })
+    .toArray();
   return new Map(marks.map((mark) => [mark.date, mark]));
 }
 
@@ -58,44 +59,36 @@ async function applyEdits(tx, me, resort, edits) {
     if (supersedes(mark, marks.get(date))) marks.set(date, mark);
   }
   const written = [...marks.values()].filter((mark) => mark !== before.get(mark.date));
-  const changed = written.filter(({ date, slot }) => slot !== (before.get(date)?.slot ?? null));
+  const changes = written
+    .map(({ date, slot }) => ({ date, slot, was: before.get(date)?.slot ?? null }))
+    .filter(({ slot, was }) => slot !== was);
 
   if (written.length > 0) {
-    await tx.db.Availability.bulkWrite(
+    await tx.db.Availability.collection.bulkWrite(
       written.map((mark) => ({
-        updateOne: {
+        replaceOne: {
           filter: { _id: markIdOf(me._id, resortId, mark.date) },
-          update: { ...mark, userId: me._id, resortId },
+          replacement: { userId: me._id, resortId, ...mark },
           upsert: true,
         },
       })),
     );
   }
-  if (changed.length > 0) {
+  if (changes.length > 0) {
     await relist(tx, me._id, [resortId]);
     tx.live.tell([me._id], 'calendar:update', { resortId });
+    tx.background.run(() => tx.spreadMarkNews({ rider: me, resort, changes }));
   }
 
   const rejected = edits
     .filter((edit) => !inWindow(edit))
     .map(({ date }) => ({ date, code: 'outside_window' }));
-  return { changed, answer: { ...windowView(me, resortId, today, marks, now), rejected } };
+  return { ...windowView(me, resortId, today, marks, now), rejected };
 }
 
-function spreadNews(world, me, resort, changed) {
-  if (changed.length === 0) return;
-  world.background.run(() => flagPlansOn(world, me, resort.id, changed));
-  world.background.run(() => world.alertOn({ rider: me, resort, marks: changed }));
-}
-
-export async function saveAvailability(world, me, { resortId, days }) {
+export async function saveAvailability(world, { _id }, { resortId, days }) {
   const resort = await requireResort(world, resortId);
-  // Every save at a resort writes to its roster log, so they queue instead of conflicting.
-  const { changed, answer } = await world.queues.acquire(`roster:${resortId}`, () =>
-    actingAs(world, [me._id], (tx, current) => applyEdits(tx, current, resort, days)),
-  );
-  spreadNews(world, me, resort, changed);
-  return answer;
+  return actingAs(world, [_id], (tx, me) => applyEdits(tx, me, resort, days));
 }
 
 /** Moves my marks from a former home resort to the present one. Days marked there stay. */
@@ -117,6 +110,6 @@ export async function moveMarksHome(world, { _id }, { fromResortId }) {
       marked.map(({ date }) => ({ date, slot: null })),
     );
     const unmarkedAtHome = marked.filter(({ date }) => !atHome.get(date)?.slot);
-    return (await applyEdits(tx, me, home, unmarkedAtHome)).answer;
+    return applyEdits(tx, me, home, unmarkedAtHome);
   });
 }

@@ -90,7 +90,7 @@ async function checkSeats(tx, { attendeeIds }, change) {
     throw Refusal.ofField('capacity', `${attendeeIds.length} riders are already going.`);
   }
   if (!change.womenOnly) return;
-  const attendees = await loadRiders(tx, attendeeIds, 'gender');
+  const attendees = await loadRiders(tx, attendeeIds, { gender: 1 });
   if (![...attendees.values()].every((rider) => mayAttend(rider, change))) {
     throw Refusal.ofField('womenOnly', 'This cannot be changed with the riders who have joined.');
   }

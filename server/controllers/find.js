@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   countBits,
+  filtersInUse,
   INTERESTS,
   metresBetween,
   Refusal,
@@ -30,10 +31,12 @@ async function openRoster(world, me, { resortId = me.homeResortId, ...filters })
   const now = world.clock.now();
   requireAllowedFilters(me, filters, now);
 
-  const unlisted = new Set(unlistedFor(me).map((id) => roster.listings.get(id)));
-  const matches = matcherFor(filters, now);
-  const shows = (listing) => !unlisted.has(listing) && matches(listing.rider);
-  return { ...roster, resort, shows, now };
+  const { table, today } = roster;
+  const unlistedRows = new Set(unlistedFor(me).map((id) => table.rowOf(id)));
+  unlistedRows.delete(undefined);
+  const matches = filtersInUse(filters).length > 0 && matcherFor(filters, now);
+  const shows = (row) => !unlistedRows.has(row) && (!matches || matches(table.listings[row].rider));
+  return { table, today, resort, shows, now };
 }
 
 function dayIndexIn({ today }, date = today) {
@@ -43,22 +46,28 @@ function dayIndexIn({ today }, date = today) {
   return index;
 }
 
-const ranksBefore = (score, id, [otherScore, otherId]) =>
-  score > otherScore || (score === otherScore && id < otherId);
-
 /** The best `count` of a day's riders after a position, in one pass and without a full sort. */
-function topOfDay({ listings, shows }, dayIndex, scoreOf, after, count) {
+function topOfDay({ table, shows }, dayIndex, mine, [afterScore, afterId] = [Infinity], count) {
+  const { listings, fortnights, interestBits, pro } = table;
+  const dayBits = 3 << (2 * dayIndex);
   const top = [];
-  for (const listing of listings.values()) {
-    if (!slotAt(listing.fortnight, dayIndex)) continue;
-    const score = scoreOf(listing);
-    if (top.length === count && !ranksBefore(score, listing.id, top[count - 1])) continue;
-    if (after && !ranksBefore(after[0], after[1], [score, listing.id])) continue;
-    if (!shows(listing)) continue;
+  let scoreToBeat = 0;
 
-    const place = top.findLastIndex((held) => !ranksBefore(score, listing.id, held)) + 1;
-    top.splice(place, 0, [score, listing.id, listing]);
+  for (let row = 0; row < listings.length; row += 1) {
+    if ((fortnights[row] & dayBits) === 0) continue;
+    const score =
+      pro[row] * PRO_WEIGHT +
+      countBits(fortnights[row] & mine.fortnight) * SLOT_WEIGHT +
+      countBits(interestBits[row] & mine.interestBits);
+    if (score < scoreToBeat || score > afterScore || !shows(row)) continue;
+
+    const listing = listings[row];
+    if (score === afterScore && listing.id <= afterId) continue;
+    const staysAhead = (held) =>
+      held.score > score || (held.score === score && held.listing.id < listing.id);
+    top.splice(top.findLastIndex(staysAhead) + 1, 0, { score, listing });
     if (top.length > count) top.pop();
+    if (top.length === count) scoreToBeat = top[count - 1].score;
   }
   return top;
 }
@@ -67,43 +76,42 @@ function topOfDay({ listings, shows }, dayIndex, scoreOf, after, count) {
 export async function findRiders(world, me, { date, limit, cursor, ...query }) {
   const roster = await openRoster(world, me, query);
   const dayIndex = dayIndexIn(roster, date);
-  const myFortnight = roster.listings.get(me._id)?.fortnight ?? 0;
-  const myInterests = interestBitsOf(me);
-  const matchingSlotsOf = ({ fortnight }) => countBits(fortnight & myFortnight);
-  const scoreOf = (listing) =>
-    (listing.pro ? PRO_WEIGHT : 0) +
-    matchingSlotsOf(listing) * SLOT_WEIGHT +
-    countBits(listing.interestBits & myInterests);
+  const mine = {
+    fortnight: roster.table.get(me._id)?.fortnight ?? 0,
+    interestBits: interestBitsOf(me),
+  };
 
-  const top = topOfDay(roster, dayIndex, scoreOf, positionOf(cursor, SCORE_AND_ID), limit + 1);
-  const { items, nextCursor } = cutPage(top, limit, ([score, id]) => [score, id]);
+  const top = topOfDay(roster, dayIndex, mine, positionOf(cursor, SCORE_AND_ID), limit + 1);
+  const { items, nextCursor } = cutPage(top, limit, ({ score, listing }) => [score, listing.id]);
   const standingWith = await standingsWith(
     world,
     me,
-    items.map(([, id]) => id),
+    items.map(({ listing }) => listing.id),
   );
 
   return {
     today: roster.today,
     nextCursor,
-    items: items.map(([, id, listing]) => ({
-      ...cardOf(listing.rider, roster.now),
-      slot: slotAt(listing.fortnight, dayIndex),
-      visiting: slotAt(listing.visiting, dayIndex) !== null,
-      fortnight: listing.fortnight,
-      matchingSlots: matchingSlotsOf(listing),
-      standing: standingWith(id),
-    })),
+    items: items.map(({ listing }) =>
+      cardOf(listing.rider, roster.now, {
+        slot: slotAt(listing.fortnight, dayIndex),
+        visiting: slotAt(listing.visiting, dayIndex) !== null,
+        fortnight: listing.fortnight,
+        matchingSlots: countBits(listing.fortnight & mine.fortnight),
+        standing: standingWith(listing.id),
+      }),
+    ),
   };
 }
 
-function countDays({ listings, shows, today }) {
+function countDays({ table: { fortnights }, shows, today }) {
   // Riders by day and by that day's two bits: none, morning, afternoon, all day.
   const tallies = new Int32Array(4 * WINDOW_DAYS);
-  for (const listing of listings.values()) {
-    if (!shows(listing)) continue;
-    for (let rest = listing.fortnight, at = 0; rest; rest >>= 2, at += 4)
-      tallies[at + (rest & 3)]++;
+  for (let row = 0; row < fortnights.length; row += 1) {
+    if (!shows(row)) continue;
+    for (let day = 0; day < WINDOW_DAYS; day += 1) {
+      tallies[4 * day + ((fortnights[row] >> (2 * day)) & 3)] += 1;
+    }
   }
   return windowFrom(today).map((date, index) => {
     const [, am, pm, all] = tallies.subarray(4 * index);
@@ -118,9 +126,10 @@ export async function showCompany(world, me, query) {
     partnerIdsOf(world, me),
   ]);
   const partners = partnerIds
-    .map((id) => roster.listings.get(id))
-    .filter((listing) => listing && roster.shows(listing))
-    .map(({ rider, fortnight }) => ({ ...cardOf(rider, roster.now), fortnight }));
+    .map((id) => roster.table.rowOf(id))
+    .filter((row) => row !== undefined && roster.shows(row))
+    .map((row) => roster.table.listings[row])
+    .map(({ rider, fortnight }) => cardOf(rider, roster.now, { fortnight }));
 
   const { resort, today } = roster;
   return { resort: resortView(resort), today, days: countDays(roster), partners };
@@ -132,6 +141,7 @@ export async function findNearbyResorts(
   me,
   { resortId = me.homeResortId, date, ...filters },
 ) {
+  requireAllowedFilters(me, filters, world.clock.now());
   const origin = await requireResort(world, resortId);
   const resorts = await world.catalogue.including([]);
   const metresTo = new Map(
@@ -140,7 +150,9 @@ export async function findNearbyResorts(
       .map((resort) => [resort.id, metresBetween(origin, resort)])
       .filter(([, metres]) => metres <= NEARBY.metres),
   );
-  const usedIds = await world.db.RosterLog.distinct('_id', { _id: { $in: [...metresTo.keys()] } });
+  const usedIds = await world.db.RosterLog.distinct('resortId', {
+    resortId: { $in: [...metresTo.keys()] },
+  });
   const closest = usedIds
     .sort((a, b) => metresTo.get(a) - metresTo.get(b))
     .slice(0, NEARBY.searched);

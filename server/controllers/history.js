@@ -29,7 +29,7 @@ export async function listMessages(world, me, { id, limit, cursor, ...bound }) {
   const senders = await loadRiders(
     world,
     items.map((row) => row.senderId),
-    'displayName',
+    { displayName: 1 },
   );
 
   const oldestFirst = forward ? items : items.reverse();

@@ -82,10 +82,7 @@ export async function listMap(world, me, { limit, cursor, ...asked }) {
   const items = await withVisibleRiders(world, me, page.items, (pin) => pin._id);
   const now = world.clock.now();
 
-  return mapPage({ ...page, items, origin }, ({ row: { lat, lng, live }, rider }) => ({
-    ...cardOf(rider, now),
-    lat,
-    lng,
-    live,
-  }));
+  return mapPage({ ...page, items, origin }, ({ row: { lat, lng, live }, rider }) =>
+    cardOf(rider, now, { lat, lng, live }),
+  );
 }

@@ -1,5 +1,6 @@
 import { LIFETIMES, LIMITS } from '../../rules/index.js';
 import { pairOf } from '../models/record.js';
+import { inBatches } from '../services/batches.js';
 
 /** Only a pending request moves. Time makes the fourth move, to `expired`. */
 export const MOVES = {
@@ -64,18 +65,21 @@ export function standingOf(me, request, now) {
   return { state: request.fromId === me._id ? 'asked' : 'waiting', requestId: request._id };
 }
 
+/** Looks up the pending or connected requests of pairs, one query for the calls that come together. */
+export const createPairLookup = (db) =>
+  inBatches(async (calls) => {
+    const requests = await db.Request.collection
+      .find({ livePair: { $in: calls.flat() } })
+      .toArray();
+    const byPair = new Map(requests.map((request) => [request.pair, request]));
+    return calls.map(() => byPair);
+  });
+
 /** A function from each of these riders' ids to where I stand with them. */
-export async function standingsWith({ db, clock }, me, riderIds) {
-  const livePair = { $in: riderIds.map((id) => pairOf(me._id, id)) };
-  const requests =
-    riderIds.length > 0 ? await db.Request.collection.find({ livePair }).toArray() : [];
-  const now = clock.now();
-  return (id) =>
-    standingOf(
-      me,
-      requests.find(({ fromId, toId }) => fromId === id || toId === id),
-      now,
-    );
+export async function standingsWith(world, me, riderIds) {
+  const byPair = await world.lookUpPairs(riderIds.map((id) => pairOf(me._id, id)));
+  const now = world.clock.now();
+  return (id) => standingOf(me, byPair.get(pairOf(me._id, id)), now);
 }
 
 /** When I may next ask the rider with whom I have had these requests, or null if I may now. */

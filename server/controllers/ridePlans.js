@@ -80,15 +80,16 @@ export async function cancelPlan(world, me, { id }) {
   await replacePlan(world, me, id, () => null);
 }
 
-/** Tells both riders of each plan that falls on one of these changed days to look again. */
-export async function flagPlansOn(world, me, resortId, marks) {
-  const chats = await world.db.Chat.find(
-    {
-      ...openChatsOf(me._id),
-      'plan.resortId': resortId,
-      'plan.date': { $in: marks.map(({ date }) => date) },
-    },
-    'memberIds',
-  );
-  for (const chat of chats) announceChat(world, chat);
+/** Tells both riders of each plan that falls on a changed day to look again. */
+export async function flagPlansOn(world, saves) {
+  const riderIds = { $in: saves.map(({ rider }) => rider._id) };
+  const planned = { ...openChatsOf(riderIds), plan: { $ne: null } };
+  const touches = ({ memberIds, plan }, { rider, resort, changes }) =>
+    memberIds.includes(rider._id) &&
+    resort.id === plan.resortId &&
+    changes.some(({ date }) => date === plan.date);
+
+  for (const chat of await world.db.Chat.find(planned, 'memberIds plan')) {
+    if (saves.some((save) => touches(chat, save))) announceChat(world, chat);
+  }
 }

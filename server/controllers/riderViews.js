@@ -11,7 +11,8 @@ export const ageOf = ({ birthDate, timeZone }, now) => ageOn(birthDate, todayIn(
 
 export const nameOf = (rider) => rider?.displayName ?? DELETED_RIDER_NAME;
 
-export const cardOf = (rider, now) => ({
+/** `beside` is what the list at hand adds, such as a pin or a half-day. */
+export const cardOf = (rider, now, beside) => ({
   id: rider._id,
   displayName: rider.displayName,
   age: ageOf(rider, now),
@@ -19,6 +20,7 @@ export const cardOf = (rider, now) => ({
   sport: rider.sport,
   ability: rider.ability,
   pro: tierOf(rider, now) === 'pro',
+  ...beside,
 });
 
 export const profileOf = (rider, now) => ({

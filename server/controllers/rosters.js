@@ -5,10 +5,13 @@ import {
   freeDaysOf,
   INTERESTS,
   mayMarkAt,
+  perksOf,
   tierOf,
   todayIn,
   windowFrom,
 } from '../../rules/index.js';
+import { logChange, readChanges } from '../models/rosterLog.js';
+import { RosterTable } from '../models/rosterTable.js';
 import { PROFILE_FIELDS } from '../models/user.js';
 import { inBatches } from '../services/batches.js';
 import { loadRiders } from './visibility.js';
@@ -16,22 +19,10 @@ import { loadRiders } from './visibility.js';
 // A roster is everyone who is free at one resort in its 14 days, held in memory. Each write that
 // could change it logs the rider in the same transaction, and each read checks that log first.
 
-const LOGGED_CHANGES = 128;
 const MOST_LISTINGS = 200_000;
 const LISTING_FIELDS = { ...PROFILE_FIELDS, alertsOn: 1, alertFilters: 1 };
 
-export async function relist({ db }, riderId, resortIds) {
-  if (resortIds.length === 0) return;
-  const update = {
-    $inc: { version: 1 },
-    $push: { changedIds: { $each: [riderId], $slice: -LOGGED_CHANGES } },
-  };
-  await db.RosterLog.bulkWrite(
-    [...new Set(resortIds)].map((_id) => ({
-      updateOne: { filter: { _id }, update, upsert: true },
-    })),
-  );
-}
+export const relist = ({ db }, riderId, resortIds) => logChange(db, riderId, resortIds);
 
 export async function relistEverywhere(tx, userId) {
   const marked = await tx.db.Availability.distinct('resortId', { userId });
@@ -52,6 +43,7 @@ function listingOf(rider, { marks, trips }, { resortId, today }, now) {
       today,
     ),
     pro: tierOf(rider, now) === 'pro',
+    getsAlerts: rider.alertsOn && perksOf(rider, now).alerts,
     interestBits: interestBitsOf(rider),
     rider,
   };
@@ -62,12 +54,17 @@ async function loadListings(world, roster, now, riderIds) {
   const { resortId, today } = roster;
   const lastDay = windowFrom(today).at(-1);
   const here = { resortId, ...(riderIds && { userId: { $in: riderIds } }) };
-  const [marked, trips] = await Promise.all([
-    world.db.Availability.aggregate([
-      { $match: { ...here, date: { $gte: today, $lte: lastDay }, slot: { $gt: '' } } },
-      { $group: { _id: '$userId', marks: { $push: { date: '$date', slot: '$slot' } } } },
-    ]),
-    world.db.Trip.find({ ...here, endDate: { $gte: today }, startDate: { $lte: lastDay } }),
+  const [marked, trips, named] = await Promise.all([
+    world.db.Availability.collection
+      .aggregate([
+        { $match: { ...here, date: { $gte: today, $lte: lastDay }, slot: { $gt: '' } } },
+        { $group: { _id: '$userId', marks: { $push: { date: '$date', slot: '$slot' } } } },
+      ])
+      .toArray(),
+    world.db.Trip.collection
+      .find({ ...here, endDate: { $gte: today }, startDate: { $lte: lastDay } })
+      .toArray(),
+    riderIds && loadRiders(world, riderIds, LISTING_FIELDS),
   ]);
 
   const plans = new Map(marked.map(({ _id, marks }) => [_id, { marks, trips: [] }]));
@@ -75,58 +72,50 @@ async function loadListings(world, roster, now, riderIds) {
     if (!plans.has(trip.userId)) plans.set(trip.userId, { marks: [], trips: [] });
     plans.get(trip.userId).trips.push(trip);
   }
-  const riders = await loadRiders(world, [...plans.keys()], LISTING_FIELDS);
+  const riders = named ?? (await loadRiders(world, [...plans.keys()], LISTING_FIELDS));
   return [...riders.values()]
-    .filter((rider) => rider.status === 'active')
+    .filter((rider) => rider.status === 'active' && plans.has(rider._id))
     .map((rider) => listingOf(rider, plans.get(rider._id), roster, now))
     .filter((listing) => listing.fortnight !== 0);
 }
 
-function lapsedIdsIn({ listings, nextLapse }, now) {
-  if (now < nextLapse) return [];
-  return [...listings.values()]
-    .filter(({ pro, rider }) => pro && tierOf(rider, now) === 'free')
-    .map(({ id }) => id);
-}
-
-const earliestLapse = (listings, soFar) =>
+const earliestLapse = (listings, soFar = Infinity) =>
   listings.reduce((min, { pro, rider }) => (pro ? Math.min(min, rider.proUntil) : min), soFar);
 
-async function refreshed(world, resort, roster) {
+async function refreshed(world, resort, held) {
   const now = world.clock.now();
   const today = todayIn(resort.timeZone, now);
-  const log = await world.db.RosterLog.collection.findOne({
-    _id: resort.id,
-    version: { $gt: roster?.version ?? 0 },
-  });
-  const version = log?.version ?? roster?.version ?? 0;
+  const { seen, changedIds } = await readChanges(world.db, resort.id, held?.seen);
 
-  if (roster?.today !== today || version - roster.version > LOGGED_CHANGES) {
-    const fresh = { resortId: resort.id, today, version };
-    const all = await loadListings(world, fresh, now);
-    const listings = new Map(all.map((listing) => [listing.id, listing]));
-    return { ...fresh, listings, nextLapse: earliestLapse(all, Infinity) };
+  if (held?.today !== today || !changedIds) {
+    const roster = { resortId: resort.id, today, seen, table: new RosterTable() };
+    for (const listing of await loadListings(world, roster, now)) roster.table.add(listing);
+    return { ...roster, nextLapse: earliestLapse(roster.table.listings) };
   }
 
-  const loggedIds = log?.changedIds.slice(roster.version - version) ?? [];
-  const changedIds = [...loggedIds, ...lapsedIdsIn(roster, now)];
-  if (changedIds.length === 0 && now < roster.nextLapse) return roster;
+  // A lapse changes a listing without any write, so the roster keeps the time of the next one.
+  const { table, nextLapse } = held;
+  const lapseIsDue = now >= nextLapse;
+  if (changedIds.length === 0 && !lapseIsDue) return held;
+  const hasLapsed = ({ pro, rider }) => pro && tierOf(rider, now) === 'free';
+  const lapsedIds = lapseIsDue ? table.listings.filter(hasLapsed).map(({ id }) => id) : [];
 
-  const changed = await loadListings(world, roster, now, changedIds);
-  for (const id of changedIds) roster.listings.delete(id);
-  for (const listing of changed) roster.listings.set(listing.id, listing);
-  const nextLapse =
-    now < roster.nextLapse
-      ? earliestLapse(changed, roster.nextLapse)
-      : earliestLapse([...roster.listings.values()], Infinity);
-  return { ...roster, version, nextLapse };
+  const staleIds = [...changedIds, ...lapsedIds];
+  const current = await loadListings(world, held, now, staleIds);
+  for (const id of staleIds) table.remove(id);
+  for (const listing of current) table.add(listing);
+  return {
+    ...held,
+    seen,
+    nextLapse: lapseIsDue ? earliestLapse(table.listings) : earliestLapse(current, nextLapse),
+  };
 }
 
 /** A function from a resort to its roster, as of no earlier than the call. */
 export function createRosters(world) {
   const rosters = new LRUCache({
     maxSize: MOST_LISTINGS,
-    sizeCalculation: ({ listings }) => listings.size + 1,
+    sizeCalculation: ({ table }) => table.listings.length + 1,
   });
   const readers = new Map();
 

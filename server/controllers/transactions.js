@@ -1,6 +1,6 @@
 import { Refusal, SECOND, spendRate } from '../../rules/index.js';
 import { modelsIn } from '../models/index.js';
-import { byId, clientKeyOf } from '../models/record.js';
+import { clientKeyOf } from '../models/record.js';
 
 const RETRY_FOR_MS = 15 * SECOND;
 
@@ -42,10 +42,11 @@ export async function inTransaction(world, work, retryForMs = RETRY_FOR_MS) {
  */
 export function withRiders(world, riderIds, work) {
   const lockAndWork = async (tx) => {
-    const these = { _id: { $in: riderIds } };
-    await tx.db.User.updateMany(these, { $inc: { revision: 1 } });
-    const riders = byId(await tx.db.User.find(these));
-    return work(tx, ...riderIds.map((id) => riders.get(id)));
+    const riders = [];
+    for (const _id of riderIds) {
+      riders.push(await tx.db.User.collection.findOneAndUpdate({ _id }, { $inc: { revision: 1 } }));
+    }
+    return work(tx, ...riders);
   };
   // Queueing within the process spares the database the conflicts. Sorted keys cannot deadlock.
   const keys = [...new Set(riderIds)].sort().map((id) => `rider:${id}`);

@@ -24,9 +24,12 @@ export const messagesVisibleTo = (viewer) => ({
   ...NOT_HIDDEN,
 });
 
-export async function loadRiders({ db }, riderIds, fields = CARD_FIELDS) {
+export async function loadRiders({ db }, riderIds, projection = CARD_FIELDS) {
   if (riderIds.length === 0) return new Map();
-  return byId(await db.User.find({ _id: { $in: [...new Set(riderIds)] } }, fields));
+  const these = { _id: { $in: [...new Set(riderIds)] } };
+  return byId(
+    await db.User.collection.find(these, { projection, batchSize: riderIds.length + 1 }).toArray(),
+  );
 }
 
 /** The rows whose rider the viewer can see, each with that `rider` beside it. */

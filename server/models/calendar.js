@@ -15,6 +15,3 @@ export const Trip = recordSchema(
   { userId: String, resortId: String, startDate: String, endDate: String, clientKey: String },
   [[{ userId: 1, endDate: 1 }], [{ resortId: 1, endDate: 1 }], uniqueClientKey],
 );
-
-/** One for each resort: how many changes its roster has had, and whom the latest concerned. */
-export const RosterLog = recordSchema('rosterLogs', { version: Number, changedIds: [String] });

@@ -1,4 +1,4 @@
-import { Availability, RosterLog, Trip } from './calendar.js';
+import { Availability, Trip } from './calendar.js';
 import { Chat, Message } from './chat.js';
 import { Entitlement } from './entitlement.js';
 import { Event, Location } from './nearby.js';
@@ -6,6 +6,7 @@ import { Notice } from './notice.js';
 import { Photo } from './photo.js';
 import { Request } from './request.js';
 import { Resort, ResortList } from './resort.js';
+import { RosterLog } from './rosterLog.js';
 import { Block, Report } from './safety.js';
 import { AppleLink, Session, SignInCode, Throttle } from './signIn.js';
 import { User } from './user.js';
@@ -33,7 +34,16 @@ const SCHEMAS = {
   User,
 };
 
-const TAKES_SESSION_AS_OPTION = new Set(['insertOne', 'insertMany', 'bulkWrite']);
+// Where a method takes its options. Mongoose's other methods return a query to put the session on.
+const MODEL_OPTIONS_AT = { insertOne: 1, insertMany: 1, bulkWrite: 1 };
+const DRIVER_OPTIONS_AT = {
+  ...MODEL_OPTIONS_AT,
+  find: 1,
+  findOne: 1,
+  updateOne: 2,
+  updateMany: 2,
+  findOneAndUpdate: 2,
+};
 
 /** The models of one connection, with their collections and indexes in place. */
 export async function openModels(connection) {
@@ -45,12 +55,24 @@ export async function openModels(connection) {
   return Object.fromEntries(models);
 }
 
-/** The same models, with every call a part of the session's transaction. */
+/**
+ * The same models, with every call a part of the session's transaction. That includes calls on
+ * `Model.collection`, the bare driver, which busy paths use since casting doubles a query's cost.
+ */
 export function modelsIn(session, db) {
-  const callInSession = (model, method) =>
-    TAKES_SESSION_AS_OPTION.has(method)
-      ? (documents, options) => model[method](documents, { ...options, session })
-      : (...args) => model[method](...args).session(session);
-
-  return new Proxy(db, { get: (_db, name) => new Proxy(db[name], { get: callInSession }) });
+  const bound =
+    (target, method, optionsAt) =>
+    (...args) => {
+      if (!optionsAt) return target[method](...args).session(session);
+      args[optionsAt] = { ...args[optionsAt], session };
+      return target[method](...args);
+    };
+  const onDriver = { get: (driver, method) => bound(driver, method, DRIVER_OPTIONS_AT[method]) };
+  const onModel = {
+    get: (model, method) =>
+      method === 'collection'
+        ? new Proxy(model.collection, onDriver)
+        : bound(model, method, MODEL_OPTIONS_AT[method]),
+  };
+  return new Proxy(db, { get: (_db, name) => new Proxy(db[name], onModel) });
 }

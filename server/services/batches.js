@@ -1,16 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
+
 const LARGEST_BATCH = 256;
 
 /**
  * Turns a function over many items into a function over one. One batch runs at a time, and calls
  * made meanwhile form the next. A call never joins a batch that has begun, so no answer is older
  * than its question. `handleAll` returns a result or an Error for each item, in order.
+ * Before each batch it awaits `gather`, by default just the calls that have already arrived.
  */
-export function inBatches(handleAll) {
+export function inBatches(handleAll, gather = setImmediate) {
   const waiting = [];
   let draining = false;
 
   async function drain() {
+    draining = true;
     while (waiting.length > 0) {
+      if (waiting.length < LARGEST_BATCH) await gather();
       const calls = waiting.splice(0, LARGEST_BATCH);
       const results = await handleAll(calls.map(({ item }) => item)).catch((error) =>
         calls.map(() => error),
@@ -25,7 +30,6 @@ export function inBatches(handleAll) {
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!draining) setImmediate(drain);
-      draining = true;
+      if (!draining) drain();
     });
 }

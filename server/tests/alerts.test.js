@@ -67,18 +67,14 @@ test('a mark that does not match raises nothing, and does not use up the day', a
   assert.equal((await alertsOf(subscriber)).length, 1);
 });
 
-test(
-  'only newly free time is news: not my own mark, a repeat, a shorter day or a clear',
-  { todo: true },
-  async () => {
-    const rider = await server.newRider();
-    await mark(rider, { slot: 'all' });
-    const subscriber = await newSubscriber();
-    await mark(subscriber, { slot: 'all' });
-    for (const slot of ['all', 'am', null]) await mark(rider, { slot });
-    assert.deepEqual(await alertsOf(subscriber), []);
-  },
-);
+test('only newly free time is news: not my own mark, a repeat, a shorter day or a clear', async () => {
+  const rider = await server.newRider();
+  await mark(rider, { slot: 'all' });
+  const subscriber = await newSubscriber();
+  await mark(subscriber, { slot: 'all' });
+  for (const slot of ['all', 'am', null]) await mark(rider, { slot });
+  assert.deepEqual(await alertsOf(subscriber), []);
+});
 
 test("there is one alert a day however many riders mark at once, until the rider's midnight", async () => {
   const subscriber = await newSubscriber();
