@@ -19,6 +19,8 @@ import { version } from './version.js';
 import { createWorld, prepareDatabase } from './world.js';
 
 const GRACE_MS = 10 * SECOND;
+// Longer than a proxy's or a phone's own, so the server never closes a connection as it is reused.
+const KEEP_ALIVE_MS = 75 * SECOND;
 const systemClock = { now: () => new Date() };
 
 function createApp(world) {
@@ -66,7 +68,7 @@ export async function createServer({
     live: createLive(io),
   });
 
-  const http = createHttpServer(createApp(world));
+  const http = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(world));
   io.attach(http);
   mountSockets(io, world);
   let stopJobs;

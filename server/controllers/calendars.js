@@ -1,6 +1,6 @@
 import { freeDaysOf, mayMarkAt, shiftDay, todayIn } from '../../rules/index.js';
 
-const byDate = (one, other) => one.date.localeCompare(other.date);
+const byDate = (one, other) => (one.date > other.date) - (one.date < other.date);
 const inBoth = (mine, theirs) => [...new Set(mine)].filter((value) => theirs.includes(value));
 
 /** No resort's today is earlier than this. */
@@ -14,13 +14,24 @@ export async function loadCalendars(world, riders) {
   const now = world.clock.now();
   const userId = { $in: riders.map((rider) => rider._id) };
   const current = { $gte: earliestToday(now) };
-  const [marks, trips] = await Promise.all([
-    world.db.Availability.find(
-      { userId, date: current, slot: { $gt: '' } },
-      { _id: 0, userId: 1, resortId: 1, date: 1, slot: 1 },
-    ),
-    world.db.Trip.find({ userId, endDate: current }),
+  const [marked, trips] = await Promise.all([
+    world.db.Availability.collection
+      .aggregate([
+        { $match: { userId, date: current, slot: { $gt: '' } } },
+        {
+          $group: {
+            _id: { userId: '$userId', resortId: '$resortId' },
+            dates: { $push: '$date' },
+            slots: { $push: '$slot' },
+          },
+        },
+      ])
+      .toArray(),
+    world.db.Trip.collection.find({ userId, endDate: current }).toArray(),
   ]);
+  const marks = marked.flatMap(({ _id: { userId, resortId }, dates, slots }) =>
+    dates.map((date, index) => ({ userId, resortId, date, slot: slots[index] })),
+  );
   const resorts = await world.catalogue.including([...marks, ...trips].map((row) => row.resortId));
   const todayAt = (resortId) => todayIn(resorts.get(resortId).timeZone, now);
 

@@ -14,7 +14,7 @@ export const partnerIdIn = (chat, me) => chat.memberIds.find((id) => id !== me._
 
 /** A chat that I may read. Someone else's chat and a frozen one look the same: absent. */
 export async function requireChat({ db }, me, chatId) {
-  const chat = await db.Chat.findById(chatId);
+  const chat = await db.Chat.collection.findOne({ _id: chatId });
   if (!isMember(me, chat) || chat.frozenBy.length > 0) throw new Refusal('not_found');
   return chat;
 }

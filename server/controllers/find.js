@@ -46,6 +46,9 @@ function dayIndexIn({ today }, date = today) {
   return index;
 }
 
+const outranks = (score, { id }, held) =>
+  score > held.score || (score === held.score && id < held.listing.id);
+
 /** The best `count` of a day's riders after a position, in one pass and without a full sort. */
 function topOfDay({ table, shows }, dayIndex, mine, [afterScore, afterId] = [Infinity], count) {
   const { listings, fortnights, interestBits, pro } = table;
@@ -59,13 +62,15 @@ function topOfDay({ table, shows }, dayIndex, mine, [afterScore, afterId] = [Inf
       pro[row] * PRO_WEIGHT +
       countBits(fortnights[row] & mine.fortnight) * SLOT_WEIGHT +
       countBits(interestBits[row] & mine.interestBits);
-    if (score < scoreToBeat || score > afterScore || !shows(row)) continue;
+    if (score < scoreToBeat || score > afterScore) continue;
 
     const listing = listings[row];
     if (score === afterScore && listing.id <= afterId) continue;
-    const staysAhead = (held) =>
-      held.score > score || (held.score === score && held.listing.id < listing.id);
-    top.splice(top.findLastIndex(staysAhead) + 1, 0, { score, listing });
+    let place = top.length;
+    while (place > 0 && outranks(score, listing, top[place - 1])) place -= 1;
+    if (place === count || !shows(row)) continue;
+
+    top.splice(place, 0, { score, listing });
     if (top.length > count) top.pop();
     if (top.length === count) scoreToBeat = top[count - 1].score;
   }

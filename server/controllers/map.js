@@ -36,7 +36,10 @@ export async function shareLocation(world, { rider, pinOffset }, position) {
 
 async function originOf(world, me, asked) {
   if (asked.lat !== undefined) return snapToCell(asked);
-  const ownPin = await world.db.Location.findOne({ _id: me._id, ...shownAt(world.clock.now()) });
+  const ownPin = await world.db.Location.collection.findOne({
+    _id: me._id,
+    ...shownAt(world.clock.now()),
+  });
   const { lat, lng } = ownPin ?? (await findResort(world, me.homeResortId));
   return { lat, lng };
 }
@@ -44,20 +47,22 @@ async function originOf(world, me, asked) {
 /** The next `count` pins by distance, then by id, since many riders may share one fixed spot. */
 async function nearestPins({ db, clock }, me, origin, [metres, id] = [-1, ''], count) {
   const search = (bounds, stages) =>
-    db.Location.aggregate([
-      {
-        $geoNear: {
-          near: { type: 'Point', coordinates: [origin.lng, origin.lat] },
-          distanceField: 'metres',
-          query: { _id: { $nin: unlistedFor(me) }, ...shownAt(clock.now()) },
-          minDistance: Math.max(0, metres - SLACK_METRES),
-          ...bounds,
+    db.Location.collection
+      .aggregate([
+        {
+          $geoNear: {
+            near: { type: 'Point', coordinates: [origin.lng, origin.lat] },
+            distanceField: 'metres',
+            query: { _id: { $nin: unlistedFor(me) }, ...shownAt(clock.now()) },
+            minDistance: Math.max(0, metres - SLACK_METRES),
+            ...bounds,
+          },
         },
-      },
-      { $match: { $or: [{ metres: { $gt: metres } }, { metres, _id: { $gt: id } }] } },
-      ...stages,
-      { $project: { lat: 1, lng: 1, live: 1, metres: 1 } },
-    ]);
+        { $match: { $or: [{ metres: { $gt: metres } }, { metres, _id: { $gt: id } }] } },
+        ...stages,
+        { $project: { lat: 1, lng: 1, live: 1, metres: 1 } },
+      ])
+      .toArray();
   const inOrder = { $sort: { metres: 1, _id: 1 } };
 
   const pins = await search({}, [{ $limit: count + 1 }, inOrder]);

@@ -9,16 +9,7 @@ const SKIES = [
   ['#1F6F9B', '#B9ECF0'],
   ['#7C93B2', '#E8EEF6'],
 ];
-const KIT = [
-  '#E4572E',
-  '#17A398',
-  '#F2B705',
-  '#7B4FC9',
-  '#D7376B',
-  '#2F6FDE',
-  '#2E8B57',
-  '#22304A',
-];
+const KIT = ['#E4572E', '#17A398', '#F2B705', '#7B4FC9', '#D7376B', '#2F6FDE', '#2E8B57'];
 const HELMETS = ['#F7F9FC', '#1B2436', '#F28C28', '#9AD1D4', '#C9D3E0'];
 const LENSES = ['#FFB347', '#6FE3FF', '#FF7EB6', '#B7F171', '#C3A6FF'];
 const SKINS = ['#F6D3B8', '#E9B68F', '#C98D62', '#9A6440', '#6E452C'];
@@ -34,7 +25,6 @@ function ridge(dice, top, fill) {
 const rider = ({ jacket, helmet, lens, skin }) => `
   <path d="M120 780 Q128 520 360 505 Q592 520 600 780Z" fill="${jacket}"/>
   <rect x="272" y="440" width="176" height="110" rx="44" fill="${jacket}"/>
-  <rect x="272" y="440" width="176" height="110" rx="44" opacity=".18"/>
   <path d="M360 550V780" stroke="#fff" stroke-width="7" opacity=".6"/>
   <ellipse cx="360" cy="358" rx="108" ry="126" fill="${skin}"/>
   <path d="M236 372 Q218 186 360 182 Q502 186 484 372 L452 384 V300 H268 V384Z" fill="${helmet}"/>

@@ -27,6 +27,18 @@ export const ACCOUNTS = [
   { email: 'paid@example.com', who: 'a paid rider', name: 'Petra', gender: 'woman', pro: true },
 ];
 
+const namesGiven = new Map();
+
+/** Each name is used once at a resort before any is used again, and then with an initial. */
+function nextName(resortId, gender) {
+  const key = `${resortId} ${gender}`;
+  const count = namesGiven.get(key) ?? 0;
+  namesGiven.set(key, count + 1);
+  const names = NAMES[gender].split(' ');
+  const initial = ['', ' K.', ' M.', ' R.'][Math.floor(count / names.length)];
+  return names[count % names.length] + initial;
+}
+
 function sampleRider(index) {
   const dice = diceFor(`rider:${index}`);
   const account = ACCOUNTS[index];
@@ -40,7 +52,7 @@ function sampleRider(index) {
     pro: account?.pro ?? dice.chance(0.08),
     pictures: dice.between(1, 3),
     profile: {
-      displayName: `${account?.name ?? dice.pick(NAMES[gender].split(' '))} (sample)`,
+      displayName: `${account?.name ?? nextName(homeResortId, gender)} (sample)`,
       birthDate: `${dice.between(1972, 2005)}-0${dice.between(1, 9)}-${dice.between(10, 28)}`,
       sport: dice.pick(['ski', ...SPORTS]),
       ability: dice.pick([...ABILITIES, 'intermediate', 'advanced']),
