@@ -1,3 +1,4 @@
+import { newId } from '../models/record.js';
 import { freezeChats, endConnections, thawChats } from './connections.js';
 import { leaveEvents } from './eventSeats.js';
 import { resetPin } from './map.js';
@@ -67,7 +68,16 @@ async function erase(tx, me) {
   await db.Block.deleteMany({ blockerId: _id });
   await db.Photo.updateMany({ authId }, { discardAt: now });
   await db.User.deleteOne({ _id });
-  const trace = { _id, authId, firstId, trialUsed, hiddenIds, status: 'deleted', deletedAt: now };
+  const trace = {
+    stamp: newId(),
+    _id,
+    authId,
+    firstId,
+    trialUsed,
+    hiddenIds,
+    status: 'deleted',
+    deletedAt: now,
+  };
   await db.User.insertMany([trace], { lean: true });
 
   const links = await db.AppleLink.find({ authId, refreshToken: { $exists: true } });

@@ -54,7 +54,6 @@ export async function listBlocks(world, me, input) {
   const riders = await loadRiders(
     world,
     page.items.map((block) => block.blockedId),
-    { displayName: 1 },
   );
   return mapPage(page, ({ blockedId, createdAt }) => ({
     id: blockedId,

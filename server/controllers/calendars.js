@@ -12,33 +12,15 @@ export const earliestToday = (now) => shiftDay(todayIn('UTC', now), -1);
  */
 export async function loadCalendars(world, riders) {
   const now = world.clock.now();
-  const userId = { $in: riders.map((rider) => rider._id) };
-  const current = { $gte: earliestToday(now) };
-  const [marked, trips] = await Promise.all([
-    world.db.Availability.collection
-      .aggregate([
-        { $match: { userId, date: current, slot: { $gt: '' } } },
-        {
-          $group: {
-            _id: { userId: '$userId', resortId: '$resortId' },
-            dates: { $push: '$date' },
-            slots: { $push: '$slot' },
-          },
-        },
-      ])
-      .toArray(),
-    world.db.Trip.collection.find({ userId, endDate: current }).toArray(),
-  ]);
-  const marks = marked.flatMap(({ _id: { userId, resortId }, dates, slots }) =>
-    dates.map((date, index) => ({ userId, resortId, date, slot: slots[index] })),
-  );
-  const resorts = await world.catalogue.including([...marks, ...trips].map((row) => row.resortId));
+  const plans = await world.lookUpPlans(riders, earliestToday(now));
+  const rows = [...plans.values()].flatMap(({ marks, trips }) => [...marks, ...trips]);
+  const resorts = await world.catalogue.including(rows.map((row) => row.resortId));
   const todayAt = (resortId) => todayIn(resorts.get(resortId).timeZone, now);
 
   function calendarOf(rider) {
-    const own = (row) => row.userId === rider._id;
-    const ownMarks = marks.filter((mark) => own(mark) && mayMarkAt(rider, mark.resortId, now));
-    const ownTrips = trips.filter((trip) => own(trip) && trip.endDate >= todayAt(trip.resortId));
+    const { marks, trips } = plans.get(rider._id);
+    const ownMarks = marks.filter((mark) => mayMarkAt(rider, mark.resortId, now));
+    const ownTrips = trips.filter((trip) => trip.endDate >= todayAt(trip.resortId));
 
     const resortIds = new Set([...ownMarks, ...ownTrips].map((row) => row.resortId));
     const days = [...resortIds].flatMap((resortId) => {

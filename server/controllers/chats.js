@@ -19,10 +19,10 @@ async function viewChats(world, me, chats) {
     chats.filter((chat) => !isDirect(chat)),
   );
   const riders = await loadRiders(world, [
+    me._id,
     ...chats.filter(isDirect).map((chat) => partnerIdIn(chat, me)),
     ...[...roomDigests.values()].map(({ lastMessage }) => lastMessage.senderId),
   ]);
-  riders.set(me._id, me);
 
   const directPart = (chat) => {
     const partner = riders.get(partnerIdIn(chat, me));

@@ -11,7 +11,6 @@ import { callOff, giveUpSeat, isOn, noticeToGuests, saveEvent } from './eventSea
 import { mayAttend, requireEvent, viewEvent } from './eventViews.js';
 import { requireResort } from './resorts.js';
 import { actingAs, createOnce, insertRecord, saveTally } from './transactions.js';
-import { loadRiders } from './visibility.js';
 
 async function checkDetails(tx, host, { resortId, startsAt, womenOnly }) {
   const now = tx.clock.now();
@@ -90,8 +89,8 @@ async function checkSeats(tx, { attendeeIds }, change) {
     throw Refusal.ofField('capacity', `${attendeeIds.length} riders are already going.`);
   }
   if (!change.womenOnly) return;
-  const attendees = await loadRiders(tx, attendeeIds, { gender: 1 });
-  if (![...attendees.values()].every((rider) => mayAttend(rider, change))) {
+  const attendees = await tx.db.User.find({ _id: { $in: attendeeIds } }, 'gender');
+  if (!attendees.every((rider) => mayAttend(rider, change))) {
     throw Refusal.ofField('womenOnly', 'This cannot be changed with the riders who have joined.');
   }
 }

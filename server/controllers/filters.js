@@ -3,22 +3,26 @@ import { ageOf } from './riderViews.js';
 
 const overlaps = (wanted, held) => held.some((value) => wanted.includes(value));
 
+// The dearest tests come last.
 const TESTS = {
   ability: (wanted, rider) => wanted.includes(rider.ability),
   sport: (wanted, rider) => rider.sport === 'both' || wanted.includes(rider.sport),
-  minAge: (years, rider, now) => ageOf(rider, now) >= years,
-  maxAge: (years, rider, now) => ageOf(rider, now) <= years,
   gender: (wanted, rider) => wanted.includes(rider.gender),
   language: (wanted, rider) => overlaps(wanted, rider.languages),
   interest: (wanted, rider) => overlaps(wanted, rider.interests),
   passId: (wanted, rider) => overlaps(wanted, rider.passIds),
   nationality: (wanted, rider) => wanted.includes(rider.nationality),
   minExperience: (years, rider) => (rider.experience ?? 0) >= years,
+  minAge: (years, rider, now) => ageOf(rider, now) >= years,
+  maxAge: (years, rider, now) => ageOf(rider, now) <= years,
 };
 
 /** A test of whether a rider passes every filter. */
 export function matcherFor(filters, now) {
-  const tests = filtersInUse(filters).map((name) => TESTS[name].bind(null, filters[name]));
+  const inUse = filtersInUse(filters);
+  const tests = Object.keys(TESTS)
+    .filter((name) => inUse.includes(name))
+    .map((name) => TESTS[name].bind(null, filters[name]));
   return (rider) => tests.every((test) => test(rider, now));
 }
 

@@ -29,7 +29,6 @@ export async function listMessages(world, me, { id, limit, cursor, ...bound }) {
   const senders = await loadRiders(
     world,
     items.map((row) => row.senderId),
-    { displayName: 1 },
   );
 
   const oldestFirst = forward ? items : items.reverse();

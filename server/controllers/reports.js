@@ -103,7 +103,6 @@ export async function listPastContacts(world, me, page) {
   const riders = await loadRiders(
     world,
     items.map(([id]) => id),
-    { displayName: 1 },
   );
   const view = ([id, contact]) => ({ id, displayName: nameOf(riders.get(id)), ...contact });
   return { items: items.map(view), nextCursor };

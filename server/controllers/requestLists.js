@@ -1,6 +1,5 @@
 import { dailyReset, perksOf, usedOf } from '../../rules/index.js';
 import { pageByDate } from '../models/pages.js';
-import { COMMON_GROUND_FIELDS } from '../models/user.js';
 import { commonGroundOf, loadCalendars } from './calendars.js';
 import { expiryOf, overdue, stateSeenBy, stillPending } from './requestStates.js';
 import { resortView } from './resorts.js';
@@ -56,7 +55,7 @@ export async function listRequests(world, me, { box, ...page }) {
   const filter = BOXES[box](me._id, now);
   const { items, nextCursor } = await pageByDate(world.db.Request, filter, { createdAt: -1 }, page);
   const otherIdOf = ({ fromId, toId }) => (fromId === me._id ? toId : fromId);
-  const entries = await withVisibleRiders(world, me, items, otherIdOf, COMMON_GROUND_FIELDS);
+  const entries = await withVisibleRiders(world, me, items, otherIdOf);
 
   return {
     items: await viewRequests(world, me, entries),

@@ -14,7 +14,6 @@ import { logChange, readChanges } from '../models/rosterLog.js';
 import { RosterTable } from '../models/rosterTable.js';
 import { PROFILE_FIELDS } from '../models/user.js';
 import { inBatches } from '../services/batches.js';
-import { loadRiders } from './visibility.js';
 
 // A roster is everyone who is free at one resort in its 14 days, held in memory. Each write that
 // could change it logs the rider in the same transaction, and each read checks that log first.
@@ -54,6 +53,11 @@ async function loadListings(world, roster, now, riderIds) {
   const { resortId, today } = roster;
   const lastDay = windowFrom(today).at(-1);
   const here = { resortId, ...(riderIds && { userId: { $in: riderIds } }) };
+  const readRiders = (ids) =>
+    world.db.User.collection
+      .find({ _id: { $in: ids } })
+      .project(LISTING_FIELDS)
+      .toArray();
   const [marked, trips, named] = await Promise.all([
     world.db.Availability.collection
       .aggregate([
@@ -64,7 +68,7 @@ async function loadListings(world, roster, now, riderIds) {
     world.db.Trip.collection
       .find({ ...here, endDate: { $gte: today }, startDate: { $lte: lastDay } })
       .toArray(),
-    riderIds && loadRiders(world, riderIds, LISTING_FIELDS),
+    riderIds && readRiders(riderIds),
   ]);
 
   const plans = new Map(marked.map(({ _id, marks }) => [_id, { marks, trips: [] }]));
@@ -72,8 +76,8 @@ async function loadListings(world, roster, now, riderIds) {
     if (!plans.has(trip.userId)) plans.set(trip.userId, { marks: [], trips: [] });
     plans.get(trip.userId).trips.push(trip);
   }
-  const riders = named ?? (await loadRiders(world, [...plans.keys()], LISTING_FIELDS));
-  return [...riders.values()]
+  const riders = named ?? (await readRiders([...plans.keys()]));
+  return riders
     .filter((rider) => rider.status === 'active' && plans.has(rider._id))
     .map((rider) => listingOf(rider, plans.get(rider._id), roster, now))
     .filter((listing) => listing.fortnight !== 0);

@@ -1,6 +1,6 @@
 import { Refusal, SECOND, spendRate } from '../../rules/index.js';
 import { modelsIn } from '../models/index.js';
-import { clientKeyOf } from '../models/record.js';
+import { clientKeyOf, newId } from '../models/record.js';
 
 const RETRY_FOR_MS = 15 * SECOND;
 
@@ -44,7 +44,9 @@ export function withRiders(world, riderIds, work) {
   const lockAndWork = async (tx) => {
     const riders = [];
     for (const _id of riderIds) {
-      riders.push(await tx.db.User.collection.findOneAndUpdate({ _id }, { $inc: { revision: 1 } }));
+      riders.push(
+        await tx.db.User.collection.findOneAndUpdate({ _id }, { $set: { stamp: newId() } }),
+      );
     }
     return work(tx, ...riders);
   };

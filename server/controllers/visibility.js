@@ -1,7 +1,5 @@
 import { Refusal } from '../../rules/index.js';
 import { NOT_HIDDEN } from '../models/chat.js';
-import { byId } from '../models/record.js';
-import { CARD_FIELDS } from '../models/user.js';
 
 // Who may see whom. A blocked, suspended, deleted or unknown rider all look the same: absent.
 
@@ -24,17 +22,13 @@ export const messagesVisibleTo = (viewer) => ({
   ...NOT_HIDDEN,
 });
 
-export async function loadRiders({ db }, riderIds, projection = CARD_FIELDS) {
-  if (riderIds.length === 0) return new Map();
-  const these = { _id: { $in: [...new Set(riderIds)] } };
-  return byId(
-    await db.User.collection.find(these, { projection, batchSize: riderIds.length + 1 }).toArray(),
-  );
-}
+/** Riders by id, as last committed. Look them up by id only: the map may hold others too. */
+export const loadRiders = (world, riderIds) =>
+  riderIds.length > 0 ? world.lookUpRiders(riderIds) : new Map();
 
 /** The rows whose rider the viewer can see, each with that `rider` beside it. */
-export async function withVisibleRiders(world, viewer, rows, riderIdOf, fields) {
-  const riders = await loadRiders(world, rows.map(riderIdOf), fields);
+export async function withVisibleRiders(world, viewer, rows, riderIdOf) {
+  const riders = await loadRiders(world, rows.map(riderIdOf));
   return rows
     .map((row) => ({ row, rider: riders.get(riderIdOf(row)) }))
     .filter(({ rider }) => canSee(viewer, rider));

@@ -1,5 +1,5 @@
 import { ABILITIES, GENDERS, SPORTS, VISIBILITIES, WHO_CAN_ASK } from '../../rules/index.js';
-import { enumOf, orNull, recordSchema, wherePresent } from './record.js';
+import { enumOf, newId, orNull, recordSchema, wherePresent } from './record.js';
 
 export const User = recordSchema(
   'users',
@@ -44,8 +44,9 @@ export const User = recordSchema(
     hiddenPhotoIds: [String],
     // The read position in each joined room, by chat id.
     rooms: { type: Object, default: () => ({}) },
-    // Raised by every transaction that concerns the rider, which makes those take turns.
-    revision: { type: Number, default: 0 },
+    // Drawn anew by every transaction that concerns the rider. That makes those take turns, and
+    // shows whether a copy of the rider is current.
+    stamp: { type: String, default: newId },
 
     // These outlive a deletion, so that signing up again sheds neither blocks nor a suspension.
     suspended: Boolean,
@@ -53,10 +54,12 @@ export const User = recordSchema(
     successorId: String,
     firstId: String,
   },
-  [[{ authId: 1 }, { unique: true }], wherePresent('deletedAt')],
+  [[{ authId: 1 }, { unique: true }], [{ _id: 1, stamp: 1 }], wherePresent('deletedAt')],
 );
 
-export const CARD_FIELDS = {
+/** All that a card, a profile or a filter needs. */
+export const PROFILE_FIELDS = {
+  stamp: 1,
   status: 1,
   displayName: 1,
   birthDate: 1,
@@ -66,12 +69,9 @@ export const CARD_FIELDS = {
   sport: 1,
   ability: 1,
   proUntil: 1,
-};
-
-export const COMMON_GROUND_FIELDS = { ...CARD_FIELDS, homeResortId: 1, passIds: 1, interests: 1 };
-
-export const PROFILE_FIELDS = {
-  ...COMMON_GROUND_FIELDS,
+  homeResortId: 1,
+  passIds: 1,
+  interests: 1,
   gender: 1,
   nationality: 1,
   languages: 1,
