@@ -19,9 +19,10 @@ import { cardOf } from './riderViews.js';
 import { interestBitsOf } from './rosters.js';
 import { unlistedFor } from './visibility.js';
 
-const SCORE_AND_ID = z.tuple([z.number(), z.string()]);
 const SLOT_WEIGHT = INTERESTS.length + 1;
 const PRO_WEIGHT = SLOT_WEIGHT * (2 * WINDOW_DAYS + 1);
+const TOP_SCORE = 2 * PRO_WEIGHT - 1;
+const SCORE_AND_ID = z.tuple([z.int().min(0).max(TOP_SCORE), z.string()]);
 const NEARBY = { metres: 100_000, searched: 8, shown: 3 };
 
 /** The roster as one viewer may see it through their filters. */
@@ -46,35 +47,34 @@ function dayIndexIn({ today }, date = today) {
   return index;
 }
 
-const outranks = (score, { id }, held) =>
-  score > held.score || (score === held.score && id < held.listing.id);
-
-/** The best `count` of a day's riders after a position, in one pass and without a full sort. */
-function topOfDay({ table, shows }, dayIndex, mine, [afterScore, afterId] = [Infinity], count) {
-  const { listings, fortnights, interestBits, pro } = table;
+/** The rows of a day's riders, in a list for each score. It reads the columns only. */
+function rowsByScore({ fortnights, interestBits, pro }, dayIndex, mine) {
   const dayBits = 3 << (2 * dayIndex);
-  const top = [];
-  let scoreToBeat = 0;
-
-  for (let row = 0; row < listings.length; row += 1) {
+  const byScore = new Array(TOP_SCORE + 1);
+  for (let row = 0; row < fortnights.length; row += 1) {
     if ((fortnights[row] & dayBits) === 0) continue;
     const score =
       pro[row] * PRO_WEIGHT +
       countBits(fortnights[row] & mine.fortnight) * SLOT_WEIGHT +
       countBits(interestBits[row] & mine.interestBits);
-    if (score < scoreToBeat || score > afterScore) continue;
-
-    const listing = listings[row];
-    if (score === afterScore && listing.id <= afterId) continue;
-    let place = top.length;
-    while (place > 0 && outranks(score, listing, top[place - 1])) place -= 1;
-    if (place === count || !shows(row)) continue;
-
-    top.splice(place, 0, { score, listing });
-    if (top.length > count) top.pop();
-    if (top.length === count) scoreToBeat = top[count - 1].score;
+    (byScore[score] ??= []).push(row);
   }
-  return top;
+  return byScore;
+}
+
+/** The riders after a position, up to the score that fills `count`. The rest are never looked at. */
+function bestOf({ table, shows }, byScore, [afterScore, afterId] = [TOP_SCORE, ''], count) {
+  const best = [];
+  for (let score = afterScore; score >= 0 && best.length < count; score -= 1) {
+    if (!byScore[score]) continue;
+    const tied = byScore[score]
+      .filter(shows)
+      .map((row) => table.listings[row])
+      .filter(({ id }) => score < afterScore || id > afterId)
+      .sort((one, other) => (one.id < other.id ? -1 : 1));
+    for (const listing of tied.slice(0, count)) best.push({ score, listing });
+  }
+  return best;
 }
 
 /** Paid riders first, then by half-days in common, then by interests in common, then by id. */
@@ -86,7 +86,8 @@ export async function findRiders(world, me, { date, limit, cursor, ...query }) {
     interestBits: interestBitsOf(me),
   };
 
-  const top = topOfDay(roster, dayIndex, mine, positionOf(cursor, SCORE_AND_ID), limit + 1);
+  const byScore = rowsByScore(roster.table, dayIndex, mine);
+  const top = bestOf(roster, byScore, positionOf(cursor, SCORE_AND_ID), limit + 1);
   const { items, nextCursor } = cutPage(top, limit, ({ score, listing }) => [score, listing.id]);
   const standingWith = await standingsWith(
     world,
