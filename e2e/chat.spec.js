@@ -254,3 +254,26 @@ for (const order of ['before', 'after']) {
     await expect(messageBox(page)).toHaveCount(0);
   });
 }
+
+test('messages queued in two tabs of one browser are all kept, and sent once', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, chatId, path } = await anaAndBen(server);
+  const { page, context, signal } = await openPhone({ rider: ana, path });
+  const otherTab = await context.newPage();
+  await otherTab.goto(page.url());
+  await expect(messageBox(otherTab)).toBeVisible();
+  await expect(messageBox(page)).toBeVisible();
+
+  await signal.cut();
+  await button(page, 'At the lift').click();
+  await expect(unsent(otherTab)).toHaveCount(1);
+  await page.close();
+  await button(otherTab, '10 min late').click();
+  await expect(unsent(otherTab)).toHaveCount(2);
+
+  await signal.restore();
+  await expect(unsent(otherTab)).toHaveCount(0);
+  expect(await storedTexts(ben, chatId)).toEqual(['At the lift', '10 min late']);
+});

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { onStoredElsewhere } from '../services/otherTabs';
+
 const PREFIX = 'account:';
 
 const stores = [];
@@ -25,6 +27,8 @@ export function createAccountStore(name, initial) {
       merge: (saved) => ({ ...initial, ...saved }),
     }),
   );
+  // Each write stores the whole state, so a tab that fell behind would erase another's.
+  onStoredElsewhere((key) => key === keyOf(name) && store.persist.rehydrate());
   stores.push(store);
   return store;
 }
