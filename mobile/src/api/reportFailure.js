@@ -1,7 +1,7 @@
 import { ERRORS, opensPaywall } from '@ski-buddy/rules';
-import { router } from 'expo-router';
 import Toast from 'react-native-toast-message';
 
+import { openPaywall } from '../utils/paywall';
 import { Failure } from './failure';
 
 const [, UNEXPECTED] = ERRORS.server_fault;
@@ -20,7 +20,7 @@ function showOnFields({ fields = {} }, form) {
 /** The one reaction to a failed write: the Paywall, errors beside a form's fields, or a toast. */
 export function reportFailure(failure, form) {
   if (opensPaywall(failure.code)) {
-    router.push({ pathname: '/paywall', params: { reason: failure.code } });
+    openPaywall(failure.code);
   } else if (!(form && showOnFields(failure, form))) {
     Toast.show({ type: 'error', text1: failure instanceof Failure ? failure.message : UNEXPECTED });
   }

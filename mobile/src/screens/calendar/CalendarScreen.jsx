@@ -11,6 +11,7 @@ import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useToday } from '../../hooks/useToday';
+import { openPaywall } from '../../utils/paywall';
 import { MyDays } from './MyDays';
 
 export default function CalendarScreen() {
@@ -33,7 +34,7 @@ export default function CalendarScreen() {
           resort={resort}
           choices={choices}
           locked={!anyResort}
-          onLocked={() => router.push('/paywall?reason=limit_resort')}
+          onLocked={() => openPaywall('limit_resort')}
           onPick={handlePick}
         />
         <Chip

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { FilterFields } from '../../components/find/FilterFields';
 import { BLANK_FILTERS, filterFormSchema } from '../../components/find/filterForm';
 import { useCompany } from '../../hooks/useCalendar';
 import { usePasses } from '../../hooks/useResorts';
+import { openPaywall } from '../../utils/paywall';
 import { counted } from '../../utils/words';
 
 /** Shown while mounted. Its button tells how many riders the choices so far would leave. */
@@ -49,7 +49,7 @@ export function FilterSheet({ filters, choices, date, onPickResort, onClose }) {
         control={form.control}
         passes={passes}
         locked={filters.locked}
-        onLocked={() => router.push('/paywall?reason=limit_filters')}
+        onLocked={() => openPaywall('limit_filters')}
       />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { useEvents } from '../../hooks/useEvents';
 import { useMap } from '../../hooks/useMap';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useSafety } from '../../hooks/useSafety';
+import { openPaywall } from '../../utils/paywall';
 import { EventFilters } from './EventFilters';
 import { MapPanel } from './MapPanel';
 
@@ -31,7 +32,7 @@ const pinList = (map, safety, { mapRiders }) => ({
     <Callout
       tone="pro"
       icon="lock"
-      action={{ label: 'See Pro', onPress: () => router.push('/paywall?reason=limit_map') }}
+      action={{ label: 'See Pro', onPress: () => openPaywall('limit_map') }}
     >
       These are the nearest {mapRiders} riders. Pro shows everyone.
     </Callout>

@@ -27,6 +27,7 @@ import { useSendRequest } from '../../hooks/useRequests';
 import { useResort } from '../../hooks/useResorts';
 import { useSafety } from '../../hooks/useSafety';
 import { useDateIn } from '../../hooks/useToday';
+import { openPaywall } from '../../utils/paywall';
 
 const OUTCOMES = {
   sent: { title: 'Request sent', message: 'Chat opens when they accept.', tone: 'good' },
@@ -37,8 +38,6 @@ const OUTCOMES = {
     icon: 'cloud-off-outline',
   },
 };
-
-const openPaywall = (reason) => router.push({ pathname: '/paywall', params: { reason } });
 
 function NoteField({ control }) {
   if (!usePerks().note) {

@@ -6,6 +6,7 @@ import { Callout, ListRow, ProBadge, SwitchRow } from '../../components';
 import { RowGroup } from '../../components/settings/RowGroup';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useNotificationsDenied, useSetting } from '../../hooks/useSettings';
+import { openPaywall } from '../../utils/paywall';
 import { counted } from '../../utils/words';
 
 const ALERTS = {
@@ -22,8 +23,8 @@ function AlertRows() {
   const [alertsOn, setAlertsOn] = useSetting('alertsOn');
   const filterCount = filtersInUse(useMe().alertFilters).length;
   if (!usePerks().alerts) {
-    const openPaywall = () => router.push('/paywall?reason=limit_alerts');
-    return <ListRow {...ALERTS} end={<ProBadge />} onPress={openPaywall} />;
+    const offerPro = () => openPaywall('limit_alerts');
+    return <ListRow {...ALERTS} end={<ProBadge />} onPress={offerPro} />;
   }
   return (
     <>

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { Button, Card, Column, PushedScreen, Words } from '../../components';
 import { FeatureList } from '../../components/paywall/FeatureList';
 import { featuresBesides } from '../../components/paywall/features';
@@ -8,6 +6,7 @@ import { PLAN_LABELS } from '../../components/paywall/prices';
 import { TAKES_MONEY, useEntitlement } from '../../hooks/useBilling';
 import { useMe } from '../../hooks/useMe';
 import { dayOfInstant, timeOfInstant } from '../../utils/dates';
+import { openPaywall } from '../../utils/paywall';
 import { dotted } from '../../utils/words';
 import { useRestoreAction } from '../paywall/useRestoreAction';
 
@@ -45,7 +44,7 @@ export default function SubscriptionScreen() {
             </Words>
           )}
         </Column>
-        {!isPro && <Button label="See plans" onPress={() => router.push('/paywall')} />}
+        {!isPro && <Button label="See plans" onPress={() => openPaywall()} />}
         <Button {...restore} />
       </Card>
       {isPro && !TAKES_MONEY && <NoMoneyNote />}

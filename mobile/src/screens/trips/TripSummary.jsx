@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Callout, confirm, goBack, Row } from '../../components';
 import { TripCard } from '../../components/trips/TripCard';
 import { useDeleteTrip } from '../../hooks/useTrips';
+import { openPaywall } from '../../utils/paywall';
 
 export function TripSummary({ trip }) {
   const removal = useDeleteTrip({ onSuccess: () => goBack('/trips') });
@@ -48,7 +49,7 @@ export function TripSummary({ trip }) {
         <Callout
           tone="pro"
           icon="lock"
-          action={{ label: 'See Pro', onPress: () => router.push('/paywall?reason=limit_trips') }}
+          action={{ label: 'See Pro', onPress: () => openPaywall('limit_trips') }}
         >
           Without Pro, only your next trip can be edited. Riders still see this one.
         </Callout>

@@ -4,12 +4,13 @@ import { Button, EmptyState, PushedScreen } from '../../components';
 import { TripCard } from '../../components/trips/TripCard';
 import { usePerks } from '../../hooks/useMe';
 import { useTrips } from '../../hooks/useTrips';
+import { openPaywall } from '../../utils/paywall';
 
 export default function TripsScreen() {
   const trips = useTrips();
   const perks = usePerks();
   const atLimit = trips.items.filter(({ status }) => status !== 'past').length >= perks.trips;
-  const handleAdd = () => router.push(atLimit ? '/paywall?reason=limit_trips' : '/trips/new');
+  const handleAdd = () => (atLimit ? openPaywall('limit_trips') : router.push('/trips/new'));
 
   return (
     <PushedScreen
