@@ -50,6 +50,8 @@ async function openSocket(url, token, options) {
   socket.onAny((name, payload) => events.push({ name, payload }));
   await new Promise((resolve, reject) => {
     socket.once('connect', resolve);
+    // A server that dies in the middle of the handshake causes no connect_error.
+    socket.once('disconnect', (reason) => reject(new Error(reason)));
     socket.once('connect_error', (error) => reject(error.data ? asError(error.data) : error));
   });
 
