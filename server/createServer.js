@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 
 import express from 'express';
 
@@ -12,6 +11,7 @@ import { securityHeaders } from './middleware/securityHeaders.js';
 import { mountWebPages } from './middleware/webPages.js';
 import { mountRoutes } from './routes/mount.js';
 import { describeApi } from './routes/openapi.js';
+import { httpServerFor } from './services/httpServer.js';
 import { createLive } from './services/live.js';
 import { mountSockets } from './sockets/index.js';
 import { createSocketServer } from './sockets/socketServer.js';
@@ -19,8 +19,6 @@ import { version } from './version.js';
 import { createWorld, prepareDatabase } from './world.js';
 
 const GRACE_MS = 10 * SECOND;
-// Longer than a proxy's or a phone's own, so the server never closes a connection as it is reused.
-const KEEP_ALIVE_MS = 75 * SECOND;
 const systemClock = { now: () => new Date() };
 
 function createApp(world) {
@@ -68,7 +66,7 @@ export async function createServer({
     live: createLive(io),
   });
 
-  const http = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(world));
+  const http = httpServerFor(createApp(world));
   io.attach(http);
   mountSockets(io, world);
   let stopJobs;
