@@ -23,10 +23,8 @@ async function setMessageHidden(tx, { targetId }, hidden) {
     { [hidden ? '$addToSet' : '$pull']: { hiddenBy: 'moderator' } },
   );
   const chat = await tx.db.Chat.findById(chatId);
-  const [event, payload] = hidden
-    ? ['message:removed', { chatId, seq }]
-    : ['chat:update', { id: chatId }];
-  tellChat(tx, chat, { hiddenIds: [] }, event, payload);
+  const event = hidden ? 'message:removed' : 'message:restored';
+  tellChat(tx, chat, { hiddenIds: [] }, event, { chatId, seq });
   if (isDirect(chat)) await refreshDigest(tx, chat);
 }
 

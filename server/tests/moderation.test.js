@@ -114,6 +114,7 @@ test('a hidden message leaves the chat, its preview and its badge at once, and c
   await first.undo('hide');
   assert.deepEqual(await textsIn(reader, chatId), ['Hello']);
   await second.undo('hide');
+  assert.deepEqual(await ear.next('message:restored'), { chatId, seq: 2 });
   assert.deepEqual(await textsIn(reader, chatId), ['Hello', 'An insult']);
 });
 
