@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { DAY } from '../../rules/index.js';
 import { openDatabase } from '../services/database.js';
 import { embeddedUriFor } from '../services/embeddedMongo.js';
 import { eventually, refused } from './support/client.js';
 import { startCommand } from './support/command.js';
+import { startUnthrottled } from './support/forkedServer.js';
 import { startInbox } from './support/inbox.js';
-import { connectRiders, markDays, newEmail } from './support/riders.js';
-import { removeFolder, scratchFolder, startTestServer } from './support/testServer.js';
+import { connectRiders, markDays, newEmail, riderFactory } from './support/riders.js';
+import { removeFolder, scratchFolder } from './support/testServer.js';
 
 const dataDir = await scratchFolder();
 const database = await openDatabase({ dataDir });
@@ -94,25 +96,31 @@ test('when both have cause for an alert or a mail, the rider gets one', async ()
   assert.equal(inbox.mailsTo(paid.email).filter(({ text }) => /request/.test(text)).length, 1);
 });
 
-// These two are in this process, since a job needs a clock that can jump.
-test('a job that two servers run together takes effect once', async (t) => {
-  const otherUri = uri.replace('/ski-buddy?', '/jobs?');
-  const one = await startTestServer({ uri: otherUri });
-  const other = await startTestServer({ uri: otherUri, clock: one.clock });
-  t.after(() => Promise.all([one.stop(), other.stop()]));
-  const [ann, ben] = await one.newRiders(2);
+test('jobs that two processes run together take effect once', async (t) => {
+  const options = { uri: uri.replace('/ski-buddy?', '/jobs?'), relay: true };
+  const servers = await Promise.all([1, 2].map(() => startUnthrottled(options)));
+  t.after(() => Promise.all(servers.map((server) => server.kill())));
+  const [ann, ...others] = await riderFactory(servers[0].url).newRiders(5);
+  const requests = await Promise.all(others.map(({ id }) => ann.post('/requests', { toId: id })));
+  const event = await ann.post('/events', {
+    title: 'First lifts',
+    resortId: 'zermatt',
+    meetPoint: 'Gondola',
+    startsAt: new Date(Date.now() + DAY),
+    capacity: 4,
+  });
   const line = await ann.connect();
-  const { id, expiresAt } = await ann.post('/requests', { toId: ben.id });
 
-  one.clock.set(expiresAt);
-  await Promise.all([one.runJobs(), other.runJobs()]);
-  for (const { url } of [one, other]) await ann.at(url).patch('/me', { mailsOn: false });
+  const { db } = database.connection.useDb('jobs');
+  const longAgo = new Date(Date.now() - 15 * DAY);
+  await db.collection('requests').updateMany({}, { $set: { createdAt: longAgo } });
+  await db.collection('events').updateMany({}, { $set: { startsAt: longAgo } });
+  await Promise.all(servers.map((server) => server.ask({ runJobs: true })));
+
+  // Each process's events arrive in order, so these two come after all that the jobs sent.
+  for (const { url } of servers) await ann.at(url).patch('/me', { mailsOn: false });
   await eventually(() => line.received('me:update').length === 2);
-  assert.deepEqual(
-    line.received('request:update').map((update) => [update.id, update.state]),
-    [
-      [id, 'pending'],
-      [id, 'not_accepted'],
-    ],
-  );
+  const expired = line.received('request:update').filter(({ state }) => state === 'not_accepted');
+  assert.deepEqual(idsIn({ items: expired }).sort(), idsIn({ items: requests }).sort());
+  assert.deepEqual(line.received('event:update'), [{ id: event.id, state: 'past' }]);
 });

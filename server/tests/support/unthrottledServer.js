@@ -3,6 +3,7 @@ import pino from 'pino';
 import { RATES } from '../../../rules/index.js';
 import { localSettings } from '../../commands/settings.js';
 import { createServer } from '../../createServer.js';
+import { JOBS } from '../../jobs/index.js';
 import { openDatabase } from '../../services/database.js';
 import { createLog } from '../../services/log.js';
 import { serveParent } from './forkedServer.js';
@@ -24,7 +25,8 @@ const server = await createServer({
   ),
 });
 
-serveParent(await server.listen(port, '127.0.0.1'), async ({ collect }) => {
+serveParent(await server.listen(port, '127.0.0.1'), async ({ collect, runJobs }) => {
+  if (runJobs) for (const job of JOBS) await job(server.world);
   await server.world.background.settled();
   if (collect) globalThis.gc();
   return { cpu: process.cpuUsage(), memory: process.memoryUsage() };
