@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { dailyReset, fortnightOf, noonOf, usedOf, withOneMore } from '../../rules/index.js';
 import { matcherFor } from './filters.js';
 import { postNotices } from './notices.js';
+import { saveTallies } from './tallies.js';
 import { inTransaction } from './transactions.js';
 import { canSee } from './visibility.js';
 
@@ -30,14 +31,10 @@ async function alertAt(world, resort, saves) {
   const these = { _id: { $in: concerned.map(({ id }) => id) }, ...notAlertedToday(now) };
   const dueIds = new Set(await world.db.User.distinct('_id', these));
   const matches = new Map();
-  for (const {
-    id,
-    rider: { alertFilters },
-    fortnight,
-  } of concerned.filter(({ id }) => dueIds.has(id))) {
-    const passes = matcherFor(alertFilters, now);
+  for (const { id, rider, fortnight } of concerned.filter(({ id }) => dueIds.has(id))) {
+    const passes = matcherFor(rider.alertFilters, now);
     const found = news.filter(
-      ({ rider, bits }) => bits & fortnight && rider._id !== id && passes(rider),
+      (item) => item.bits & fortnight && item.rider._id !== id && passes(item.rider),
     );
     if (found.length > 0) matches.set(id, found);
   }
@@ -55,11 +52,12 @@ async function alertOnceEach(tx, resort, matches) {
     .filter(({ to, match }) => match && usedOf(to.tallies.alerts, now) === 0);
   if (alerts.length === 0) return;
 
-  await tx.db.User.bulkWrite(
-    alerts.map(({ to: { _id, tallies, timeZone } }) => {
-      const tally = withOneMore(tallies.alerts, now, dailyReset(tallies.alerts, timeZone, now));
-      return { updateOne: { filter: { _id }, update: { 'tallies.alerts': tally } } };
-    }),
+  await saveTallies(
+    tx,
+    alerts.map(({ to: { _id, tallies, timeZone } }) => ({
+      _id,
+      alerts: withOneMore(tallies.alerts, now, dailyReset(tallies.alerts, timeZone, now)),
+    })),
   );
   await postNotices(
     tx,

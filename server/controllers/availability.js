@@ -1,8 +1,8 @@
 import { mayMarkAt, Refusal, supersedes, todayIn, windowFrom } from '../../rules/index.js';
 import { markIdOf } from '../models/calendar.js';
+import { relist } from '../models/rosterLog.js';
 import { loadCalendars } from './calendars.js';
 import { requireResort, resortView } from './resorts.js';
-import { relist } from './rosters.js';
 import { actingAs } from './transactions.js';
 
 async function loadMarks({ db }, userId, resortId, today) {

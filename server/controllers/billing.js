@@ -1,6 +1,7 @@
 import { DAY, TRIAL_DAYS } from '../../rules/index.js';
+import { createOnce, insertRecord } from '../models/creation.js';
 import { relistEverywhere } from './rosters.js';
-import { actingAs, createOnce, insertRecord } from './transactions.js';
+import { actingAs } from './transactions.js';
 
 const entitlementView = ({ product, trial, expiresAt }) => ({ product, trial, expiresAt });
 

@@ -4,6 +4,7 @@ import { byId } from '../models/record.js';
 import { inBatches } from '../services/batches.js';
 import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.js';
 import { nameOf } from './riderViews.js';
+import { saveTallies } from './tallies.js';
 import { inTransaction } from './transactions.js';
 
 const RETRY_FOR_MS = SECOND;
@@ -50,11 +51,10 @@ function admit(tx, draft, { senders, chats, stored, fresh }) {
 }
 
 const idsOf = (messages, field) => [...new Set(messages.map((message) => message[field]))];
-const setOn = (_id, $set) => ({ updateOne: { filter: { _id }, update: { $set } } });
 
 async function storeAll(tx, drafts) {
-  const load = async (model, field, fields) =>
-    byId(await model.find({ _id: { $in: idsOf(drafts, field) } }, fields));
+  const load = async ({ collection }, field, projection) =>
+    byId(await collection.find({ _id: { $in: idsOf(drafts, field) } }, { projection }).toArray());
   const senders = await load(tx.db.User, 'senderId', SENDER_FIELDS);
   const chats = await load(tx.db.Chat, 'chatId', { lastMessage: 0, plan: 0 });
   const stored = await load(tx.db.Message, '_id');
@@ -71,18 +71,18 @@ async function storeAll(tx, drafts) {
   if (fresh.length === 0) return results;
 
   // A block, suspension or ending writes to these same records, so it lands before or after.
-  await tx.db.Chat.bulkWrite(
-    idsOf(fresh, 'chatId').map((id) => {
-      const { lastSeq, activeAt, lastMessage = null, lastSentAt, unread } = chats.get(id);
-      return setOn(id, { lastSeq, activeAt, lastMessage, lastSentAt, unread });
+  await tx.db.Chat.collection.bulkWrite(
+    idsOf(fresh, 'chatId').map((_id) => {
+      const { lastSeq, activeAt, lastMessage = null, lastSentAt, unread } = chats.get(_id);
+      const $set = { lastSeq, activeAt, lastMessage, lastSentAt, unread };
+      return { updateOne: { filter: { _id }, update: { $set } } };
     }),
   );
-  await tx.db.User.bulkWrite(
-    idsOf(fresh, 'senderId').map((id) =>
-      setOn(id, { 'tallies.messages': senders.get(id).tallies.messages }),
-    ),
+  await saveTallies(
+    tx,
+    idsOf(fresh, 'senderId').map((_id) => ({ _id, messages: senders.get(_id).tallies.messages })),
   );
-  await tx.db.Message.insertMany(fresh, { lean: true });
+  await tx.db.Message.collection.insertMany(fresh);
   return results;
 }
 

@@ -7,10 +7,12 @@ import {
   weeklyReset,
   withOneMore,
 } from '../../rules/index.js';
+import { createOnce, insertRecord } from '../models/creation.js';
 import { callOff, giveUpSeat, isOn, noticeToGuests, saveEvent } from './eventSeats.js';
 import { mayAttend, requireEvent, viewEvent } from './eventViews.js';
 import { requireResort } from './resorts.js';
-import { actingAs, createOnce, insertRecord, saveTally } from './transactions.js';
+import { saveTallies } from './tallies.js';
+import { actingAs } from './transactions.js';
 
 async function checkDetails(tx, host, { resortId, startsAt, womenOnly }) {
   const now = tx.clock.now();
@@ -28,7 +30,8 @@ async function countHosting(tx, me) {
   const now = tx.clock.now();
   const tally = me.tallies.events;
   if (usedOf(tally, now) >= perksOf(me, now).eventsPerWeek) throw new Refusal('limit_events');
-  await saveTally(tx, me, 'events', withOneMore(tally, now, weeklyReset(tally, me.timeZone, now)));
+  const events = withOneMore(tally, now, weeklyReset(tally, me.timeZone, now));
+  await saveTallies(tx, [{ _id: me._id, events }]);
 }
 
 export async function hostEvent(world, caller, { clientId, ...input }) {

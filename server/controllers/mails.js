@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/index.js';
-import { releaseThrottle, throttle } from './transactions.js';
+import { releaseThrottle, throttle } from './tallies.js';
 
 // Never the note: a stranger's words reach a rider only when they choose to open them.
 const NEWS = {

@@ -1,7 +1,7 @@
 import { LIFETIMES, LIMITS, Refusal } from '../../rules/index.js';
+import { createOnce, insertRecord } from '../models/creation.js';
 import { renderPhoto } from '../services/photoFiles.js';
 import { photoView, shownPhotoIds } from './riderViews.js';
-import { createOnce, insertRecord } from './transactions.js';
 
 export function uploadPhoto(world, { authId }, { photo, clientId }) {
   const { db, clock } = world;

@@ -9,6 +9,7 @@ import {
   usesPaidFilters,
 } from '../../rules/index.js';
 import { roomIdOf } from '../models/chat.js';
+import { insertRecord } from '../models/creation.js';
 import { clientKeyOf, newId } from '../models/record.js';
 import { inheritBlocks } from './blocks.js';
 import { leaveEvents } from './eventSeats.js';
@@ -18,7 +19,7 @@ import { findResort, PASSES, requirePlace, requireResort, resortView } from './r
 import { ageOf, ownRecordOf } from './riderViews.js';
 import { leaveRooms } from './rooms.js';
 import { relistEverywhere } from './rosters.js';
-import { actingAs, insertRecord, inTransaction } from './transactions.js';
+import { actingAs, inTransaction } from './transactions.js';
 
 /** A deleted account leaves a trace for a year. */
 export const isRemembered = ({ deletedAt }, now) =>

@@ -1,9 +1,11 @@
 import { LIFETIMES, Refusal, spendRate } from '../../rules/index.js';
+import { createOnce, insertRecord } from '../models/creation.js';
 import { pageOfList } from '../models/pages.js';
 import { pairOf } from '../models/record.js';
 import { isDirect, isMember, partnerIdIn } from './chatAccess.js';
 import { nameOf, shownPhotoIds } from './riderViews.js';
-import { actingAs, createOnce, insertRecord, saveTally } from './transactions.js';
+import { saveTallies } from './tallies.js';
+import { actingAs } from './transactions.js';
 import { loadRiders } from './visibility.js';
 
 const MESSAGES_IN_EVIDENCE = 30;
@@ -66,7 +68,8 @@ export async function fileReport(world, caller, { clientId, ...report }) {
   const { isNew, record } = await actingAs(world, [caller._id], (tx, me) =>
     createOnce(tx.db.Report, me._id, clientId, async (clientKey) => {
       const now = tx.clock.now();
-      await saveTally(tx, me, 'reports', spendRate(me.tallies.reports, tx.rates.reports, now));
+      const reports = spendRate(me.tallies.reports, tx.rates.reports, now);
+      await saveTallies(tx, [{ _id: me._id, reports }]);
       const parties = { reporterId: me._id, accusedId, personId: accused?.firstId ?? accusedId };
       return insertRecord(tx.db.Report, {
         ...report,

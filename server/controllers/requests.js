@@ -1,4 +1,5 @@
 import { perksOf, Refusal, sharedHalfDays, spendRate, withOneMore } from '../../rules/index.js';
+import { createOnce, insertRecord } from '../models/creation.js';
 import { pairOf } from '../models/record.js';
 import { loadCalendars } from './calendars.js';
 import { openDirectChat } from './connections.js';
@@ -14,7 +15,8 @@ import {
   stateAt,
 } from './requestStates.js';
 import { checkRide } from './ridePlans.js';
-import { actingAs, createOnce, insertRecord } from './transactions.js';
+import { saveTallies } from './tallies.js';
+import { actingAs } from './transactions.js';
 import { requireVisible } from './visibility.js';
 
 const REFUSAL_BY_STANDING = {
@@ -50,13 +52,9 @@ async function checkHistory(tx, me, pair, now) {
 async function countRequest(tx, me, now) {
   const { leftToday, resetsAt } = requestAllowanceOf(me, now);
   if (leftToday === 0) throw new Refusal('limit_requests');
-  await tx.db.User.updateOne(
-    { _id: me._id },
-    {
-      'tallies.requestsToday': withOneMore(me.tallies.requestsToday, now, resetsAt),
-      'tallies.requests': spendRate(me.tallies.requests, tx.rates.requests, now),
-    },
-  );
+  const requestsToday = withOneMore(me.tallies.requestsToday, now, resetsAt);
+  const requests = spendRate(me.tallies.requests, tx.rates.requests, now);
+  await saveTallies(tx, [{ _id: me._id, requestsToday, requests }]);
 }
 
 export async function sendRequest(world, caller, { toId, note, ride, clientId }) {

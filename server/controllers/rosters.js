@@ -10,7 +10,7 @@ import {
   todayIn,
   windowFrom,
 } from '../../rules/index.js';
-import { logChange, readChanges } from '../models/rosterLog.js';
+import { readChanges, relist } from '../models/rosterLog.js';
 import { RosterTable } from '../models/rosterTable.js';
 import { PROFILE_FIELDS } from '../models/user.js';
 import { inBatches } from '../services/batches.js';
@@ -20,8 +20,6 @@ import { inBatches } from '../services/batches.js';
 
 const MOST_LISTINGS = 200_000;
 const LISTING_FIELDS = { ...PROFILE_FIELDS, alertsOn: 1, alertFilters: 1 };
-
-export const relist = ({ db }, riderId, resortIds) => logChange(db, riderId, resortIds);
 
 export async function relistEverywhere(tx, userId) {
   const marked = await tx.db.Availability.distinct('resortId', { userId });

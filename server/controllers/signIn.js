@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { LIFETIMES, LIMITS, MINUTE, Refusal } from '../../rules/index.js';
 import { isRemembered, showMe } from './profile.js';
 import { isModerator, openSession } from './sessions.js';
-import { releaseThrottle, throttle } from './transactions.js';
+import { releaseThrottle, throttle } from './tallies.js';
 
 const TRIES_PER_CODE = 5;
 

@@ -1,6 +1,6 @@
-import { Refusal, SECOND, spendRate } from '../../rules/index.js';
+import { Refusal, SECOND } from '../../rules/index.js';
 import { modelsIn } from '../models/index.js';
-import { clientKeyOf, newId } from '../models/record.js';
+import { newId } from '../models/record.js';
 
 const RETRY_FOR_MS = 15 * SECOND;
 
@@ -61,27 +61,3 @@ export const actingAs = (world, riderIds, work) =>
     if (me?.status !== 'active') throw new Refusal('signed_out');
     return work(tx, me, ...others);
   });
-
-/** What an earlier call with this clientId made, or else what `create` makes now. */
-export async function createOnce(model, ownerId, clientId, create) {
-  const clientKey = clientKeyOf(ownerId, clientId);
-  const earlier = clientKey && (await model.findOne({ clientKey }));
-  if (earlier) return { isNew: false, record: earlier };
-  return { isNew: true, record: await create(clientKey) };
-}
-
-export const insertRecord = async (model, fields) => (await model.insertOne(fields)).toObject();
-
-export const saveTally = (tx, rider, name, tally) =>
-  tx.db.User.updateOne({ _id: rider._id }, { [`tallies.${name}`]: tally });
-
-/** Spends from a rate that is counted under a key, not on a rider's record. */
-export function throttle(world, key, rate) {
-  const spend = async (tx) => {
-    const tally = spendRate(await tx.db.Throttle.findById(key), rate, tx.clock.now());
-    await tx.db.Throttle.updateOne({ _id: key }, tally, { upsert: true });
-  };
-  return world.queues.acquire(key, () => inTransaction(world, spend));
-}
-
-export const releaseThrottle = ({ db }, key) => db.Throttle.deleteOne({ _id: key });

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { daysBetween, LIMITS, perksOf, Refusal, todayIn, tripSchema } from '../../rules/index.js';
+import { createOnce, insertRecord } from '../models/creation.js';
 import { cutPage, pageOfList, positionOf } from '../models/pages.js';
+import { relist } from '../models/rosterLog.js';
 import { standingsWith } from './requestStates.js';
 import { requireResort, resortView } from './resorts.js';
 import { cardOf } from './riderViews.js';
-import { relist } from './rosters.js';
-import { actingAs, createOnce, insertRecord } from './transactions.js';
+import { actingAs } from './transactions.js';
 import { unlistedFor, withVisibleRiders } from './visibility.js';
 
 function statusOf({ startDate, endDate }, today) {

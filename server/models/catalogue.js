@@ -1,5 +1,5 @@
-import { bundledResortsDigest, readBundledResorts } from '../services/bundledData.js';
 import { inBatches } from '../services/batches.js';
+import { bundledResortsDigest, readBundledResorts } from '../services/bundledData.js';
 
 const LIST_ID = 'resorts';
 

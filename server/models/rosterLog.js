@@ -13,7 +13,7 @@ export const RosterLog = recordSchema(
 );
 
 /** Call it in the transaction of any write that could change how a rider is listed. */
-export async function logChange(db, riderId, resortIds) {
+export async function relist({ db }, riderId, resortIds) {
   const stripe = parseInt(riderId.slice(0, 2), 16) % STRIPES;
   for (const resortId of new Set(resortIds)) {
     await db.RosterLog.collection.updateOne(
