@@ -1,16 +1,40 @@
-import { furnishedRider, SCREENS } from './support/everyScreen.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
-import { setTextScale, smallTargets, wordsCutOff } from './support/layout.js';
+import { expect, expectAccessibleInBothSchemes, test } from './support/fixtures.js';
+import { setTextScale, smallTargets, wordsCutOff, wordsUnder } from './support/layout.js';
+import { shown } from './support/locators.js';
+import { SCREENS, setScene } from './support/scene.js';
 import { askForCode, codeInput, onboard } from './support/signUp.js';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const SCREENS_PER_TEST = 6;
+const SMALLEST_TEXT = 12;
 
-/** Runs `check` on the screen, and on the first sheet that each kind of control opens. */
-async function checkWithSheets(page, check) {
-  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+// Dialogs that the controls of a screen do not announce, by the presses that lead to them.
+const DEEPER_DIALOGS = {
+  '/': [['Filters', /change resort/]],
+  '/nearby': [[/^Fixed spot/]],
+  '/chats/[id]': [
+    [/^Options/, /^End connection/],
+    [/^Options/, /^Block/],
+  ],
+  '/events/new': [['Women only', 'Back']],
+};
+
+const topOf = (page) => page.getByRole('dialog').or(page.getByRole('main')).last();
+const controlIn = (scope, name) =>
+  ['button', 'radio', 'switch']
+    .map((role) => scope.getByRole(role, { name }))
+    .reduce((one, other) => one.or(other));
+
+async function checkDialog(page, check) {
+  await expect(page.getByRole('dialog').last().getByRole('heading').first()).toBeInViewport();
+  await check(page);
+}
+
+/** Runs `check` on the screen, and on the first dialog that each kind of control opens. */
+async function checkWithDialogs(page, screen, check) {
+  await expect(shown(page, SCREENS[screen]).first()).toBeVisible();
   await expect(page.getByText('Loading…')).toHaveCount(0);
-  await check();
+  await check(page);
 
   const seen = new Set();
   for (const opener of await page.locator('[aria-haspopup=dialog]:visible').all()) {
@@ -18,45 +42,51 @@ async function checkWithSheets(page, check) {
     const [kind] = name.match(/\p{L}+/u);
     if (seen.has(kind)) continue;
     seen.add(kind);
-
     await test.step(name, async () => {
       await opener.press('Enter');
-      await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
-      await check();
+      await checkDialog(page, check);
       await page.keyboard.press('Escape');
       await expect(opener).toBeFocused();
     });
   }
+
+  for (const names of DEEPER_DIALOGS[screen] ?? []) {
+    await test.step(names.join(' > '), async () => {
+      for (const name of names) await controlIn(topOf(page), name).press('Enter');
+      await checkDialog(page, check);
+      await page.reload();
+    });
+  }
 }
 
-async function expectUsableInBothSchemes(page) {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
+async function expectUsable(page) {
+  await expectAccessibleInBothSchemes(page);
   expect(await smallTargets(page)).toEqual([]);
 }
 
-const expectNothingCutOff = (page) => expect.poll(() => wordsCutOff(page)).toEqual([]);
+async function expectDoubledAndWhole(page) {
+  await expect.poll(() => wordsCutOff(page)).toEqual([]);
+  expect(await wordsUnder(page, 2 * SMALLEST_TEXT)).toEqual([]);
+}
 
-for (let first = 0; first < SCREENS.length; first += SCREENS_PER_TEST) {
-  const screens = SCREENS.slice(first, first + SCREENS_PER_TEST);
+for (let first = 0; first < Object.keys(SCREENS).length; first += SCREENS_PER_TEST) {
+  const screens = Object.keys(SCREENS).slice(first, first + SCREENS_PER_TEST);
 
   test(`axe, targets and 200% text at 320 wide: ${screens.join(' ')}`, async ({
     server,
     openPhone,
   }) => {
     test.slow();
-    const { rider, pathOf } = await furnishedRider(server);
+    const { ana: rider, paths } = await setScene(server);
     const usual = await openPhone({ rider, reducedMotion: 'reduce' });
     const large = await openPhone({ rider, reducedMotion: 'reduce', viewport: SMALL_PHONE });
     await setTextScale(large, 2);
 
     for (const screen of screens) {
       await test.step(screen, async () => {
-        await Promise.all([usual.visit(pathOf(screen)), large.visit(pathOf(screen))]);
-        await checkWithSheets(usual.page, () => expectUsableInBothSchemes(usual.page));
-        await checkWithSheets(large.page, () => expectNothingCutOff(large.page));
+        await Promise.all([usual.visit(paths[screen]), large.visit(paths[screen])]);
+        await checkWithDialogs(usual.page, screen, expectUsable);
+        await checkWithDialogs(large.page, screen, expectDoubledAndWhole);
       });
     }
   });
@@ -69,11 +99,11 @@ test('signing up at 200% text and 320 wide cuts nothing off', async ({ openPhone
   await page.reload();
 
   await expect(page.getByLabel('E-mail address')).toHaveCSS('font-size', '32px');
-  await expectNothingCutOff(page);
+  await expectDoubledAndWhole(page);
   await askForCode(page, 'ana@ski.io');
-  await expectNothingCutOff(page);
+  await expectDoubledAndWhole(page);
   await codeInput(page).fill('123456');
-  await onboard(page, { name: 'Ana', onStep: () => expectNothingCutOff(page) });
+  await onboard(page, { name: 'Ana', onStep: () => expectDoubledAndWhole(page) });
 });
 
 test('a dark phone gets a dark page before any script has run', async ({ openPhone }) => {

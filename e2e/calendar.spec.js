@@ -1,7 +1,7 @@
 import { DAY } from '../rules/index.js';
 import { centreOf, dayOf, dragOver, expectShown, expectStored, swipe } from './support/calendar.js';
 import { connectRiders, expect, expectAccessible, markDays, test } from './support/fixtures.js';
-import { press } from './support/signUp.js';
+import { press } from './support/locators.js';
 
 // The window runs from Wednesday 10 to Tuesday 23 February.
 const path = '/calendar';

@@ -1,12 +1,10 @@
 import { DAY, HOUR, MINUTE } from '../rules/index.js';
 import { dayOf, expectShown, expectStored, gridOf, spokenDays } from './support/calendar.js';
+import { expectOnDisk } from './support/disk.js';
 import { expect, markDays, test } from './support/fixtures.js';
-import { press } from './support/signUp.js';
+import { press } from './support/locators.js';
 
 const path = '/calendar';
-
-const expectOnDisk = (page, text) =>
-  expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain(text);
 
 test('edits made offline show as waiting, survive a restart and go on reconnect', async ({
   openPhone,

@@ -2,24 +2,21 @@ import { MINUTE } from '../rules/index.js';
 import {
   anaAndBen,
   bubble,
-  button,
-  expectStored,
   messageBox,
   messagesInView,
   scrollMessages,
-  shown,
-  tab,
+  storedTexts,
   write,
 } from './support/chat.js';
+import { expectOnDisk } from './support/disk.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button, shown, tab } from './support/locators.js';
 
 test.use({ serverOptions: { rates: { messages: { max: 1000, per: MINUTE } } } });
 
 const numbers = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const numberOf = ({ text }) => Number(text.match(/#(\d+)/)[1]);
 const unsent = (page) => page.getByTestId('unsent');
-const storedTexts = async (rider, chatId) =>
-  (await rider.get(`/chats/${chatId}/messages`)).items.map(({ text }) => text);
 
 test('check 11: offline, Chats shows the cached list and a sent message offers a retry', async ({
   server,
@@ -29,7 +26,7 @@ test('check 11: offline, Chats shows the cached list and a sent message offers a
   await say('First lift?');
   await say('I am in red');
   const { page, signal, visit } = await openPhone({ rider: ana, path: '/calendar' });
-  await expectStored(page, 'First lift?');
+  await expectOnDisk(page, 'First lift?');
 
   await signal.cut();
   await visit('/chats');

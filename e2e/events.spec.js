@@ -1,10 +1,10 @@
 import { eventDraft } from '../server/tests/support/nearby.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 const path = '/nearby?view=events';
 
-const button = (page, name) => page.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const badge = (page, label) => shown(page, label, { exact: true });
 
 async function host(page, title) {
   await button(page, 'Host an event').click();
@@ -70,7 +70,7 @@ test('a guest sees a change at once, and a cancellation on coming back online', 
   const [{ page: hers }, { page, signal }] = await Promise.all(
     [ana, guest].map((rider) => openPhone({ rider, path: `/events/${id}` })),
   );
-  await expect(shown(page, 'Open')).toBeVisible();
+  await expect(badge(page, 'Open')).toBeVisible();
 
   await button(hers, 'Edit').click();
   await hers.getByLabel('Number of riders').fill('2');
@@ -80,16 +80,16 @@ test('a guest sees a change at once, and a cancellation on coming back online', 
   await expect(hers.getByText('Choose a start time in the future.')).toBeVisible();
   await hers.getByLabel('Start time').fill('14:00');
   await button(hers, 'Save changes').click();
-  await expect(shown(page, 'Full')).toBeVisible();
+  await expect(badge(page, 'Full')).toBeVisible();
   await expect(page.getByText('14:00, resort time')).toBeVisible();
 
   await signal.cut();
   await button(hers, 'Cancel event').click();
   await button(hers.getByRole('dialog'), 'Cancel event').click();
-  await expect(shown(hers, 'Cancelled')).toBeVisible();
+  await expect(badge(hers, 'Cancelled')).toBeVisible();
   await signal.restore();
   await expect(page.getByText('“First lifts” was cancelled.')).toBeVisible();
-  await expect(shown(page, 'Cancelled')).toBeVisible();
+  await expect(badge(page, 'Cancelled')).toBeVisible();
   await expect(button(page, 'Leave')).toHaveCount(0);
 });
 

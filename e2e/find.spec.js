@@ -2,7 +2,7 @@ import { DAY } from '../rules/index.js';
 import { photoForm } from '../server/tests/support/riders.js';
 import { dayOf } from './support/calendar.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
-import { press } from './support/signUp.js';
+import { press } from './support/locators.js';
 
 const cardOf = (page, name) => page.getByRole('group', { name, exact: true });
 const sheetOf = (page) => page.getByRole('dialog', { name: 'Filters' });

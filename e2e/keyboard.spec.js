@@ -1,6 +1,7 @@
-import { button, messageBox, ridersNamed, tab, bubble } from './support/chat.js';
 import { dayOf, expectStored } from './support/calendar.js';
-import { expect, markDays, test } from './support/fixtures.js';
+import { bubble, messageBox } from './support/chat.js';
+import { expect, markDays, ridersNamed, test } from './support/fixtures.js';
+import { button, tab } from './support/locators.js';
 
 const MOST_STOPS = 80;
 

@@ -1,6 +1,7 @@
 import { dayOf, expectStored } from './support/calendar.js';
-import { bubble, button, tab, write } from './support/chat.js';
+import { bubble, write } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
+import { button, tab } from './support/locators.js';
 import { onboard, signIn } from './support/signUp.js';
 
 test('two new riders sign up, mark a day, find each other, ask, accept and chat', async ({

@@ -1,6 +1,15 @@
 import { metresBetween, MINUTE, movedBy, snapToCell } from '../rules/index.js';
 import { goLive, pinOf } from '../server/tests/support/nearby.js';
-import { connectRiders, expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import { expectOnDisk, onDisk } from './support/disk.js';
+import {
+  connectRiders,
+  expect,
+  expectAccessible,
+  markDays,
+  ridersNamed,
+  test,
+} from './support/fixtures.js';
+import { button } from './support/locators.js';
 
 const SLOPE = { lat: 45.9876543, lng: 7.7123456 };
 const FIXED = { visibility: 'fixed', fixedPlaceId: 'zermatt' };
@@ -8,19 +17,15 @@ const FIXED = { visibility: 'fixed', fixedPlaceId: 'zermatt' };
 const gps = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const ON_THE_SLOPE = { permissions: ['geolocation'], geolocation: gps(SLOPE) };
 
-const button = (page, name) => page.getByRole('button', { name });
 const rowOf = (page, name) => button(page, new RegExp(`${name}, \\d+`));
 const choice = (page, name) => page.getByRole('radio', { name });
 const isSharing = (call) => call.url().endsWith('/me/location');
-
-const named = (server, ...names) =>
-  Promise.all(names.map((displayName) => server.newRider({ displayName })));
 
 test('check 6: a rider who hides is gone from another’s map after a refresh', async ({
   server,
   openPhone,
 }) => {
-  const [ana] = await named(server, 'Ana');
+  const [ana] = await ridersNamed(server, 'Ana');
   const { page: hers } = await openPhone({ rider: ana, path: '/nearby' });
   await choice(hers, 'Fixed spot').click();
   await hers.getByLabel('Search towns and resorts').fill('Verbier');
@@ -46,7 +51,7 @@ test('check 7: a live pin is within 1 km, and stays put for the session', async 
   openPhone,
   skipTime,
 }) => {
-  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  const [ana, viewer] = await ridersNamed(server, 'Ana', 'Ben');
   const { page, context } = await openPhone({ rider: ana, path: '/nearby', ...ON_THE_SLOPE });
   async function pinAfter(action) {
     const shared = page.waitForResponse(isSharing);
@@ -72,7 +77,7 @@ test('check 8: after a block, neither rider is in the other’s Find, map or cha
   server,
   openPhone,
 }) => {
-  const riders = await named(server, 'Ana', 'Ben', 'Cat');
+  const riders = await ridersNamed(server, 'Ana', 'Ben', 'Cat');
   const [ana, ben, cat] = riders;
   for (const rider of riders)
     await Promise.all([rider.patch('/me', FIXED), markDays(rider, { 0: 'all' })]);
@@ -102,7 +107,7 @@ test('sharing runs on any screen, pauses offline, and sends nothing from that ti
   openPhone,
   skipTime,
 }) => {
-  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  const [ana, viewer] = await ridersNamed(server, 'Ana', 'Ben');
   await ana.patch('/me', { visibility: 'live' });
   const { page, context, signal } = await openPhone({
     rider: ana,
@@ -128,7 +133,7 @@ test('hiding without signal holds through a restart, and no position follows', a
   server,
   openPhone,
 }) => {
-  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  const [ana, viewer] = await ridersNamed(server, 'Ana', 'Ben');
   const { page, signal } = await openPhone({ rider: ana, path: '/nearby', ...ON_THE_SLOPE });
   await choice(page, 'Live').click();
   await expect.poll(() => pinOf(viewer, ana)).toBeDefined();
@@ -150,13 +155,12 @@ test('live pins never reach the disk, and leave a list that cannot be refreshed'
   openPhone,
   skipTime,
 }) => {
-  const [live, fixed] = await named(server, 'Liv', 'Fiona');
+  const [live, fixed] = await ridersNamed(server, 'Liv', 'Fiona');
   await Promise.all([goLive(live, SLOPE), fixed.patch('/me', FIXED)]);
   const { page, signal } = await openPhone({ path: '/nearby' });
   await expect(rowOf(page, 'Liv')).toBeVisible();
-  const disk = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(disk).toContain(fixed.id);
-  expect(await disk()).not.toContain(live.id);
+  await expectOnDisk(page, fixed.id);
+  expect(await onDisk(page)).not.toContain(live.id);
 
   await signal.cut();
   await skipTime(3 * MINUTE);
@@ -170,7 +174,7 @@ test('with location denied, live ends and the map centres on the home resort', a
   server,
   openPhone,
 }) => {
-  const [ana, viewer] = await named(server, 'Ana', 'Ben');
+  const [ana, viewer] = await ridersNamed(server, 'Ana', 'Ben');
   await goLive(ana, SLOPE);
   // Granting one permission denies all others.
   const { page } = await openPhone({ rider: ana, path: '/nearby', permissions: ['notifications'] });

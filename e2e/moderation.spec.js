@@ -1,5 +1,13 @@
-import { bubble, button, ridersNamed, shown } from './support/chat.js';
-import { connectRiders, expect, expectAccessible, test } from './support/fixtures.js';
+import { bubble } from './support/chat.js';
+import {
+  connectRiders,
+  expect,
+  expectAccessible,
+  expectAccessibleInBothSchemes,
+  ridersNamed,
+  test,
+} from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 const MARKUP = ['<b>hi</b>', '<img src=x>', '=1+1', '{"$ne":null}', '(a+)+$'];
 
@@ -91,14 +99,11 @@ test("riders' text stays text in the queue, which is accessible in light and dar
   for (const text of [...MARKUP, '<i>me</i>', '<u>why</u>']) await expect(card).toContainText(text);
   await expect(card.locator('b, i, u, img[src=x]')).toHaveCount(0);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
+  await expectAccessibleInBothSchemes(page);
 
   await button(card, 'Suspend user').click();
   await expect(page.getByRole('dialog')).toHaveAccessibleName(/^Suspend <b>hi<\/b>/);
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
   await page.keyboard.press('Escape');
   await button(page, 'Sign out').click();
   await expect(card).toHaveCount(0);

@@ -1,5 +1,5 @@
 import { expect, markDays, test } from './support/fixtures.js';
-import { press } from './support/signUp.js';
+import { press } from './support/locators.js';
 
 test('a list keeps its place while a rider is looked at', async ({ server, openPhone }) => {
   const riders = await server.newRiders(20);

@@ -1,13 +1,11 @@
-import { anaAndBen, bubble, button, expectStored, shown, tab, write } from './support/chat.js';
+import { anaAndBen, bubble, storedTexts, write } from './support/chat.js';
+import { expectOnDisk, onDisk } from './support/disk.js';
 import { expect, test } from './support/fixtures.js';
-import { setScene } from './support/scene.js';
+import { button, shown, tab } from './support/locators.js';
+import { LISTS, setScene } from './support/scene.js';
 import { signIn } from './support/signUp.js';
 
 const banner = (page) => shown(page, /^Offline\. /);
-const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
-
-const textsIn = async (rider, chatId) =>
-  (await rider.get(`/chats/${chatId}/messages`)).items.map(({ text }) => text);
 
 /** Ana writes to Ben with no signal. */
 async function queueMessage(server, openPhone) {
@@ -26,15 +24,16 @@ test('every list opens from the cache after an offline restart, with the banner'
   openPhone,
 }) => {
   test.slow();
-  const { ana, lists } = await setScene(server);
+  const { ana, paths } = await setScene(server);
+  const lists = Object.entries(LISTS).map(([screen, words]) => [paths[screen], words]);
   const { page, signal, visit } = await openPhone({ rider: ana, path: '/settings' });
 
-  for (const [path, words] of Object.entries(lists)) {
+  for (const [path, words] of lists) {
     await visit(path);
     await expect(shown(page, words).first(), path).toBeVisible();
   }
   await signal.cut();
-  for (const [path, words] of Object.entries(lists)) {
+  for (const [path, words] of lists) {
     await visit(path);
     await expect(banner(page), path).toBeVisible();
     await expect(shown(page, words).first(), path).toBeVisible();
@@ -48,7 +47,7 @@ test('a 503 at launch leaves the rider signed in on cached screens, until the se
   const { ana, say } = await anaAndBen(server);
   await say('First lift?');
   const { page, signal } = await openPhone({ rider: ana, path: '/chats' });
-  await expectStored(page, 'First lift?');
+  await expectOnDisk(page, 'First lift?');
 
   await signal.answerUnavailable();
   await say('Or the second?');
@@ -80,7 +79,7 @@ test("after a sign-out, nothing of the first rider's is shown or sent for the ne
   await visit('/settings');
   await button(page, /^Sign out/).click();
   await button(page.getByRole('dialog'), /Sign out/).click();
-  await expect.poll(() => stored(page)).not.toMatch(/Ana|Ben|First lift/);
+  await expect.poll(() => onDisk(page)).not.toMatch(/Ana|Ben|First lift/);
 
   // Ben is in the same chat, so the server would take the message from him.
   await signal.restore();
@@ -88,7 +87,7 @@ test("after a sign-out, nothing of the first rider's is shown or sent for the ne
   await tab(page, 'Chats').click();
   await button(page, /^Ana, /).click();
   await write(page, 'Anyone there?');
-  await expect.poll(() => textsIn(ben, chatId)).toEqual(['First lift?', 'Anyone there?']);
+  await expect.poll(() => storedTexts(ben, chatId)).toEqual(['First lift?', 'Anyone there?']);
   await expect(bubble(page, 'Only for Ben')).toHaveCount(0);
 });
 
@@ -101,10 +100,10 @@ test('after a 401 the cache goes, and the outbox waits for the same account', as
   await ana.post('/auth/sign-out');
   await signal.restore();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
-  expect(await stored(page)).not.toContain('First lift?');
+  expect(await onDisk(page)).not.toContain('First lift?');
 
   await signIn(page, ana.email);
-  await expect.poll(() => textsIn(ben, chatId)).toEqual(['First lift?', 'Only for Ben']);
+  await expect.poll(() => storedTexts(ben, chatId)).toEqual(['First lift?', 'Only for Ben']);
 });
 
 test("the server's record of the time zone follows the phone", async ({ openPhone }) => {

@@ -1,6 +1,7 @@
 import { PICTURE } from '../server/tests/support/riders.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
-import { addPhotos, onboard, pick, press, signIn } from './support/signUp.js';
+import { press } from './support/locators.js';
+import { addPhotos, onboard, pick, signIn } from './support/signUp.js';
 
 test('check 1: a 17-year-old is refused, and no account is made', async ({ server, openPhone }) => {
   const { page } = await openPhone({ rider: null });

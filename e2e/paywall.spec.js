@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '../rules/index.js';
-import { button, shown } from './support/chat.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 const TRIP = { resortId: 'verbier', startDate: '2027-03-01', endDate: '2027-03-05' };
 

@@ -1,6 +1,8 @@
 import { DAY, MINUTE } from '../rules/index.js';
-import { button, expectStored, messageBox, ridersNamed, shown, tab } from './support/chat.js';
-import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import { messageBox } from './support/chat.js';
+import { expectOnDisk } from './support/disk.js';
+import { expect, expectAccessible, markDays, ridersNamed, test } from './support/fixtures.js';
+import { button, shown, tab } from './support/locators.js';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
@@ -163,14 +165,14 @@ for (const [when, trouble] of [
     const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
     await markDays(ben, { 0: 'all' });
     const { page, signal, visit } = await openPhone({ rider: ana });
-    await expectStored(page, ben.id);
+    await expectOnDisk(page, ben.id);
 
     if (trouble === 'cut') await signal.cut();
     await button(page, 'Request to ride with Ben').click();
     await expect(button(page, 'Send request')).toBeVisible();
     await signal[trouble]();
     await button(page, 'Send request').click();
-    await expectStored(page, 'toId');
+    await expectOnDisk(page, 'toId');
     await expect.poll(() => server.db.Request.countDocuments()).toBe(trouble === 'cut' ? 0 : 1);
 
     await signal.cut();

@@ -1,6 +1,8 @@
 import { DAY } from '../rules/index.js';
-import { anaAndBen, button, expectStored, shown } from './support/chat.js';
+import { anaAndBen } from './support/chat.js';
+import { expectOnDisk } from './support/disk.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 const TOMORROW_MORNING = { resortId: 'zermatt', date: '2027-02-11', slot: 'am' };
 
@@ -36,7 +38,7 @@ test('one rider changes the plan, the other confirms it, and it can be read and 
     await expect(pinned(page)).toContainText(/9:15.*Sunnegga base.*Confirmed/);
   }
 
-  await expectStored(bens, 'Sunnegga base');
+  await expectOnDisk(bens, 'Sunnegga base');
   await signal.cut();
   await bens.reload();
   await expect(pinned(bens)).toContainText('Sunnegga base');

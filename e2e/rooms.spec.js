@@ -1,5 +1,7 @@
-import { bubble, button, expectStored, ridersNamed, shown, write } from './support/chat.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { bubble, write } from './support/chat.js';
+import { expectOnDisk } from './support/disk.js';
+import { expect, expectAccessible, ridersNamed, test } from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 /** Joins Zermatt's room, and returns the way to write there. */
 async function inRoom(rider) {
@@ -80,7 +82,7 @@ test('a reported message that is hidden while the phone is offline is gone on th
   await page.getByRole('radio', { name: 'Harassment' }).click();
   await button(page, 'Send report').click();
   await expect(shown(page, 'Report sent')).toBeVisible();
-  await expectStored(page, 'Nice day');
+  await expectOnDisk(page, 'Nice day');
 
   await signal.cut();
   await visit('/chats');

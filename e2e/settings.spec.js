@@ -1,7 +1,7 @@
-import { anaAndBen, bubble, button, ridersNamed, shown, write } from './support/chat.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
-
-const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+import { anaAndBen, bubble, write } from './support/chat.js';
+import { expectOnDisk, onDisk } from './support/disk.js';
+import { expect, expectAccessible, ridersNamed, test } from './support/fixtures.js';
+import { button, shown } from './support/locators.js';
 
 test('deleting an account says what happens, and leaves messages from "Deleted user"', async ({
   server,
@@ -24,7 +24,7 @@ test('deleting an account says what happens, and leaves messages from "Deleted u
 
   await expect(page).toHaveURL(/sign-in/);
   await expect(shown(page, 'Your account is deleted')).toBeVisible();
-  await expect.poll(() => stored(page)).not.toContain(ben.email);
+  await expect.poll(() => onDisk(page)).not.toContain(ben.email);
   await expect(partner.page.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
   await expect(bubble(partner.page, 'See you at the lift')).toBeVisible();
 });
@@ -35,8 +35,8 @@ test('signing out asks first when something is unsent', async ({ server, openPho
   await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
   await signal.cut();
   await write(page, 'Running late');
-  await expect.poll(() => stored(page)).toMatch(/queuedAt/);
-  await expect.poll(() => stored(page)).toContain(ana.email);
+  await expect.poll(() => onDisk(page)).toMatch(/queuedAt/);
+  await expectOnDisk(page, ana.email);
   await visit('/settings');
 
   await button(page, 'Sign out').click();
@@ -44,7 +44,7 @@ test('signing out asks first when something is unsent', async ({ server, openPho
   await button(page, 'Sign out').click();
   await button(page, 'Sign out anyway').click();
   await expect(page).toHaveURL(/sign-in/);
-  await expect.poll(() => stored(page)).not.toContain('Running late');
+  await expect.poll(() => onDisk(page)).not.toContain('Running late');
 });
 
 test('a choice of who can ask is saved, and goes back when it cannot be', async ({ openPhone }) => {

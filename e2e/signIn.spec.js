@@ -1,6 +1,7 @@
 import { LIFETIMES } from '../rules/index.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { askForCode, codeInput, press, signIn } from './support/signUp.js';
+import { press } from './support/locators.js';
+import { askForCode, codeInput, signIn } from './support/signUp.js';
 
 const EMAIL = 'rider@example.com';
 

@@ -1,9 +1,8 @@
 import { DAY } from '../rules/index.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import { button } from './support/locators.js';
 
 const MARCH = { resortId: 'verbier', startDate: '2027-03-01', endDate: '2027-03-07' };
-
-const button = (page, name) => page.getByRole('button', { name });
 
 async function addTrip(page, resort, firstDay, lastDay) {
   await button(page, 'Add a trip').click();

@@ -1,11 +1,5 @@
-import { connectRiders, expect } from './fixtures.js';
-
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: typeof name === 'string' });
-
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
-export const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
+import { connectRiders, ridersNamed } from './fixtures.js';
+import { button } from './locators.js';
 
 export const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text });
 
@@ -16,9 +10,6 @@ export async function write(page, text) {
   await button(page, 'Send').click();
 }
 
-export const ridersNamed = (server, ...names) =>
-  Promise.all(names.map((displayName) => server.newRider({ displayName })));
-
 /** Ana has accepted Ben's request. `say` writes to her as Ben. */
 export async function anaAndBen(server, request) {
   const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
@@ -27,9 +18,9 @@ export async function anaAndBen(server, request) {
   return { ana, ben, chatId, path: `/chats/${chatId}`, say: (text) => socket.say(chatId, text) };
 }
 
-/** Waits until the phone has stored these words, so that they are there after a restart. */
-export const expectStored = (page, words) =>
-  expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain(words);
+/** What the server holds of a chat. */
+export const storedTexts = async (rider, chatId) =>
+  (await rider.get(`/chats/${chatId}/messages`)).items.map(({ text }) => text);
 
 /** The messages in view, from the top. The list recycles its rows, so the DOM's order is no guide. */
 export const messagesInView = (page) =>

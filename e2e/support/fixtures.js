@@ -47,13 +47,30 @@ export const test = base.extend({
     }),
 });
 
+export const ridersNamed = (server, ...names) =>
+  Promise.all(names.map((displayName) => server.newRider({ displayName })));
+
+const EVERY_RULE = { rules: { 'label-content-name-mismatch': { enabled: true } } };
+const COLOUR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };
+
 /** Fails with axe's findings. It looks again for a while, since a fade can lower contrast. */
-export async function expectAccessible(page) {
+export async function expectAccessible(page, options = EVERY_RULE) {
   async function findings() {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // There are no frames to gather from, so axe can do without opening a page of its own.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options(options)
+      .analyze();
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
     );
   }
   await expect.poll(findings).toEqual([]);
+}
+
+export async function expectAccessibleInBothSchemes(page) {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page, COLOUR_RULES);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expectAccessible(page);
 }

@@ -53,3 +53,14 @@ export const smallTargets = (page) =>
         .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
         .map((control) => control.ariaLabel ?? control.textContent),
     );
+
+/** Words drawn smaller than this. The tab bar keeps its size, as the system's own does. */
+export const wordsUnder = (page, pixels) =>
+  page.locator('[dir=auto]:visible:not([role=navigation] *, nav *)').evaluateAll(
+    (texts, least) =>
+      texts
+        .filter((text) => /[\p{L}\p{N}]/u.test(text.textContent))
+        .filter((text) => parseFloat(getComputedStyle(text).fontSize) < least)
+        .map((text) => text.textContent),
+    pixels,
+  );

@@ -1,69 +1,94 @@
-import { eventDraft } from '../../server/tests/support/nearby.js';
+import { eventDraft, goLive } from '../../server/tests/support/nearby.js';
 import { connectRiders, markDays } from '../../server/tests/support/riders.js';
 
-const NAMES = ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli', 'Finn'];
+const STRANGER = 'Maximiliane Oberhauser-Lindt';
 
-/**
- * Gives Ana something on every screen. `lists` and `others` pair each path with words that show
- * only once that screen has what it needs.
- */
+// Each screen is paired with words that it shows only once it has what it needs.
+export const LISTS = {
+  '/': STRANGER,
+  '/calendar': 'Weekends',
+  '/requests': 'Cleo, ',
+  '/requests?box=outgoing': 'Dev, ',
+  '/chats': 'Early start',
+  '/chats/[id]': 'Early start',
+  '/rooms': 'Zermatt',
+  '/nearby': STRANGER,
+  '/nearby?view=events': 'Dawn patrol',
+  '/events/[id]': STRANGER,
+  '/trips': 'Zermatt',
+  '/trips/[id]': STRANGER,
+  '/settings/blocked': 'Finn',
+  '/settings/contacts': 'Cleo',
+};
+
+/** Every screen behind sign-in. The app's tests hold this to its folder of routes. */
+export const SCREENS = {
+  ...LISTS,
+  '/riders/[id]': 'Rides at Zermatt',
+  '/riders/[id]/request': 'Propose a ride',
+  '/chats/[id]/plan': 'With Ben',
+  '/events/[id]/edit': 'Meeting point',
+  '/events/new': 'Host an event',
+  '/trips/[id]/edit': 'Zermatt',
+  '/trips/new': 'New trip',
+  '/report': 'What is wrong?',
+  '/paywall': 'a year',
+  '/settings': 'Contact us',
+  '/settings/alerts': 'Alert filters',
+  '/settings/credits': 'GeoNames',
+  '/settings/delete': 'What stays',
+  '/settings/profile': 'Your birth date',
+  '/settings/safety': 'Safety tips',
+  '/settings/subscription': 'Your plan',
+  '/settings/who-can-ask': 'Everyone',
+  '/nowhere': 'There is no such page',
+};
+
+/** Gives Ana, a free rider, something on every screen. `paths` holds where each of them is. */
 export async function setScene(server) {
-  const [ana, ben, cleo, dev, eli, finn] = await Promise.all(
-    NAMES.map((displayName) => server.newRider({ displayName, pro: displayName === 'Ana' })),
+  const [ana, ben, cleo, dev, finn, stranger] = await Promise.all(
+    ['Ana', 'Ben', 'Cleo', 'Dev', 'Finn', STRANGER].map((displayName) =>
+      server.newRider({
+        displayName,
+        gender: 'woman',
+        sport: 'both',
+        passIds: ['ikon'],
+        interests: ['backcountry', 'photography'],
+        pro: displayName !== 'Ana',
+      }),
+    ),
   );
-  const [dates] = await Promise.all(
-    [ana, ben, eli].map((one) => markDays(one, { 0: 'all', 1: 'am' })),
-  );
-
-  const ride = { resortId: 'zermatt', date: dates[1], slot: 'am' };
-  const chatId = await connectRiders(ben, ana, { ride });
-  await (await ben.connect()).say(chatId, 'See you at the lift');
-  await cleo.post('/requests', { toId: ana.id });
-  await ana.post('/requests', { toId: dev.id });
-  await ana.put(`/blocks/${finn.id}`);
-  await eli.patch('/me', { visibility: 'fixed', fixedPlaceId: 'zermatt' });
-  const event = await ana.post('/events', eventDraft(server, { title: 'Dawn patrol' }));
-  const trip = await ana.post('/trips', {
-    resortId: 'verbier',
-    startDate: dates[5],
-    endDate: dates[7],
+  const [dates] = await Promise.all([
+    markDays(ana, { 0: 'am', 1: 'all', 3: 'pm' }),
+    markDays(stranger, { 0: 'all', 1: 'pm', 4: 'am' }),
+  ]);
+  const ride = { resortId: 'zermatt', date: dates[1], slot: 'pm' };
+  const stay = { resortId: 'zermatt', startDate: dates[8], endDate: dates[10] };
+  const hosted = eventDraft(server, {
+    title: 'First lifts, then coffee at the top',
+    womenOnly: true,
   });
 
-  const lists = {
-    '/': 'Eli, ',
-    '/calendar': 'Weekends',
-    '/requests': 'Cleo, ',
-    '/requests?box=outgoing': 'Dev, ',
-    '/chats': 'See you at the lift',
-    [`/chats/${chatId}`]: 'See you at the lift',
-    '/rooms': 'Zermatt',
-    '/nearby': 'Eli, ',
-    '/nearby?view=events': 'Dawn patrol',
-    '/trips': 'Verbier',
-    '/settings/blocked': 'Finn',
-    '/settings/contacts': 'Cleo',
+  const [chatId, trip, event] = await Promise.all([
+    connectRiders(ben, ana, { ride }),
+    ana.post('/trips', stay),
+    ana.post('/events', hosted),
+    ben.post('/events', eventDraft(server, { title: 'Dawn patrol' })),
+    stranger.post('/trips', stay),
+    stranger.patch('/me', { visibility: 'fixed', fixedPlaceId: 'zermatt' }),
+    goLive(ben, { lat: 46.02, lng: 7.75 }),
+    cleo.post('/requests', { toId: ana.id, ride, note: 'Shall we try the glacier?' }),
+    ana.post('/requests', { toId: dev.id }),
+    ana.put(`/blocks/${finn.id}`),
+  ]);
+  await stranger.post(`/events/${event.id}/join`);
+  await (await ben.connect()).say(chatId, 'Early start, or a slow one?');
+
+  const ids = { riders: stranger.id, chats: chatId, trips: trip.id, events: event.id };
+  const pathOf = (screen) => screen.replace('[id]', ids[screen.split('/')[1]]);
+  const paths = {
+    ...Object.fromEntries(Object.keys(SCREENS).map((screen) => [screen, pathOf(screen)])),
+    '/report': `/report?targetType=user&targetId=${ben.id}&riderId=${ben.id}&name=Ben`,
   };
-  const others = {
-    [`/riders/${eli.id}`]: 'Rides at Zermatt',
-    [`/riders/${eli.id}/request`]: 'Chat opens if Eli accepts',
-    [`/chats/${chatId}/plan`]: 'With Ben',
-    [`/events/${event.id}`]: 'Dawn patrol',
-    [`/events/${event.id}/edit`]: 'Meeting point',
-    '/events/new': 'Host an event',
-    [`/trips/${trip.id}`]: 'Verbier',
-    [`/trips/${trip.id}/edit`]: 'Verbier',
-    '/trips/new': 'New trip',
-    [`/report?targetType=user&targetId=${ben.id}&riderId=${ben.id}`]: 'Report',
-    '/paywall': 'Ski Buddy Pro',
-    '/settings': ana.email,
-    '/settings/alerts': 'Alert filters',
-    '/settings/credits': 'GeoNames',
-    '/settings/delete': 'Delete account',
-    '/settings/profile': 'Edit profile',
-    '/settings/safety': 'Safety tips',
-    '/settings/subscription': 'Subscription',
-    '/settings/who-can-ask': 'Everyone',
-    '/nowhere': 'There is no such page',
-  };
-  return { ana, eli, lists, others };
+  return { ana, stranger, paths };
 }

@@ -1,8 +1,8 @@
 import { startTestServer } from '../../server/tests/support/testServer.js';
-import { setScene } from './scene.js';
+import { SCREENS, setScene } from './scene.js';
 
 // The real server in a process of its own, for the app's jest tests, which cannot import it.
 
 const server = await startTestServer();
 process.on('disconnect', () => server.stop().then(() => process.exit()));
-process.send({ url: server.url, ...(await setScene(server)) });
+process.send({ url: server.url, screens: SCREENS, ...(await setScene(server)) });

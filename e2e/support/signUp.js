@@ -1,8 +1,7 @@
 import { PICTURE } from '../../server/tests/support/riders.js';
+import { press } from './locators.js';
 
 // The steps of a new rider, through the app's own screens.
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 export const codeInput = (page) => page.getByLabel('6-digit code');
 

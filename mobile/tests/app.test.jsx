@@ -57,26 +57,24 @@ test('a new address leads to onboarding', async () => {
 });
 
 test('every screen renders with its data', async () => {
-  const tour = Object.entries({ ...scene.lists, ...scene.others });
   await launchAndSignIn(scene.ana.email);
   await see('Find riders');
 
-  for (const [href, words] of tour) {
-    act(() => router.push(href));
+  for (const [route, words] of Object.entries(scene.screens)) {
+    act(() => router.push(scene.paths[route]));
     await see(words);
     if (router.canDismiss()) act(() => router.dismissAll());
   }
 
-  const toured = tour.map(([href]) => href.replace(/\?.*/, '').replace(/[\da-f]{24}/, '[id]'));
   const riderScreens = routes
     .keys()
     .filter((file) => file.startsWith('./(rider)') && !file.endsWith('_layout.jsx'))
     .map((file) => file.replace(/^\.|\/\(\w+\)|(\/index)?\.jsx$/g, '') || '/');
-  expect(toured).toEqual(expect.arrayContaining(riderScreens));
+  expect(Object.keys(scene.screens)).toEqual(expect.arrayContaining(riderScreens));
 });
 
 test('a rider marks a day, finds someone, asks, is accepted and chats', async () => {
-  const { ana, eli } = scene;
+  const { ana, stranger } = scene;
   await launchAndSignIn(ana.email);
 
   await press(/^Calendar/, 'tab');
@@ -87,18 +85,18 @@ test('a rider marks a day, finds someone, asks, is accepted and chats', async ()
   });
 
   await press(/^Find/, 'tab');
-  await press('Request to ride with Eli');
+  await press(`Request to ride with ${stranger.displayName}`);
   await press('Send request');
   const requestId = await waitFor(
-    async () => (await callAs(eli, 'GET', '/requests?box=incoming')).items[0].id,
+    async () => (await callAs(stranger, 'GET', '/requests?box=incoming')).items[0].id,
   );
-  const { chatId } = await callAs(eli, 'POST', `/requests/${requestId}/accept`);
+  const { chatId } = await callAs(stranger, 'POST', `/requests/${requestId}/accept`);
 
-  await press(/^Open chat.*Eli/);
+  await press(`Open chat with ${stranger.displayName}`);
   await type('Message', 'Sunnegga at nine?');
   await press('Send');
   await waitFor(async () => {
-    const { items } = await callAs(eli, 'GET', `/chats/${chatId}/messages`);
+    const { items } = await callAs(stranger, 'GET', `/chats/${chatId}/messages`);
     expect(items).toMatchObject([{ text: 'Sunnegga at nine?' }]);
   });
 });

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { createStyles } from '../theme';
 import { Words } from './Words';
 
-/** A count of new things. Hidden from screen readers: its control's label must say it. */
-export function CountDot({ count, style }) {
+/** A count of things that are `what`, such as unread. Its control's name gains "2 unread". */
+export function CountDot({ count, what = 'new', maxScale, style }) {
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View aria-hidden style={[styles.dot, style]}>
-      <Words variant="caption" color="onAction" maxScale={1.15} numberOfLines={1}>
+    <View role="img" aria-label={`${count} ${what}`} style={[styles.dot, style]}>
+      <Words variant="caption" color="onAction" maxScale={maxScale} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </Words>
     </View>

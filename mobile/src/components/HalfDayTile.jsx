@@ -43,7 +43,7 @@ function Part({ slot, fill, size, icon, word }) {
     <View style={[styles.part, shape]}>
       {iconSize && <Icon name={icon} size={iconSize} color={fill.ink} />}
       {worded && word && (
-        <Words variant="caption" color={fill.ink} maxScale={1} numberOfLines={1}>
+        <Words variant="caption" color={fill.ink} numberOfLines={1}>
           {word}
         </Words>
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { QueryState } from './States';
 import { useRefresh } from './useRefresh';
 
@@ -33,6 +34,7 @@ export function PagedList({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={cell}>

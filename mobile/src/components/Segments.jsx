@@ -28,7 +28,7 @@ export function Segments({ label, options, value, onChange, variant = 'panel' })
             key={option.value}
             role="tab"
             aria-selected={selected}
-            aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
+
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && raised]}
           >

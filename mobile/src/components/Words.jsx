@@ -1,9 +1,9 @@
 import { Text } from 'react-native';
 
-import { lettering, useTheme } from '../theme';
+import { lettering, useNarrow, useTheme } from '../theme';
 
-// Titles are large already; doubled, a single word would not fit a phone's width.
-const MAX_SCALES = { title: 1.3, heading: 1.6 };
+// Phones go past 300%, where a single word of a title would not fit their width.
+const MAX_SCALES = { title: 2, narrowTitle: 2, heading: 2 };
 
 /** All text. `color` names a theme colour, and `level` makes it a heading. */
 export function Words({
@@ -31,3 +31,8 @@ export function Words({
     />
   );
 }
+
+/** It starts smaller on a narrow phone, so that its words still fit when they are doubled. */
+export const Title = (props) => (
+  <Words variant={useNarrow() ? 'narrowTitle' : 'title'} level={1} {...props} />
+);

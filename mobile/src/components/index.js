@@ -45,4 +45,4 @@ export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, QueryState } from './States';
 export { SwitchRow } from './SwitchRow';
 export { Tappable } from './Tappable';
-export { Words } from './Words';
+export { Title, Words } from './Words';

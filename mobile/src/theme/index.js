@@ -5,7 +5,7 @@ import palette from './palette.json';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export const corners = { sm: 10, md: 14, lg: 18, xl: 24, dialog: 28, band: 34, pill: 999 };
-export const sizes = { target: 44, control: 54, tabBar: 76, dialog: 420, column: 480 };
+export const sizes = { target: 44, control: 54, banner: 20, tabBar: 76, dialog: 420, column: 480 };
 
 const REGULAR = 'Inter_400Regular';
 const SEMIBOLD = 'Inter_600SemiBold';
@@ -14,6 +14,7 @@ const BOLD = 'Inter_700Bold';
 // Face, size, line height, and the rest.
 const TEXT_STYLES = {
   title: [BOLD, 30, 36, { letterSpacing: -0.5 }],
+  narrowTitle: [BOLD, 24, 30, { letterSpacing: -0.5 }],
   heading: [BOLD, 20, 26, { letterSpacing: -0.2 }],
   subheading: [BOLD, 16, 22],
   body: [REGULAR, 15, 23],
@@ -60,8 +61,9 @@ function themeFor(scheme) {
 
 const THEMES = { light: themeFor('light'), dark: themeFor('dark') };
 
-/** 24, or 16 where the screen is narrow. */
-export const useGutter = () => (useWindowDimensions().width < 375 ? space.lg : space.xxl);
+export const useNarrow = () => useWindowDimensions().width < 375;
+
+export const useGutter = () => (useNarrow() ? space.lg : space.xxl);
 
 export const useTheme = () => THEMES[useColorScheme()] ?? THEMES.light;
 

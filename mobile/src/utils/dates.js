@@ -25,6 +25,7 @@ export const dayAndMonth = dayFormatter({ day: 'numeric', month: 'short' });
 export const dayWithYear = dayFormatter({ day: 'numeric', month: 'long', year: 'numeric' });
 export const longWeekday = dayFormatter({ weekday: 'long' });
 export const shortWeekday = dayFormatter({ weekday: 'short' });
+export const longMonth = dayFormatter({ month: 'long' });
 export const shortMonth = dayFormatter({ month: 'short' });
 export const dayNumber = (day) => String(noonOf(day).getDate());
 

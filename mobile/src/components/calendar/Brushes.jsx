@@ -36,7 +36,7 @@ export function Brushes({ editor }) {
           style={[styles.option, brush === chosen && styles.chosen]}
         >
           {icon ? <Icon name={icon} size={24} /> : <HalfDayTile slot={brush.slot} size="small" />}
-          <Words variant="caption" color={brush === chosen ? 'ink' : 'inkSoft'} maxScale={1}>
+          <Words variant="caption" color={brush === chosen ? 'ink' : 'inkSoft'}>
             {label}
           </Words>
         </Tappable>
@@ -48,6 +48,7 @@ export function Brushes({ editor }) {
 const useStyles = createStyles(({ colors, corners, space }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xs,
     borderRadius: corners.lg,
     backgroundColor: colors.well,

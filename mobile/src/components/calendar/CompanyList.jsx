@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Avatar, Card, Column, Icon, Row, Tappable, Words } from '..';
 import { createStyles, useLargeText } from '../../theme';
-import { dayAndMonth, longDay, relativeDay, shortWeekday } from '../../utils/dates';
-import { ridersFree, slotWords, spoken } from './dayWords';
+import { dayAndMonth, relativeDay, shortWeekday } from '../../utils/dates';
+import { ridersFree, slotWords } from './dayWords';
 import { partnersOn, someOf } from './describeDays';
 
 const FACES = 3;
@@ -16,7 +16,7 @@ function HalfDayBar({ half, riders, most }) {
         <Words variant="small" color="inkSoft">
           {half.toUpperCase()}
         </Words>
-        <Row style={styles.count}>
+        <Row role="img" aria-label={ridersFree(riders)} style={styles.count}>
           <Icon name="account" size={14} color="inkSoft" />
           <Words variant="label" color={riders > 0 ? 'ink' : 'inkSoft'}>
             {riders}
@@ -33,13 +33,13 @@ function HalfDayBar({ half, riders, most }) {
 function CompanyDay({ counts, partners, most, today, onPress }) {
   const styles = useStyles();
   const largeText = useLargeText();
-  const { date, riders, am, pm } = counts;
+  const { date, am, pm } = counts;
   const who = someOf(partners.map(({ displayName, slot }) => `${displayName}: ${slotWords(slot)}`));
-  const halves = `${am} in the morning, ${pm} in the afternoon`;
+
   return (
     <Tappable
       role="link"
-      aria-label={spoken(`Find riders on ${longDay(date)}`, ridersFree(riders), halves, who)}
+
       onPress={onPress}
       style={[styles.day, date !== today && styles.ruled]}
     >

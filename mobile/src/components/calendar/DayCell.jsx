@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { HalfDayTile, Icon, Tappable, Words } from '..';
+import { HalfDayTile, Icon, Words } from '..';
 import { useMark } from '../../hooks/useCalendar';
 import { useStrokeOn } from '../../hooks/useMarkEditor';
 import { createStyles } from '../../theme';
 import { longDay } from '../../utils/dates';
+import { DayButton } from './DayButton';
 import { DayNumber } from './DayNumber';
 import { dayDetails, SLOT_CHOICES, slotWords, spoken } from './dayWords';
 
@@ -33,6 +34,7 @@ export const DayCell = memo(function DayCell({ editor, ...day }) {
   const painted = useStrokeOn(editor, date);
   const slot = painted === undefined ? mark.slot : painted;
   const cornerIcon = cornerIconFor(slot, mark.waiting, day);
+  const countInk = partnerNames ? 'goodInk' : 'inkSoft';
 
   function handleKeyDown({ key, ctrlKey, metaKey }) {
     if (key in SLOTS_BY_KEY && !ctrlKey && !metaKey) editor.set(date, SLOTS_BY_KEY[key]);
@@ -43,8 +45,8 @@ export const DayCell = memo(function DayCell({ editor, ...day }) {
   }
 
   return (
-    <Tappable
-      aria-label={spoken(
+    <DayButton
+      label={spoken(
         longDay(date),
         slotWords(slot),
         ...dayDetails(day),
@@ -66,21 +68,13 @@ export const DayCell = memo(function DayCell({ editor, ...day }) {
           </View>
         )}
       </View>
-      <View style={styles.count}>
-        {riders > 0 && (
-          <>
-            <Icon
-              name={partnerNames ? 'account-heart' : 'account'}
-              size={13}
-              color={partnerNames ? 'goodInk' : 'inkSoft'}
-            />
-            <Words variant="caption" color={partnerNames ? 'goodInk' : 'inkSoft'} maxScale={1}>
-              {riders > 999 ? '999+' : riders}
-            </Words>
-          </>
-        )}
+      <View style={[styles.count, !riders && styles.unseen]}>
+        <Icon name={partnerNames ? 'account-heart' : 'account'} size={13} color={countInk} />
+        <Words variant="caption" color={countInk}>
+          {riders > 999 ? '999+' : (riders ?? 0)}
+        </Words>
       </View>
-    </Tappable>
+    </DayButton>
   );
 });
 
@@ -98,5 +92,7 @@ const useStyles = createStyles(({ colors, corners }) => ({
     backgroundColor: colors.panel,
   },
   waiting: { borderColor: colors.cautionInk, backgroundColor: colors.cautionWash },
-  count: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', height: 16 },
+  count: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // An empty count keeps its room, so that no row moves when the counts arrive.
+  unseen: { opacity: 0 },
 }));

@@ -9,7 +9,7 @@ export function DayNumber({ date, isToday }) {
   const styles = useStyles();
   return (
     <View style={[styles.pill, isToday && styles.today]}>
-      <Words variant="label" color={isToday ? 'panel' : 'ink'} centred maxScale={1.2}>
+      <Words variant="label" color={isToday ? 'panel' : 'ink'} centred>
         {dayNumber(date)}
       </Words>
     </View>

@@ -19,6 +19,7 @@ export function ResortChip({ resort, choices, variant = 'band', locked, onLocked
         endIcon="chevron-down"
         label={resort.name}
         aria-label={`${resort.name}, change resort${locked ? ', part of Pro' : ''}`}
+        aria-haspopup={locked ? undefined : 'dialog'}
         locked={locked}
         onPress={locked ? onLocked : () => setOpen(true)}
       />

@@ -2,9 +2,10 @@ import { nextSlot, profileChangeSchema, weekdayOf } from '@ski-buddy/rules';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ChipGroup, Field, HalfDayTile, Sheet, Tappable, useSchemaForm, Words } from '..';
+import { Button, ChipGroup, Field, HalfDayTile, Sheet, useSchemaForm, Words } from '..';
 import { space } from '../../theme';
 import { longWeekday, shortWeekday } from '../../utils/dates';
+import { DayButton } from './DayButton';
 import { SLOT_CHOICES, slotWords, spoken } from './dayWords';
 import { useWeekFits } from './WeekGrid';
 
@@ -12,16 +13,18 @@ const SCHEMA = profileChangeSchema.pick({ usualWeek: true });
 
 function WeekdayTile({ date, slot, onChange }) {
   return (
-    <Tappable
-      aria-label={spoken(longWeekday(date), slotWords(slot))}
-      onPress={() => onChange(nextSlot(slot))}
-      style={styles.tile}
-    >
-      <Words variant="caption" centred maxScale={1}>
-        {shortWeekday(date)}
-      </Words>
-      <HalfDayTile size="large" slot={slot} />
-    </Tappable>
+    <View style={styles.weekday}>
+      <DayButton
+        label={spoken(longWeekday(date), slotWords(slot))}
+        onPress={() => onChange(nextSlot(slot))}
+        style={styles.tile}
+      >
+        <Words variant="caption" centred>
+          {shortWeekday(date)}
+        </Words>
+        <HalfDayTile size="large" slot={slot} />
+      </DayButton>
+    </View>
   );
 }
 
@@ -74,5 +77,6 @@ export function UsualWeekSheet({ week, initial, saving, onSave, onClose }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   list: { gap: space.lg },
-  tile: { flex: 1, gap: space.xs, padding: 2 },
+  weekday: { flex: 1 },
+  tile: { gap: space.xs, padding: 2 },
 });

@@ -23,7 +23,7 @@ export function WeekdayNames({ weeks }) {
   return (
     <View aria-hidden style={styles.week}>
       {weeks[1].map((date) => (
-        <Words key={date} variant="caption" color="inkSoft" centred maxScale={1} style={styles.day}>
+        <Words key={date} variant="caption" color="inkSoft" centred style={styles.day}>
           {shortWeekday(date)}
         </Words>
       ))}

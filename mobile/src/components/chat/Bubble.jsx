@@ -14,7 +14,7 @@ export function Bubble({ text, mine, pointed, status, statusIcon, statusLabel })
         {text}
       </Words>
       <Row gap="xs" style={styles.status}>
-        <Words variant="small" color={soft} maxScale={1.4}>
+        <Words variant="small" color={soft}>
           {status}
         </Words>
         {statusIcon && (

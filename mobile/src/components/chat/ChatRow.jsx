@@ -34,10 +34,9 @@ export function ChatRow({ chat, meId, today, draft, unsent, onPress }) {
   const preview = previewOf(chat, meId, draft);
   const when = lastMessage && whenOf(lastMessage, today);
   const flag = flagOf(chat, unsent);
-  const spoken = [title, when, preview, flag?.label, unread > 0 && `${unread} unread`];
 
   return (
-    <Card variant="snug" aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress}>
+    <Card variant="snug" onPress={onPress}>
       <Row gap="md">
         {!largeText && <Avatar photo={rider?.photos[0]} icon={CHAT_ICONS[type]} />}
         <Column grow style={styles.lines}>
@@ -55,7 +54,7 @@ export function ChatRow({ chat, meId, today, draft, unsent, onPress }) {
             >
               {preview}
             </Words>
-            <CountDot count={unread} />
+            <CountDot count={unread} what="unread" />
           </Row>
           {flag && (
             <Row>

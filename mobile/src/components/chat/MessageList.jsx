@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, RoundButton } from '..';
 import { sizes, space, useGutter } from '../../theme';
+import { ListCell } from '../ListCell';
 import { MessageRow, UnsentRow } from './MessageRow';
 import { useHeldPlace } from './useHeldPlace';
 
@@ -65,6 +66,7 @@ export function MessageList({
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={({ item }) => <View style={sides}>{contentOf(item)}</View>}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={ANCHOR}
         onStartReached={older.onLoad}
         onStartReachedThreshold={1}

@@ -11,7 +11,7 @@ function Status({ icon, tone, label }) {
   return (
     <Row gap="xs">
       <Icon name={icon} size={14} color={ink} />
-      <Words variant="caption" color={ink} maxScale={1.4}>
+      <Words variant="caption" color={ink}>
         {label}
       </Words>
     </Row>
@@ -23,11 +23,9 @@ function Summary({ chat, today, brief }) {
   const warning = dropoutWarning(chat);
   return (
     <>
-      <HalfDayTile slot={plan.slot} size="small" />
+      {!brief && <HalfDayTile slot={plan.slot} size="small" />}
       <Column grow>
-        <Words variant="label" maxScale={1.4}>
-          {whenIs(plan, today)}
-        </Words>
+        <Words variant="label">{whenIs(plan, today)}</Words>
         {!brief && (
           <Words variant="small" color="inkSoft" numberOfLines={1}>
             {dotted(plan.meetPoint, plan.resort.name)}
@@ -40,17 +38,17 @@ function Summary({ chat, today, brief }) {
   );
 }
 
-function Invitation({ again }) {
+function Invitation({ again, brief }) {
   return (
     <>
       <Icon name={again ? 'repeat' : 'calendar-plus'} size={22} />
       <Column grow>
-        <Words variant="label" maxScale={1.4}>
-          {again ? 'Ride again' : 'Plan a ride'}
-        </Words>
-        <Words variant="small" color="inkSoft" maxScale={1.4}>
-          {again ? 'Pick another half-day you share' : 'Agree on a day, time and spot'}
-        </Words>
+        <Words variant="label">{again ? 'Ride again' : 'Plan a ride'}</Words>
+        {!brief && (
+          <Words variant="small" color="inkSoft">
+            {again ? 'Pick another half-day you share' : 'Agree on a day, time and spot'}
+          </Words>
+        )}
       </Column>
     </>
   );
@@ -74,7 +72,7 @@ export function PinnedPlan({ chat, today, confirming, onOpen, onConfirm }) {
         {ahead ? (
           <Summary chat={chat} today={today} brief={brief} />
         ) : (
-          <Invitation again={Boolean(plan)} />
+          <Invitation again={Boolean(plan)} brief={brief} />
         )}
         {!toConfirm && <Icon name="chevron-right" size={22} color="inkSoft" />}
       </Tappable>

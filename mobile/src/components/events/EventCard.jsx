@@ -4,23 +4,24 @@ import { View } from 'react-native';
 import { createStyles, useLargeText } from '../../theme';
 import { clockTime, dayNumber, longWeekday, shortDay, shortMonth } from '../../utils/dates';
 import { dotted } from '../../utils/words';
-import { Card, Column, Row, Words } from '..';
+import { Card, Column, Tappable, Words } from '..';
 import { EventBadges } from './EventBadges';
+import { EventSafetyButton } from './EventSafetyButton';
 import { seatsOf, startOf } from './eventFacts';
 
-export function EventCard({ event, myId }) {
+export function EventCard({ event, myId, safety }) {
   const styles = useStyles();
   const largeText = useLargeText();
   const { date, time } = startOf(event);
   return (
-    <Card variant="snug" onPress={() => router.push(`/events/${event.id}`)}>
-      <Row gap="md" style={styles.top}>
+    <Card variant="snug" style={styles.card}>
+      <Tappable style={styles.summary} onPress={() => router.push(`/events/${event.id}`)}>
         {!largeText && (
           <View style={styles.leaf}>
-            <Words variant="caption" color="actionInk" maxScale={1.2}>
+            <Words variant="caption" color="actionInk">
               {shortMonth(date)}
             </Words>
-            <Words variant="heading" color="actionInk" maxScale={1.2}>
+            <Words variant="heading" color="actionInk">
               {dayNumber(date)}
             </Words>
           </View>
@@ -34,16 +35,26 @@ export function EventCard({ event, myId }) {
           </Words>
           <EventBadges event={event} myId={myId} />
         </Column>
-      </Row>
+      </Tappable>
+      <EventSafetyButton
+        variant="plain"
+        event={event}
+        myId={myId}
+        safety={safety}
+        style={styles.shield}
+      />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors, corners }) => ({
-  top: { alignItems: 'flex-start' },
+const useStyles = createStyles(({ colors, corners, space }) => ({
+  card: { flexDirection: 'row', gap: 0 },
+  summary: { flex: 1, flexDirection: 'row', gap: space.md },
+  shield: { margin: -space.sm, marginLeft: 0 },
   leaf: {
-    width: 56,
-    height: 60,
+    alignSelf: 'flex-start',
+    minWidth: 56,
+    minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corners.lg,

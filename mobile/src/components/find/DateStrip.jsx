@@ -2,9 +2,10 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Icon, Row, Tappable, Words } from '..';
+import { Icon, Row, Words } from '..';
 import { createStyles, space, useGutter, useLargeText } from '../../theme';
-import { dayNumber, longDay, shortWeekday } from '../../utils/dates';
+import { dayNumber, longMonth, shortWeekday } from '../../utils/dates';
+import { DayButton } from '../calendar/DayButton';
 import { ridersFree, spoken } from '../calendar/dayWords';
 import { countsOn } from '../calendar/describeDays';
 
@@ -13,16 +14,17 @@ const WIDTHS = { usual: 56, large: 104 };
 function DateChip({ date, isToday, riders, selected, width, onPress }) {
   const styles = useStyles();
   const [ink, softInk] = selected ? ['onAction', 'onAction'] : ['onBand', 'onBandSoft'];
+  const weekday = isToday ? 'Today' : shortWeekday(date);
   return (
-    <Tappable
+    <DayButton
       role="radio"
       aria-checked={selected}
-      aria-label={spoken(isToday && 'Today', longDay(date), ridersFree(riders))}
+      label={spoken(`${weekday} ${dayNumber(date)} ${longMonth(date)}`, ridersFree(riders))}
       onPress={onPress}
       style={[styles.chip, { minWidth: width }, selected && styles.selected]}
     >
       <Words variant="caption" color={softInk}>
-        {isToday ? 'Today' : shortWeekday(date)}
+        {weekday}
       </Words>
       <Words variant="heading" color={ink}>
         {dayNumber(date)}
@@ -34,7 +36,7 @@ function DateChip({ date, isToday, riders, selected, width, onPress }) {
         </Words>
       </Row>
       {selected && <View style={styles.pointer} />}
-    </Tappable>
+    </DayButton>
   );
 }
 

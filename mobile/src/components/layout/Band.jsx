@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyles, useGutter, useLargeText } from '../../theme';
 import { Column } from '../Column';
 import { Row } from '../Row';
-import { Words } from '../Words';
+import { Title, Words } from '../Words';
 
 const OVERLAP = 28;
 
@@ -22,13 +22,11 @@ export function Band({ overline, title, actions, overlap = true, children }) {
       <Row style={largeText && styles.stacked}>
         <Column grow={!largeText} gap="xs">
           {overline ? (
-            <Words variant="overline" color="onBandWarm" maxScale={1.5}>
+            <Words variant="overline" color="onBandWarm">
               {overline}
             </Words>
           ) : null}
-          <Words variant="title" color="onBand" level={1}>
-            {title}
-          </Words>
+          <Title color="onBand">{title}</Title>
         </Column>
         <Row style={styles.actions}>{actions}</Row>
       </Row>
@@ -37,10 +35,10 @@ export function Band({ overline, title, actions, overlap = true, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors, corners, space }) => ({
+const useStyles = createStyles(({ colors, corners, sizes, space }) => ({
   band: {
     gap: space.lg,
-    paddingTop: space.xl,
+    paddingTop: sizes.banner + space.xs,
     borderBottomLeftRadius: corners.band,
     borderBottomRightRadius: corners.band,
     backgroundColor: colors.band,

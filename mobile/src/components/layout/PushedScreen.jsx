@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space, useGutter } from '../../theme';
+import { sizes, space, useGutter, useLargeText } from '../../theme';
 import { Column } from '../Column';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
@@ -16,6 +16,23 @@ import { ScreenFrame } from './ScreenFrame';
 export function goBack(fallback = '/') {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
+}
+
+/** A `brief` one keeps to a line for each part, and leaves the height to what is under it. */
+function Heading({ title, subtitle, brief, ...column }) {
+  const lines = brief ? 1 : undefined;
+  return (
+    <Column {...column}>
+      <Words variant={brief ? 'subheading' : 'heading'} level={1} numberOfLines={lines}>
+        {title}
+      </Words>
+      {subtitle ? (
+        <Words variant="small" color="inkSoft" numberOfLines={lines}>
+          {subtitle}
+        </Words>
+      ) : null}
+    </Column>
+  );
 }
 
 /**
@@ -34,22 +51,19 @@ export function PushedScreen({
   ...body
 }) {
   const { bottom } = useSafeAreaInsets();
+  const sides = { paddingHorizontal: useGutter() };
+  const largeText = useLargeText();
   const pinned = footer ? <PinnedFooter>{footer}</PinnedFooter> : null;
+  // Large text needs the whole width and much of the height, so the heading scrolls with the body.
+  const scrollingHeading = largeText && !fill && (
+    <Heading title={title} subtitle={subtitle} style={[styles.scrolling, sides]} />
+  );
   return (
     <ScreenFrame title={title}>
-      <Row gap="md" style={[styles.header, { paddingHorizontal: useGutter() }]}>
+      <Row gap="md" spread style={[styles.header, sides]}>
         <RoundButton icon="arrow-left" label="Back" onPress={onBack} />
         {start}
-        <Column grow>
-          <Words variant="heading" level={1} maxScale={1.3}>
-            {title}
-          </Words>
-          {subtitle ? (
-            <Words variant="small" color="inkSoft" maxScale={1.3}>
-              {subtitle}
-            </Words>
-          ) : null}
-        </Column>
+        {!scrollingHeading && <Heading grow title={title} subtitle={subtitle} brief={fill} />}
         {actions}
       </Row>
       {fill ? (
@@ -63,7 +77,11 @@ export function PushedScreen({
         </KeyboardAvoidingView>
       ) : (
         <>
-          <ScreenBody bottomSpace={footer ? space.sm : bottom + space.lg} {...body} />
+          <ScreenBody
+            top={scrollingHeading}
+            bottomSpace={footer ? space.sm : bottom + space.lg}
+            {...body}
+          />
           <KeyboardStickyView offset={{ opened: bottom }}>{pinned}</KeyboardStickyView>
         </>
       )}
@@ -72,6 +90,7 @@ export function PushedScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: space.md },
+  header: { paddingTop: sizes.banner, paddingBottom: space.md },
+  scrolling: { paddingBottom: space.lg },
   fill: { flex: 1 },
 });

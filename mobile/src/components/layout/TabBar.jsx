@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, space, useGutter } from '../../theme';
+import { createStyles, space, useNarrow } from '../../theme';
 import { CountDot } from '../CountDot';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -13,7 +13,8 @@ function Tab({ title, icons: [idleIcon, currentIcon], count, current, onPress })
     <Tappable
       role="tab"
       aria-selected={current}
-      aria-label={count ? `${title}, ${count} new` : title}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={styles.tab}
     >
@@ -24,11 +25,11 @@ function Tab({ title, icons: [idleIcon, currentIcon], count, current, onPress })
           color={current ? 'onAction' : 'onBandSoft'}
         />
       </View>
-      {/* Five labels share the width, so they stay as they are, as in the system's tab bars. */}
+      {/* As in iOS's own tab bar, a label keeps its size, and a long press there enlarges it. */}
       <Words variant="caption" color={current ? 'onBandWarm' : 'onBandSoft'} maxScale={1}>
         {title}
       </Words>
-      <CountDot count={count} style={[styles.count, current && styles.countOnPill]} />
+      <CountDot count={count} maxScale={1} style={[styles.count, current && styles.countOnPill]} />
     </Tappable>
   );
 }
@@ -36,7 +37,7 @@ function Tab({ title, icons: [idleIcon, currentIcon], count, current, onPress })
 /** The floating capsule, for the bottom-tabs navigator. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
-  const inset = useGutter() === space.xxl ? space.xl : space.sm;
+  const inset = useNarrow() ? space.sm : space.xl;
   const hidden = useHiddenWhenCovered();
 
   function handlePress(route) {

@@ -30,11 +30,12 @@ function Spot({ x, y, pins, onPress }) {
   return (
     <Tappable
       aria-label={`Pin of ${shared ? counted(pins.length, 'rider') : pins[0].displayName}`}
+      aria-haspopup={shared ? 'dialog' : undefined}
       onPress={() => onPress(pins)}
       style={[around(x, y, SPOT), styles.spot]}
     >
       <Avatar photo={pins[0].photos[0]} size={SPOT - 8} style={styles.photo} />
-      {shared && <CountDot count={pins.length} style={styles.count} />}
+      {shared && <CountDot count={pins.length} what="riders" style={styles.count} />}
     </Tappable>
   );
 }
@@ -56,12 +57,12 @@ export function PinPlot({ origin, pins, onPick }) {
           <Spot key={spot.pins[0].id} {...spot} onPress={onPick} />
         ))}
       </View>
-      <Words variant="caption" color="inkSoft" maxScale={1}>
+      <Words variant="caption" color="inkSoft" centred>
         {legendFor(rings, farCount, pins.length)}
       </Words>
       <View aria-hidden style={styles.north}>
         <Icon name="navigation" size={16} color="inkSoft" />
-        <Words variant="caption" color="inkSoft" maxScale={1}>
+        <Words variant="caption" color="inkSoft">
           N
         </Words>
       </View>
@@ -72,7 +73,12 @@ export function PinPlot({ origin, pins, onPick }) {
 const useStyles = createStyles(({ colors, corners, shadows, space }) => {
   const axis = { position: 'absolute', backgroundColor: colors.hairline };
   return {
-    plot: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.well },
+    plot: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.well,
+    },
     field: { width: FIELD, height: FIELD, alignItems: 'center', justifyContent: 'center' },
     meridian: { ...axis, width: 1, height: 2 * RADIUS },
     parallel: { ...axis, width: 2 * RADIUS, height: 1 },

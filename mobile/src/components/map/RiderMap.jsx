@@ -20,5 +20,5 @@ export function RiderMap(props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 304 },
+  frame: { minHeight: 304 },
 });

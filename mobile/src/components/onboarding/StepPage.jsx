@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Card, Column, IconTile, RoundButton, Row, Words } from '..';
+import { Card, Column, IconTile, RoundButton, Row, Title, Words } from '..';
 import { createStyles, sizes, space, useGutter } from '../../theme';
 import { ScreenBody } from '../layout/ScreenBody';
 import { ScreenFrame } from '../layout/ScreenFrame';
@@ -47,9 +47,7 @@ export function StepPage({
         <Card style={styles.card}>
           <IconTile icon={icon} tone={tone} size={84} />
           <Column gap="sm">
-            <Words variant="title" level={1}>
-              {title}
-            </Words>
+            <Title>{title}</Title>
             <Words color="inkSoft">{lead}</Words>
           </Column>
           {children}
@@ -63,7 +61,7 @@ export function StepPage({
 }
 
 const useStyles = createStyles(({ colors, corners }) => ({
-  top: { paddingVertical: space.md },
+  top: { paddingTop: sizes.banner, paddingBottom: space.md },
   side: { width: sizes.target, height: 46 },
   buttons: { marginTop: 'auto' },
   card: { gap: space.xl },

@@ -1,5 +1,9 @@
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { createPile } from './pile';
+
+const useIsCovered = createPile();
+
 /** Covers the app. It takes focus, keeps it and gives it back; Escape and Back close it. */
 export function Overlay({ label, onClose, children }) {
   return (
@@ -8,6 +12,7 @@ export function Overlay({ label, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={useIsCovered()}
       onRequestClose={onClose}
     >
       {/* Focus lands here, since focusing a control that is still sliding in would scroll to it. */}

@@ -1,10 +1,11 @@
-import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
+import { createPile } from './pile';
 
-const useQuestion = create(() => ({ question: null, hosts: [] }));
+const useQuestion = create(() => ({ question: null }));
+const useIsCovered = createPile();
 
 /** Asks a yes-or-no question in a dialog, and resolves to the answer. */
 export function confirm(question) {
@@ -12,19 +13,11 @@ export function confirm(question) {
   return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
 }
 
-const changeHosts = (change) => useQuestion.setState(({ hosts }) => ({ hosts: change(hosts) }));
-
 /** iOS shows a modal only from inside the topmost one, so each sheet has a host and the last wins. */
 export function ConfirmHost() {
-  const id = useId();
-  const question = useQuestion((state) => (state.hosts.at(-1) === id ? state.question : null));
-
-  useEffect(() => {
-    changeHosts((hosts) => [...hosts, id]);
-    return () => changeHosts((hosts) => hosts.filter((host) => host !== id));
-  }, [id]);
-
-  if (!question) return null;
+  const question = useQuestion((state) => state.question);
+  const covered = useIsCovered();
+  if (!question || covered) return null;
   const { title, message, icon, confirmLabel, cancelLabel = 'Cancel', danger, resolve } = question;
 
   function answer(yes) {

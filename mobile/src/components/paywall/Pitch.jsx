@@ -1,4 +1,4 @@
-import { Card, Column, IconTile, Words } from '..';
+import { Card, Column, IconTile, Title, Words } from '..';
 import { createStyles } from '../../theme';
 import { featureFor } from './features';
 
@@ -16,9 +16,9 @@ export function Pitch({ reason }) {
     <Card style={styles.pitch}>
       <IconTile icon={icon} tone="pro" />
       <Column gap="xs">
-        <Words variant="title" level={2} color="onBand" maxScale={1.3}>
+        <Title level={2} color="onBand">
           {title}
-        </Words>
+        </Title>
         <Words color="onBandSoft">{detail}</Words>
       </Column>
     </Card>

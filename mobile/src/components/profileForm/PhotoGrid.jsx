@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionMenu, Icon, Spinner, Tappable, Words } from '..';
 import { photoUrl } from '../../config/photoUrl';
-import { createStyles } from '../../theme';
+import { createStyles, useLargeText } from '../../theme';
 
 /** A rider's photos, the main one first, and a tile to add more. */
 export function PhotoGrid({ label, album, invalid }) {
   const styles = useStyles();
+  const tile = [styles.tile, useLargeText() && styles.wide];
   const [chosen, setChosen] = useState(null);
   const { photos, uploading, room, change, add } = album;
   const others = photos.filter(({ id }) => id !== chosen?.id);
@@ -21,7 +22,7 @@ export function PhotoGrid({ label, album, invalid }) {
           aria-label={index ? `Photo ${index + 1}` : 'Main photo'}
           aria-haspopup="dialog"
           onPress={() => setChosen(photo)}
-          style={styles.tile}
+          style={tile}
         >
           <Image
             source={photoUrl(photo, 'small')}
@@ -31,7 +32,7 @@ export function PhotoGrid({ label, album, invalid }) {
           <View style={styles.pill}>
             <Icon name={index ? 'pencil' : 'star'} size={14} color="onBand" />
             {index === 0 && (
-              <Words variant="caption" color="onBand" maxScale={1.2}>
+              <Words variant="caption" color="onBand">
                 Main
               </Words>
             )}
@@ -39,14 +40,14 @@ export function PhotoGrid({ label, album, invalid }) {
         </Tappable>
       ))}
       {Array.from({ length: uploading }, (_, index) => (
-        <View key={index} role="progressbar" aria-label="Uploading a photo" style={styles.tile}>
+        <View key={index} role="progressbar" aria-label="Uploading a photo" style={tile}>
           <Spinner />
         </View>
       ))}
       {room > 0 && (
-        <Tappable onPress={add} style={[styles.tile, styles.add, invalid && styles.invalid]}>
+        <Tappable onPress={add} style={[tile, styles.add, invalid && styles.invalid]}>
           <Icon name="camera-plus-outline" size={28} />
-          <Words variant="caption" color="brandInk" maxScale={1.4} centred>
+          <Words variant="caption" color="brandInk" centred>
             Add photos
           </Words>
         </Tappable>
@@ -85,6 +86,7 @@ const useStyles = createStyles(({ colors, corners, space }) => ({
     borderRadius: corners.lg,
     backgroundColor: colors.well,
   },
+  wide: { width: '48%' },
   add: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   invalid: { borderColor: colors.alarmInk },
   pill: {

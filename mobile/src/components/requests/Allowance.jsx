@@ -14,7 +14,7 @@ export function Allowance({ left, of, resetsAt, today, color = 'inkSoft' }) {
   return (
     <Row gap="xs" style={{ justifyContent: 'center' }}>
       <Icon name="ticket-outline" size={16} color={color} />
-      <Words variant="small" color={color} maxScale={1.3}>
+      <Words variant="small" color={color}>
         {left} of {of} requests left today. Resets {resetWords(resetsAt, today)}.
       </Words>
     </Row>

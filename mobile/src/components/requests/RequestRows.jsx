@@ -38,7 +38,14 @@ export function DeclinedRequest({ request, onUndo }) {
 export function OutgoingRequest({ busy, onWithdraw, ...card }) {
   return (
     <RequestCard {...card} status={pending(card.request)}>
-      <Button compact variant="soft" label="Withdraw" busy={busy} onPress={onWithdraw} />
+      <Button
+        compact
+        variant="soft"
+        label="Withdraw"
+        busy={busy}
+        aria-haspopup="dialog"
+        onPress={onWithdraw}
+      />
     </RequestCard>
   );
 }

@@ -22,8 +22,10 @@ export const safetyActions = ({ rider, target, safety }) => [
 
 /** The one control that holds Block and Report. `safety` comes from useSafety. */
 export function SafetyButton({ rider, target, safety, ...button }) {
+  // A list may reuse this row for someone else, who must not inherit an open menu.
   return (
     <MenuButton
+      key={target?.targetId ?? rider.id}
       icon="shield-alert-outline"
       label={rider ? `Block or report ${rider.displayName}` : 'Report'}
       title={rider?.displayName ?? 'Report'}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { Column, Words } from '..';
+import { Column, Title, Words } from '..';
 import { createStyles } from '../../theme';
 
 const RANGE = require('../../../assets/range.png');
@@ -14,9 +14,7 @@ export function WelcomeHero() {
         <Words variant="overline" color="onBandWarm">
           Ski Buddy
         </Words>
-        <Words variant="title" color="onBand" level={1}>
-          Find someone to ride with
-        </Words>
+        <Title color="onBand">Find someone to ride with</Title>
         <Words color="onBandSoft">
           Mark your free days and see who is on your mountain. Chat opens only when you both say
           yes.

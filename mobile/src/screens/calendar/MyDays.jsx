@@ -49,6 +49,7 @@ export function MyDays({ resortId, days }) {
               ? summaryOf(week, usualWeek.slots)
               : 'Set it once, then fill new days with one tap.'
           }
+          aria-haspopup="dialog"
           onPress={handleEditUsualWeek}
         />
       </Card>

@@ -60,7 +60,7 @@ export function PlanDetails({ chat, today, onEdit }) {
         <Row>
           <Badge {...planStatus(chat)} />
         </Row>
-        <Words variant="title" level={2}>
+        <Words variant="heading" level={2}>
           {relativeDay(plan.date, today, longDay)}
         </Words>
         <View>
@@ -103,6 +103,7 @@ export function PlanDetails({ chat, today, onEdit }) {
           tone="alarm"
           title="Call off this ride"
           end={null}
+          aria-haspopup="dialog"
           onPress={handleCallOff}
         />
       </Card>

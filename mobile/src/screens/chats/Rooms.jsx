@@ -45,7 +45,12 @@ export function Rooms() {
             }
           />
         ))}
-        <ListRow icon="magnify" title="Find a resort's room" onPress={() => setSearching(true)} />
+        <ListRow
+          icon="magnify"
+          title="Find a resort's room"
+          aria-haspopup="dialog"
+          onPress={() => setSearching(true)}
+        />
       </Card>
       {searching && (
         <RoomSearch

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { goBack, PushedScreen, QueryState } from '../../components';
 import { EventDetails } from '../../components/events/EventDetails';
-import { hostOf, isOn } from '../../components/events/eventFacts';
+import { isOn } from '../../components/events/eventFacts';
+import { EventSafetyButton } from '../../components/events/EventSafetyButton';
 import { RiderRow } from '../../components/nearby/RiderRow';
-import { SafetyButton } from '../../components/safety/SafetyButton';
 import { useEvent } from '../../hooks/useEvents';
 import { useMe } from '../../hooks/useMe';
 import { useSafety } from '../../hooks/useSafety';
@@ -37,16 +37,7 @@ export default function EventScreen() {
     <PushedScreen
       title="Event"
       backTo={EVENTS_TAB}
-      actions={
-        event &&
-        event.hostId !== me.id && (
-          <SafetyButton
-            rider={hostOf(event)}
-            target={{ targetType: 'event', targetId: event.id }}
-            safety={hostSafety}
-          />
-        )
-      }
+      actions={event && <EventSafetyButton event={event} myId={me.id} safety={hostSafety} />}
       footer={event && isOn(event) && <EventSteps event={event} me={me} />}
       list={event && { query, items: event.attendees, renderItem: renderAttendee }}
     >

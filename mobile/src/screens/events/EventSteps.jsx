@@ -32,6 +32,7 @@ export function EventSteps({ event, me }) {
           label="Cancel event"
           busy={busy}
           style={styles.half}
+          aria-haspopup="dialog"
           onPress={handleCancel}
         />
         <Button

@@ -39,9 +39,9 @@ const pinList = (map, safety, { mapRiders }) => ({
   ),
 });
 
-const eventList = (events, { resort, date, mine }, myId) => ({
+const eventList = (events, { resort, date, mine }, myId, safety) => ({
   query: events,
-  renderItem: (event) => <EventCard event={event} myId={myId} />,
+  renderItem: (event) => <EventCard event={event} myId={myId} safety={safety} />,
   empty: (
     <EmptyState
       icon="flag-variant-outline"
@@ -83,7 +83,7 @@ export default function NearbyScreen() {
       title="Nearby"
       band={band}
       overlap={onMap}
-      list={onMap ? pinList(map, safety, perks) : eventList(events, filters, me.id)}
+      list={onMap ? pinList(map, safety, perks) : eventList(events, filters, me.id, safety)}
     >
       {onMap ? (
         <MapPanel map={map} safety={safety} />

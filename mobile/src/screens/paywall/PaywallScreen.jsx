@@ -40,7 +40,7 @@ function Checkout({ plan }) {
         busy={purchase.isPending}
         onPress={() => purchase.mutate(plan.id, { onSuccess: handleBought })}
       />
-      <Words variant="small" color="inkSoft" centred maxScale={1.3}>
+      <Words variant="small" color="inkSoft" centred>
         {trialUsed ? `${price}. You have had your free trial.` : `Then ${price}.`}
       </Words>
     </>

@@ -35,6 +35,7 @@ export default function BlockedScreen() {
             detail={`Blocked on ${dayOfInstant(rider.createdAt)}`}
             action={{
               label: 'Unblock',
+              'aria-haspopup': 'dialog',
               busy: unblock.isPending && unblock.variables.id === rider.id,
               onPress: () => handleUnblock(rider),
             }}

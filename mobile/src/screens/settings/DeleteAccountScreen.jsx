@@ -59,6 +59,7 @@ export default function DeleteAccountScreen() {
           label="Delete my account"
           variant="danger"
           busy={deletion.isPending}
+          aria-haspopup="dialog"
           onPress={handleDelete}
         />
       }

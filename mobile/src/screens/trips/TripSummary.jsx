@@ -41,6 +41,7 @@ export function TripSummary({ trip }) {
             icon="trash-can-outline"
             style={styles.half}
             busy={removal.isPending}
+            aria-haspopup="dialog"
             onPress={handleDelete}
           />
         </Row>
