@@ -12,7 +12,10 @@ const ES_MODULES = [
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/tests'],
-  setupFiles: ['<rootDir>/tests/support/nativeModules.js'],
+  setupFiles: [
+    '<rootDir>/tests/support/nativeModules.js',
+    '<rootDir>/tests/support/queryTimers.js',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -29,6 +32,4 @@ module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 120_000,
   maxWorkers: 2,
-  // The query cache keeps timers that run for days.
-  forceExit: true,
 };

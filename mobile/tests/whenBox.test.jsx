@@ -10,11 +10,6 @@ jest.mock(
 );
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('../src/components/Icon', () => ({ Icon: () => null }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 /** Opens the system's picker and answers it. Returns what the field was given. */
 function pick(mode, date, type = 'set') {

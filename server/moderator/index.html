@@ -7,6 +7,7 @@
     <title>Moderator queue · Ski Buddy</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="colours.css" />
+    <link rel="stylesheet" href="fonts.css" />
     <link rel="stylesheet" href="page.css" />
     <link rel="stylesheet" href="report.css" />
     <script type="module" src="main.js"></script>

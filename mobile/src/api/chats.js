@@ -95,7 +95,9 @@ export async function cancelPlan(chatId) {
 }
 
 onServerEvent('chat:read', notePosition);
-onServerEvent('message:removed', ({ chatId }) => refreshChat(chatId));
+for (const name of ['message:removed', 'message:restored']) {
+  onServerEvent(name, ({ chatId }) => refreshChat(chatId));
+}
 onServerEvent('request:update', ({ chatId }) => chatId && refreshChat(chatId));
 onServerEvent('chat:update', ({ id }) => {
   refreshChat(id);

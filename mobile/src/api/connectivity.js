@@ -11,6 +11,7 @@ export const isOnline = () => onlineManager.isOnline();
 
 export const onOnlineChange = (listener) => onlineManager.subscribe(listener);
 
+export const isForeground = () => focusManager.isFocused();
 export const onForegroundChange = (listener) => focusManager.subscribe(listener);
 
 export const noteAnswer = () => onlineManager.setOnline(true);

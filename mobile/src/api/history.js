@@ -3,7 +3,7 @@ import { LIMITS, ROOM_TYPES } from '@ski-buddy/rules';
 import { cachedChat, chatQuery, isInView } from './chats';
 import { http } from './http';
 import { onRiderGone } from './purge';
-import { queryClient } from './queryClient';
+import { invalidate, queryClient } from './queryClient';
 import { onServerEvent } from './socket';
 
 // A chat's history is its recent messages, which are stored, and the older pages above them, which
@@ -98,6 +98,11 @@ export const olderQuery = (chatId, from) => ({
   meta: { transient: true },
 });
 
+function rereadOlder(chatId, from) {
+  const query = olderQuery(chatId, from);
+  if (queryClient.getQueryData(query.queryKey)) queryClient.prefetchInfiniteQuery(query);
+}
+
 function startingWith(items) {
   return { items, from: items[0].seq > 1 ? items[0].seq : 0, vouched: 0, visit: null };
 }
@@ -125,6 +130,17 @@ onServerEvent('message:removed', ({ chatId, seq }) => {
     { queryKey: olderKey(chatId) },
     (older) => older && { ...older, pages: older.pages.map(without) },
   );
+});
+
+onServerEvent('message:restored', ({ chatId, seq }) => {
+  const recent = cachedRecent(chatId);
+  if (!recent) return;
+  if (seq < recent.from) return rereadOlder(chatId, recent.from);
+  queryClient.setQueryData(recentKey(chatId), {
+    ...recent,
+    vouched: Math.min(recent.vouched, seq - 1),
+  });
+  invalidate(recentKey(chatId));
 });
 
 // The purge took their messages, and a catch-up would not bring them back. But a rider who deleted

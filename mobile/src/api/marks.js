@@ -70,6 +70,8 @@ export function queueMarks(resortId, days) {
     .catch((failure) => reportFailure(failure));
 }
 
+export const moveMarks = (fromResortId) => http.post('/me/availability/move', { fromResortId });
+
 /** The latest unsent edit to a day, among one resort's outbox items. */
 export const unsentEditOn = (items, date) =>
   onDate(

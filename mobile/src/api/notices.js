@@ -1,8 +1,7 @@
 import { SECOND } from '@ski-buddy/rules';
-import { focusManager } from '@tanstack/react-query';
 
 import { raiseLocally } from '../services/push';
-import { onForegroundChange } from './connectivity';
+import { isForeground, onForegroundChange } from './connectivity';
 import { http } from './http';
 import { currentSession } from './session';
 import { onServerEvent, onSocketConnect } from './socket';
@@ -31,7 +30,7 @@ function raise(notice) {
 }
 
 async function raiseEachWaiting(session) {
-  const isWatching = () => session && session === currentSession() && focusManager.isFocused();
+  const isWatching = () => session && session === currentSession() && isForeground();
   while (isWatching()) {
     const [notice] = (await http.get('/notices', { params: { limit: 1 } })).items;
     if (!notice || !isWatching()) return;

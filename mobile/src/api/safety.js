@@ -28,4 +28,14 @@ export async function blockRider(riderId) {
   return outcome;
 }
 
+export const unblockRider = ({ id }) => http.delete(`/blocks/${id}`);
+
+const KEPT_THROUGH_A_BLOCK = { showsBlockedRiders: true };
+export const blockedList = { queryKey: ['blocks'], path: '/blocks', meta: KEPT_THROUGH_A_BLOCK };
+export const contactList = {
+  queryKey: ['contacts'],
+  path: '/me/contacts',
+  meta: KEPT_THROUGH_A_BLOCK,
+};
+
 export const fileReport = (report) => http.post('/reports', report);

@@ -1,14 +1,19 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../theme';
+import { createStyles, useLargeText } from '../theme';
 import { Words } from './Words';
 
 /** A count of things that are `what`, such as unread. Its control's name gains "2 unread". */
 export function CountDot({ count, what = 'new', maxScale, style }) {
   const styles = useStyles();
+  const grown = useLargeText() && !maxScale;
   if (!count) return null;
   return (
-    <View role="img" aria-label={`${count} ${what}`} style={[styles.dot, style]}>
+    <View
+      role="img"
+      aria-label={`${count} ${what}`}
+      style={[styles.dot, grown && styles.grown, style]}
+    >
       <Words variant="caption" color="onAction" maxScale={maxScale} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </Words>
@@ -28,4 +33,5 @@ const useStyles = createStyles(({ colors, corners, space }) => ({
     borderColor: colors.actionEdge,
     backgroundColor: colors.action,
   },
+  grown: { paddingHorizontal: space.sm },
 }));

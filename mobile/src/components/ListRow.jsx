@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, space, useLargeText } from '../theme';
+import { ChoiceMark } from './ChoiceMark';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -33,16 +34,11 @@ export function ListRow({ title, detail, icon, tone, start, end, ...props }) {
 
 /** A row that is one of several choices, with a radio button or a tick box. */
 export function ChoiceRow({ selected, multiple, ...props }) {
-  const [on, off] = multiple
-    ? ['checkbox-marked', 'checkbox-blank-outline']
-    : ['check-circle', 'circle-outline'];
   return (
     <ListRow
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
-      end={
-        <Icon name={selected ? on : off} size={24} color={selected ? 'actionEdge' : 'outline'} />
-      }
+      end={<ChoiceMark selected={selected} multiple={multiple} />}
       {...props}
     />
   );

@@ -1,7 +1,7 @@
 import { SECOND } from '@ski-buddy/rules';
 import { useEffect, useState } from 'react';
 
-import { http } from '../api/http';
+import { companyQuery } from '../api/find';
 import { markOutbox, ownCalendarQuery, unsentEditOn } from '../api/marks';
 import { useOnline } from '../context/online';
 import { useScreenQuery } from './useScreenQuery';
@@ -12,15 +12,11 @@ const PATIENCE = 2.5 * SECOND;
 export const useOwnCalendar = () => useScreenQuery(ownCalendarQuery);
 
 /** How many riders are free on each day at a resort, and which of my partners are. */
-export function useCompany(resortId, filters = {}) {
-  return useScreenQuery({
-    queryKey: ['company', resortId, filters],
-    queryFn: ({ signal }) => http.get('/find/days', { params: { resortId, ...filters }, signal }),
-  });
-}
+export const useCompany = (resortId, filters = {}) =>
+  useScreenQuery(companyQuery(resortId, filters));
 
 /** Whether something that is `unsent` is held up: there is no signal, or no answer for a while. */
-export function useIsWaiting(unsent) {
+function useIsWaiting(unsent) {
   const online = useOnline();
   const [overdue, setOverdue] = useState(null);
   useEffect(() => {

@@ -18,15 +18,13 @@ import { useWrite } from './useWrite';
 
 const READ_AHEAD = 5;
 
-const chatIdsOf = (items) => items.map(({ lane }) => lane);
-
 /** The list, with what this phone alone knows of each chat: its draft, and unsent messages. */
 export function useChats() {
   const drafts = useDrafts(({ byChat }) => byChat);
   return {
     query: usePagedList(chatList),
     drafts,
-    unsentIds: messageOutbox.useItems(undefined, chatIdsOf),
+    unsentIds: messageOutbox.useLanes(),
   };
 }
 

@@ -2,7 +2,7 @@ import { FREE_FILTERS, usesPaidFilters } from '@ski-buddy/rules';
 import { useEffect } from 'react';
 
 import { createAccountStore } from '../api/accountStorage';
-import { http } from '../api/http';
+import { nearbyResortsQuery, ridersFreeList } from '../api/find';
 import { invalidate } from '../api/queryClient';
 import { usePerks } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
@@ -29,11 +29,7 @@ export function useFilters() {
 
 /** The riders of one day. `search` holds the resortId, the date and the filters. */
 export function useRidersFree(search) {
-  const riders = usePagedList({
-    queryKey: ['find', 'riders', search],
-    path: '/find',
-    params: search,
-  });
+  const riders = usePagedList(ridersFreeList(search));
 
   // The server saw the lapse before this phone did.
   const lapsed = riders.error?.code === 'limit_filters';
@@ -45,10 +41,5 @@ export function useRidersFree(search) {
 }
 
 /** The closest other resorts that have riders for this search. */
-export function useNearbyResorts(search) {
-  const { data } = useScreenQuery({
-    queryKey: ['find', 'nearby', search],
-    queryFn: ({ signal }) => http.get('/find/nearby', { params: search, signal }),
-  });
-  return data?.items ?? [];
-}
+export const useNearbyResorts = (search) =>
+  useScreenQuery(nearbyResortsQuery(search)).data?.items ?? [];

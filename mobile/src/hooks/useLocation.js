@@ -1,14 +1,11 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { onForegroundChange } from '../api/connectivity';
 import { hideMe, hideOutbox, keepSharing, permissionQuery } from '../api/map';
 import { invalidate } from '../api/queryClient';
-import { useOnline } from '../context/online';
+import { useForeground, useOnline } from '../context/online';
 import { askForLocation } from '../services/location';
 import { useChangeMe, useMe } from './useMe';
-
-const isForeground = () => focusManager.isFocused();
 
 /** 'granted', 'denied' or 'undetermined', and undefined until the phone has said which. */
 export function useLocationPermission() {
@@ -43,7 +40,7 @@ export function useLocationSharing() {
   const isLive = useVisibility().visibility === 'live';
   const permission = useLocationPermission();
   const online = useOnline();
-  const foreground = useSyncExternalStore(onForegroundChange, isForeground);
+  const foreground = useForeground();
   const sharing = isLive && permission === 'granted' && online && foreground;
 
   useEffect(() => {

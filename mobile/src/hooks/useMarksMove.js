@@ -1,8 +1,6 @@
-import { http } from '../api/http';
+import { moveMarks } from '../api/marks';
 import { useOwnCalendar } from './useCalendar';
 import { useWrite } from './useWrite';
-
-const moveMarks = (fromResortId) => http.post('/me/availability/move', { fromResortId });
 
 /** Whether the rider may have marks at a resort, and a way to move marks to the home resort. */
 export function useMarksMove(resortId) {

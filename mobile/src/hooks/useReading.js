@@ -1,13 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { enterChat, markRead } from '../api/chats';
-import { onForegroundChange } from '../api/connectivity';
-import { useOnline } from '../context/online';
+import { useForeground, useOnline } from '../context/online';
 import { useDebounced } from './useDebounced';
-
-const isForeground = () => focusManager.isFocused();
 
 /**
  * Moves the read position while the newest message is in front of the rider. Returns the numbers
@@ -15,7 +11,7 @@ const isForeground = () => focusManager.isFocused();
  */
 export function useReading({ chat, chatIsFresh, history, atEnd }) {
   const focused = useIsFocused();
-  const foreground = useSyncExternalStore(onForegroundChange, isForeground);
+  const foreground = useForeground();
   const online = useOnline();
   const [onArrival, setOnArrival] = useState(undefined);
   const [seen, setSeen] = useState(0);

@@ -9,14 +9,11 @@ import {
   undoDecline,
 } from '../api/requests';
 import { reportFailure } from '../api/reportFailure';
-import { riderQuery } from '../api/riders';
-import { cachedRider } from '../api/standings';
 import { showToast } from '../components';
 import { usePerks } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
-const lanesOf = (items) => items.map(({ lane }) => lane);
 const countLive = (items) => items.filter(({ state }) => state !== 'refused').length;
 
 export const useRequestBox = (box) => usePagedList(requestBox(box));
@@ -28,7 +25,7 @@ export const useUnsentRequests = () => requestOutbox.useItems();
 
 export function useDeclines() {
   return {
-    undoableIds: declineOutbox.useItems(undefined, lanesOf),
+    undoableIds: declineOutbox.useLanes(),
     decline: (request) => declineRequest(request).catch(reportFailure),
     undo({ id }) {
       if (!undoDecline(id))
@@ -49,12 +46,6 @@ export function useAllowance() {
   if ((error || isFetching) && isPast(resetsAt)) return null;
   const left = Math.max(0, leftToday - queued);
   return { left, of: requestsPerDay, resetsAt, isSettled: !isFetching };
-}
-
-/** A rider's profile. Without signal their card from a cached list will do, without a calendar. */
-export function useRiderOrCard(id) {
-  const { data, error, refetch } = useScreenQuery(riderQuery(id));
-  return { data: data ?? (error?.retryable ? cachedRider(id) : undefined), error, refetch };
 }
 
 export const useSendRequest = (options) => useWrite(sendRequest, options);

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
-import { blockRider, fileReport } from '../api/safety';
+import { blockedList, blockRider, contactList, fileReport, unblockRider } from '../api/safety';
 import { confirm, showToast } from '../components';
+import { usePagedList } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
 const BLOCKED = {
@@ -45,3 +46,9 @@ export function useReport(options) {
     if (blockId) await blockRider(blockId);
   }, options);
 }
+
+export const useBlockedRiders = () => usePagedList(blockedList);
+export const usePastContacts = () => usePagedList(contactList);
+
+/** The empty key matches every query: the rider may now be back in any list. */
+export const useUnblock = (options) => useWrite(unblockRider, { invalidates: [[]], ...options });

@@ -24,14 +24,13 @@ export function usePagedList({ path, params, ...options }) {
     subscribed: useIsFocused(),
     ...options,
   });
-  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = query;
+  const { data, error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = query;
 
   return {
     data,
     items: data ? rowsOf(data.pages) : [],
     firstPage: data?.pages[0],
     error,
-    isPending,
     isFetchingNextPage,
     refetch,
     loadMore() {

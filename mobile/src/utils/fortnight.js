@@ -4,7 +4,7 @@ export const WEEK = 7;
 const SATURDAY = 5;
 
 /** A day's column in a week that starts on `firstWeekday`. */
-export const columnOf = (date, firstWeekday) => (weekdayOf(date) - firstWeekday + WEEK) % WEEK;
+const columnOf = (date, firstWeekday) => (weekdayOf(date) - firstWeekday + WEEK) % WEEK;
 
 /** The dates in rows of a week, with null where a row runs past them. */
 export function weeksOf(dates, firstWeekday) {

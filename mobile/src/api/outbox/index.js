@@ -60,7 +60,17 @@ export function defineOutbox(kind, options) {
     return useOutboxStore(useShallow(({ items }) => select(inLane(items, lane))));
   }
 
-  return { add, retry, discard: removeItem, items: (lane) => inLane(allItems(), lane), useItems };
+  /** The lanes in which something is waiting. */
+  const useLanes = () => useItems(undefined, (items) => items.map(({ lane }) => lane));
+
+  return {
+    add,
+    retry,
+    discard: removeItem,
+    items: (lane) => inLane(allItems(), lane),
+    useItems,
+    useLanes,
+  };
 }
 
 export const useUnsentCount = () => useOutboxStore(({ items }) => items.length);

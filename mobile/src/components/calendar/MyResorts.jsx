@@ -1,7 +1,7 @@
 import { windowFrom } from '@ski-buddy/rules';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Icon, Row, Section, Tappable, Words } from '..';
+import { Card, ChoiceMark, Column, Row, Section, Tappable, Words } from '..';
 import { space } from '../../theme';
 import { counted, dotted } from '../../utils/words';
 import { MiniFortnight } from './MiniFortnight';
@@ -27,11 +27,7 @@ function ResortLine({ resort, days, today, current, onPress }) {
         </Row>
         <MiniFortnight tiles={tiles} />
       </Column>
-      <Icon
-        name={current ? 'check-circle' : 'circle-outline'}
-        size={24}
-        color={current ? 'actionEdge' : 'outline'}
-      />
+      <ChoiceMark selected={current} />
     </Tappable>
   );
 }

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { space, useGutter } from '../../theme';
 import { toggled } from '../../utils/lists';
 import { Button } from '../Button';
+import { ChoiceMark } from '../ChoiceMark';
 import { TextBox } from '../forms/TextBox';
 import { ChoiceRow, ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { Words } from '../Words';
-import { Icon } from '../Icon';
 import { Sheet } from './Sheet';
 
 const keyOf = (option) => String(option.value);
@@ -67,7 +67,7 @@ export function SearchSheet({
       <ListRow
         aria-current={selected}
         accessibilityState={{ selected }}
-        end={selected ? <Icon name="check-circle" size={24} color="actionEdge" /> : null}
+        end={selected ? <ChoiceMark selected /> : null}
         onPress={() => handlePick(option)}
         {...row}
       />

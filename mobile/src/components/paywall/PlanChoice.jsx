@@ -1,4 +1,4 @@
-import { Column, Icon, Tappable, Words } from '..';
+import { ChoiceMark, Column, Tappable, Words } from '..';
 import { createStyles } from '../../theme';
 import { dotted } from '../../utils/words';
 import { billedPrice, monthlyShare, PLAN_LABELS } from './prices';
@@ -21,11 +21,7 @@ export function PlanChoice({ plans, chosen, onChoose }) {
               {dotted(PLAN_LABELS[plan.id], monthlyShare(plan))}
             </Words>
           </Column>
-          <Icon
-            name={plan === chosen ? 'check-circle' : 'circle-outline'}
-            size={24}
-            color={plan === chosen ? 'actionEdge' : 'outline'}
-          />
+          <ChoiceMark selected={plan === chosen} />
         </Tappable>
       ))}
     </Column>

@@ -1,3 +1,4 @@
+import { DAY, LIFETIMES } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 
 import { confirm, goBack, MenuButton } from '../../components';
@@ -23,7 +24,7 @@ export function ChatMenu({ chat }) {
   async function handleEnd() {
     const sure = await confirm({
       title: `End your connection with ${title}?`,
-      message: `Neither of you can write here any more, and any ride plan is called off. ${title} cannot ask you again for 14 days.`,
+      message: `Neither of you can write here any more, and any ride plan is called off. ${title} cannot ask you again for ${LIFETIMES.askAgainWait / DAY} days.`,
       confirmLabel: 'End connection',
       icon: 'link-variant-off',
       danger: true,

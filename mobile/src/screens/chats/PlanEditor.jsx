@@ -18,9 +18,9 @@ import {
 import { RideChoices, sameDay, SlotChoices } from '../../components/requests/RideChoices';
 import { stillAhead } from '../../components/requests/ridesOnOffer';
 import { useMe } from '../../hooks/useMe';
-import { useRiderOrCard } from '../../hooks/useRequests';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
+import { useRiderOrCard } from '../../hooks/useRider';
 import { useProposePlan } from '../../hooks/useRidePlan';
 import { useDateIn } from '../../hooks/useToday';
 

@@ -4,6 +4,7 @@ import { Button, Card, Column, EmptyState, ListRow, Section } from '../../compon
 import { ridersFree } from '../../components/calendar/dayWords';
 import { useNearbyResorts } from '../../hooks/useFind';
 import { longDay, relativeDay } from '../../utils/dates';
+import { roughDistance } from '../../utils/distance';
 import { dotted } from '../../utils/words';
 
 const MOST_DAYS = 3;
@@ -65,7 +66,7 @@ export function NobodyFree({
                 key={resort.id}
                 icon="image-filter-hdr"
                 title={resort.name}
-                detail={dotted(ridersFree(riders), `${km} km away`)}
+                detail={dotted(ridersFree(riders), `${roughDistance(km * 1000)} away`)}
                 onPress={() => onPickResort(resort)}
               />
             ))}

@@ -1,7 +1,6 @@
 import { todayIn } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { riderQuery } from '../../api/riders';
 import { ChipGroup, goBack, PushedScreen, QueryState, Section } from '../../components';
 import { CommonGround } from '../../components/profile/CommonGround';
 import { NextChance } from '../../components/profile/NextChance';
@@ -12,8 +11,8 @@ import { stillAhead } from '../../components/requests/ridesOnOffer';
 import { SafetyButton } from '../../components/safety/SafetyButton';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { usePasses } from '../../hooks/useResorts';
+import { useRider } from '../../hooks/useRider';
 import { useSafety } from '../../hooks/useSafety';
-import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useMinute } from '../../hooks/useToday';
 import { counted } from '../../utils/words';
 
@@ -77,7 +76,7 @@ function Profile({ rider, resortId, passes, onPick }) {
 
 export default function ProfileScreen() {
   const { id, resortId, date } = useLocalSearchParams();
-  const query = useScreenQuery(riderQuery(id));
+  const query = useRider(id);
   const passes = usePasses().data ?? [];
   const steps = useNextSteps();
   const safety = useSafety({ onBlocked: () => goBack() });

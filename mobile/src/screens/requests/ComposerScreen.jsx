@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PushedScreen, QueryState } from '../../components';
-import { useAllowance, useRiderOrCard } from '../../hooks/useRequests';
+import { useAllowance } from '../../hooks/useRequests';
+import { useRiderOrCard } from '../../hooks/useRider';
 import { RequestForm } from './RequestForm';
 
 export default function ComposerScreen() {

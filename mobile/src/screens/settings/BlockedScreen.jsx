@@ -1,6 +1,6 @@
 import { confirm, EmptyState, PushedScreen, showToast } from '../../components';
 import { PersonCard } from '../../components/settings/PersonCard';
-import { useBlockedRiders, useUnblock } from '../../hooks/useSettings';
+import { useBlockedRiders, useUnblock } from '../../hooks/useSafety';
 import { dayOfInstant } from '../../utils/dates';
 
 const askToUnblock = ({ displayName }) =>

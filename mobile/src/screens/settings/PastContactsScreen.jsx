@@ -2,8 +2,7 @@ import { DAY, LIFETIMES } from '@ski-buddy/rules';
 
 import { EmptyState, PushedScreen, Words } from '../../components';
 import { PersonCard } from '../../components/settings/PersonCard';
-import { useSafety } from '../../hooks/useSafety';
-import { usePastContacts } from '../../hooks/useSettings';
+import { usePastContacts, useSafety } from '../../hooks/useSafety';
 import { dayOfInstant } from '../../utils/dates';
 
 export default function PastContactsScreen() {

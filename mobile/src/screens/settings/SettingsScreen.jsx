@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useUnsentCount } from '../../api/outbox';
 import { Button, Card, confirm, ListRow, PushedScreen, RiderIdentity } from '../../components';
 import { LegalLinks } from '../../components/settings/LegalLinks';
 import { LinkRow } from '../../components/settings/LinkRow';
@@ -7,7 +8,6 @@ import { RowGroup } from '../../components/settings/RowGroup';
 import { WHO_CAN_ASK_LABELS } from '../../config/labels';
 import { useAccount } from '../../context/account';
 import { useMe } from '../../hooks/useMe';
-import { useUnsentCount } from '../../hooks/useSettings';
 import { useAbout } from '../../hooks/useSignIn';
 import { dayOfInstant } from '../../utils/dates';
 import { counted } from '../../utils/words';

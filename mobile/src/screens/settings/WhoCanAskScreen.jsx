@@ -1,7 +1,5 @@
-import { WHO_CAN_ASK } from '@ski-buddy/rules';
-
-import { Card, ChoiceRow, PushedScreen, Words } from '../../components';
-import { WHO_CAN_ASK_LABELS } from '../../config/labels';
+import { Card, ChoiceRows, PushedScreen, Words } from '../../components';
+import { optionsOf, WHO_CAN_ASK_LABELS } from '../../config/labels';
 import { useMe } from '../../hooks/useMe';
 import { useSetting } from '../../hooks/useSettings';
 
@@ -17,20 +15,14 @@ const DETAILS = {
 export default function WhoCanAskScreen() {
   const { gender } = useMe();
   const [chosen, choose] = useSetting('whoCanAsk');
-  const choices = WHO_CAN_ASK.filter((choice) => choice !== 'women' || gender === 'woman');
+  const options = optionsOf(WHO_CAN_ASK_LABELS)
+    .filter(({ value }) => value !== 'women' || gender === 'woman')
+    .map((option) => ({ ...option, detail: DETAILS[option.value] }));
 
   return (
     <PushedScreen title={TITLE} backTo="/settings">
-      <Card variant="rows" role="radiogroup" aria-label={TITLE}>
-        {choices.map((choice) => (
-          <ChoiceRow
-            key={choice}
-            title={WHO_CAN_ASK_LABELS[choice]}
-            detail={DETAILS[choice]}
-            selected={choice === chosen}
-            onPress={() => choose(choice)}
-          />
-        ))}
+      <Card variant="rows">
+        <ChoiceRows label={TITLE} options={options} value={chosen} onChange={choose} />
       </Card>
       <Words variant="small" color="inkSoft">
         Anyone else is told only that you are not taking requests. Your chats stay open, and nobody

@@ -1,7 +1,6 @@
 import { LIMITS, shiftDay, tripSchema } from '@ski-buddy/rules';
 import { useWatch } from 'react-hook-form';
 
-import { ownCalendarQuery } from '../../api/marks';
 import {
   Button,
   Callout,
@@ -12,10 +11,10 @@ import {
   useSchemaForm,
 } from '../../components';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
+import { useOwnCalendar } from '../../hooks/useCalendar';
 import { useMe } from '../../hooks/useMe';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
-import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useToday } from '../../hooks/useToday';
 import { useTripEditor } from '../../hooks/useTrips';
 import { offerToClearMarks } from './offerToClearMarks';
@@ -31,7 +30,7 @@ export function TripEditor({ trip, suggestedResortId }) {
   const finder = useResortFinder();
   const resort = useResort(resortId) ?? trip?.resort;
   const today = useToday(resort ?? homeResort);
-  const ownCalendar = useScreenQuery(ownCalendarQuery).data;
+  const ownCalendar = useOwnCalendar().data;
   const editor = useTripEditor({
     form,
     id: trip?.id,
