@@ -1,6 +1,7 @@
-import { expect, expectAccessibleInBothSchemes, test } from './support/fixtures.js';
+import { dayOf } from './support/calendar.js';
+import { expect, expectAccessibleInBothSchemes, markDays, test } from './support/fixtures.js';
 import { setTextScale, smallTargets, wordsCutOff, wordsUnder } from './support/layout.js';
-import { shown } from './support/locators.js';
+import { shown, tab } from './support/locators.js';
 import { SCREENS, setScene } from './support/scene.js';
 import { askForCode, codeInput, onboard } from './support/signUp.js';
 
@@ -132,4 +133,23 @@ async function placesOfOpeningSheet(page) {
 test('with reduced motion a sheet appears in place, and does not slide', async ({ openPhone }) => {
   const { page } = await openPhone({ reducedMotion: 'reduce' });
   expect(await placesOfOpeningSheet(page)).toHaveLength(1);
+});
+
+// axe cannot pair a day's drawing with the control that lies over it.
+test('a day is spoken with the words and numbers that it is drawn with', async ({
+  server,
+  openPhone,
+}) => {
+  await markDays(await server.newRider(), { 3: 'all' });
+  const { page } = await openPhone();
+  const drawingOf = (control) => control.locator('xpath=preceding-sibling::*');
+
+  const chip = page.getByRole('radio', { name: 'Sat 13 February, 1 rider free' });
+  await expect(drawingOf(chip)).toHaveText(/^Sat13\P{L}1$/u);
+
+  await tab(page, 'Calendar').click();
+  await expect(dayOf(page, 13)).toHaveAccessibleName(
+    /^Saturday,? 13 February, not free, 1 rider free$/,
+  );
+  await expect(drawingOf(dayOf(page, 13))).toHaveText(/^13\P{L}1$/u);
 });

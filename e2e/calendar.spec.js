@@ -124,7 +124,7 @@ test('a day tells of riders and partners, and leads to Find', async ({ server, o
   );
   await expectAccessible(page);
   await page
-    .getByRole('link', { name: /1 in the morning, 2 in the afternoon, Ana: afternoon/ })
+    .getByRole('link', { name: /13 Feb AM 1 rider free PM 2 riders free Ana: afternoon/ })
     .click();
   await expect(page.getByRole('radio', { name: /13 February/ })).toBeChecked();
   await expect(page.getByRole('group', { name: 'Ana' })).toContainText('Chatting');

@@ -1,8 +1,15 @@
 import { DAY, HOUR, MINUTE } from '../rules/index.js';
-import { dayOf, expectShown, expectStored, gridOf, spokenDays } from './support/calendar.js';
+import {
+  centreOf,
+  dayOf,
+  expectShown,
+  expectStored,
+  gridOf,
+  spokenDays,
+} from './support/calendar.js';
 import { expectOnDisk } from './support/disk.js';
 import { expect, markDays, test } from './support/fixtures.js';
-import { press } from './support/locators.js';
+import { press, shown } from './support/locators.js';
 
 const path = '/calendar';
 
@@ -11,7 +18,10 @@ test('edits made offline show as waiting, survive a restart and go on reconnect'
 }) => {
   const { page, rider, signal } = await openPhone({ path });
   await expectOnDisk(page, 'everywhere');
+  const place = await centreOf(dayOf(page, 11));
   await signal.cut();
+  await expect(shown(page, /^Offline/)).toBeVisible();
+  expect(await centreOf(dayOf(page, 11)), 'the banner moves no day').toEqual(place);
   await press(page, 'Weekends');
   await dayOf(page, 11).click();
   await expect(page.getByText('Waiting for signal')).toBeVisible();

@@ -11,12 +11,25 @@ import {
 import { expectOnDisk } from './support/disk.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, shown, tab } from './support/locators.js';
+import { createGate } from './support/signal.js';
 
 test.use({ serverOptions: { rates: { messages: { max: 1000, per: MINUTE } } } });
 
 const numbers = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const numberOf = ({ text }) => Number(text.match(/#(\d+)/)[1]);
 const unsent = (page) => page.getByTestId('unsent');
+
+/** Scrolls back to a numbered message, and returns the numbers on the way, from the top. */
+async function scrollUpTo(page, oldest) {
+  const seen = new Set();
+  await expect(async () => {
+    const inView = (await messagesInView(page)).map(numberOf);
+    inView.reverse().forEach((number) => seen.add(number));
+    await scrollMessages(page, -250);
+    expect(seen.has(oldest)).toBe(true);
+  }).toPass({ intervals: [0] });
+  return [...seen].reverse();
+}
 
 test('check 11: offline, Chats shows the cached list and a sent message offers a retry', async ({
   server,
@@ -32,7 +45,7 @@ test('check 11: offline, Chats shows the cached list and a sent message offers a
   await visit('/chats');
   await expect(shown(page, /^Offline/)).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Ben,.*I am in red, 2 unread/).click();
+  await button(page, /^Ben .*I am in red 2 unread/).click();
   await expect(bubble(page, 'First lift?')).toBeVisible();
   await button(page, '10 min late').click();
   await expect(button(unsent(page), 'Retry')).toBeVisible();
@@ -86,14 +99,25 @@ test('120 messages missed offline and one during the reconnect all arrive, in or
   await expect(bubble(page, '#120')).toBeInViewport();
   await expect(bubble(page, '#121')).toBeInViewport();
 
-  const seen = new Set();
-  await expect(async () => {
-    const inView = (await messagesInView(page)).map(numberOf);
-    inView.reverse().forEach((number) => seen.add(number));
-    await scrollMessages(page, -250);
-    expect(seen.has(1)).toBe(true);
-  }).toPass({ intervals: [0] });
-  expect([...seen].reverse()).toEqual(numbers(121));
+  expect(await scrollUpTo(page, 1)).toEqual(numbers(121));
+});
+
+test('after more than 500 missed messages the chat starts again at the end, with no gap above', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, path, say } = await anaAndBen(server);
+  await say('#0');
+  const { page, signal } = await openPhone({ rider: ana, path });
+  await expect(bubble(page, '#0')).toBeVisible();
+
+  await signal.cut();
+  await Promise.all(numbers(520).map((number) => say(`#${number}`)));
+  await signal.restore();
+  await expect(bubble(page, '#520')).toBeAttached();
+
+  const seen = await scrollUpTo(page, 460);
+  expect(seen.slice(seen.indexOf(460), seen.indexOf(480))).toEqual(numbers(479).slice(459));
 });
 
 test('an answer follows its question though one clock is slow, and text stays text', async ({
@@ -124,9 +148,8 @@ test('older pages and new messages leave the message being read where it is', as
   const { ana, path, say } = await anaAndBen(server);
   await Promise.all(numbers(150).map((n) => say(`#${n} ${'powder day '.repeat((n * 7) % 13)}`)));
   const { page } = await openPhone({ rider: ana, path });
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  await page.route(/before=/, (route) => held.then(() => route.fallback()));
+  const gate = createGate();
+  await page.route(/before=/, (route) => gate.opened.then(() => route.fallback()));
   await expect(bubble(page, '#150')).toBeInViewport();
 
   await expect(async () => {
@@ -138,7 +161,7 @@ test('older pages and new messages leave the message being read where it is', as
   const topNow = async () =>
     (await messagesInView(page)).find(({ text }) => text === reading.text)?.top;
 
-  release();
+  gate.open();
   await expect(bubble(page, '#101 ')).toBeAttached();
   await expect.poll(topNow).toBe(reading.top);
 
@@ -157,17 +180,17 @@ test('unread counts and the read position agree across two devices', async ({
   const { page: tablet } = await openPhone({ rider: ana, path: '/chats' });
   const { page: phone } = await openPhone({ rider: ana, path: '/chats' });
   await say('Morning');
-  await expect(button(phone, /Morning, 1 unread/)).toBeVisible();
+  await expect(button(phone, /Morning 1 unread/)).toBeVisible();
   await say('Coffee first?');
-  await button(phone, /^Ben\s*Coffee first\?$/).click();
+  await button(phone.getByRole('alert'), /^Ben\s*Coffee first\?$/).click();
   await expect(shown(phone, 'New messages')).toBeVisible();
-  await expect(button(tablet, /^Ben,.*Coffee first\?$/)).toBeVisible();
+  await expect(button(tablet, /^Ben .*Coffee first\?$/)).toBeVisible();
   await expect(tab(tablet, 'Chats')).toHaveAccessibleName('Chats');
 
   await say('Or tea');
   await expect(bubble(phone, 'Or tea')).toBeVisible();
   expect(await phone.getByRole('alert').count(), 'notices for the open chat').toBe(0);
-  await expect(button(tablet, /^Ben,.*Or tea$/)).toBeVisible();
+  await expect(button(tablet, /^Ben .*Or tea$/)).toBeVisible();
 });
 
 test('a draft outlasts a restart, and one that is too long is kept and not sent', async ({

@@ -1,6 +1,6 @@
 import { eventDraft } from '../server/tests/support/nearby.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, shown } from './support/locators.js';
+import { button, press, shown } from './support/locators.js';
 
 const path = '/nearby?view=events';
 
@@ -115,6 +115,17 @@ test('events are listed by resort and day, and mine wherever they are', async ({
   await expect(page.getByText('No events at Vail that day')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Mine' }).click();
   await expect(cards).toHaveText([/Back bowls/]);
+});
+
+test("an event's card holds Block and Report", async ({ server, openPhone }) => {
+  const ana = await server.newRider({ displayName: 'Ana' });
+  const { id } = await ana.post('/events', eventDraft(server));
+  const { page } = await openPhone({ path });
+
+  await press(page, 'Block or report Ana');
+  await expect(button(page, /^Block Ana/)).toBeVisible();
+  await press(page, /^Report this event/);
+  await expect(page).toHaveURL(new RegExp(`targetType=event&targetId=${id}`));
 });
 
 test('an event that has gone since its list was loaded says so', async ({ server, openPhone }) => {

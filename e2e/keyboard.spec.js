@@ -1,5 +1,6 @@
 import { dayOf, expectStored } from './support/calendar.js';
 import { bubble, messageBox } from './support/chat.js';
+import { openCrowdedFind } from './support/crowd.js';
 import { expect, markDays, ridersNamed, test } from './support/fixtures.js';
 import { button, tab } from './support/locators.js';
 
@@ -59,4 +60,27 @@ test('focus moves into a new screen, and back to the control that opened it', as
   await expect(button(page, 'Back')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(button(page, 'Settings')).toBeFocused();
+});
+
+test('Tab follows the rows of a list whose cells have been reused', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, cards, cardAt, scrollTo } = await openCrowdedFind(server, openPhone, 100);
+  const rowsInPage = () =>
+    cards.evaluateAll((all) => all.map((card) => Number(card.ariaLabel.split(' ')[1])));
+  for (const row of [3, 6, 9, 40, 37]) {
+    await scrollTo(row);
+    const rows = await rowsInPage();
+    expect(rows).toEqual(rows.toSorted((one, other) => one - other));
+  }
+
+  await cardAt(37).getByRole('button').first().focus();
+  for (let row = 37; row < 52; row += 1) {
+    await expect(cardAt(row + 1)).toBeAttached();
+    for (const control of await cardAt(row).getByRole('button').all()) {
+      await expect(control).toBeFocused();
+      await page.keyboard.press('Tab');
+    }
+  }
 });

@@ -5,6 +5,7 @@ import {
   connectRiders,
   expect,
   expectAccessible,
+  expectAccessibleInBothSchemes,
   markDays,
   ridersNamed,
   test,
@@ -197,6 +198,7 @@ test('a crowd at one spot is one pin: 50 riders when free, and all of them when 
   await button(page, 'Pin of 50 riders').click();
   const sheet = page.getByRole('dialog', { name: '50 riders at this pin' });
   await expect(button(sheet, /^Block or report/).first()).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
   await button(sheet, 'Close').click();
 
   await page.getByText('Pro shows everyone.').scrollIntoViewIfNeeded();

@@ -1,7 +1,7 @@
 import { anaAndBen, bubble, storedTexts, write } from './support/chat.js';
 import { expectOnDisk, onDisk } from './support/disk.js';
 import { expect, test } from './support/fixtures.js';
-import { button, shown, tab } from './support/locators.js';
+import { button, press, shown, tab } from './support/locators.js';
 import { LISTS, setScene } from './support/scene.js';
 import { signIn } from './support/signUp.js';
 
@@ -37,6 +37,34 @@ test('every list opens from the cache after an offline restart, with the banner'
     await visit(path);
     await expect(banner(page), path).toBeVisible();
     await expect(shown(page, words).first(), path).toBeVisible();
+  }
+});
+
+test('a write that cannot wait in the outbox says that it failed', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, paths } = await setScene(server);
+  const { page, signal, visit } = await openPhone({ rider: ana, path: '/settings/safety' });
+  const writes = {
+    '/requests': ['Accept'],
+    '/requests?box=outgoing': ['Withdraw', 'Withdraw'],
+    '/rooms': ['Join Zermatt'],
+    '/chats/[id]/plan': ['Call off this ride', 'Call it off'],
+    '/events/[id]/edit': ['Save changes'],
+    '/trips/[id]': ['Delete', 'Delete trip'],
+    '/settings/blocked': ['Unblock Finn', 'Unblock'],
+    '/settings/profile': ['Save'],
+  };
+
+  for (const [screen, [opener, confirmation]] of Object.entries(writes)) {
+    await signal.restore();
+    await visit(paths[screen]);
+    await button(page, opener).waitFor();
+    await signal.cut();
+    await press(page, opener);
+    if (confirmation) await press(page.getByRole('dialog'), confirmation);
+    await expect(page.getByRole('alert'), screen).toContainText('Check your signal');
   }
 });
 
@@ -85,7 +113,7 @@ test("after a sign-out, nothing of the first rider's is shown or sent for the ne
   await signal.restore();
   await signIn(page, ben.email);
   await tab(page, 'Chats').click();
-  await button(page, /^Ana, /).click();
+  await button(page, /^Ana /).click();
   await write(page, 'Anyone there?');
   await expect.poll(() => storedTexts(ben, chatId)).toEqual(['First lift?', 'Anyone there?']);
   await expect(bubble(page, 'Only for Ben')).toHaveCount(0);

@@ -1,6 +1,12 @@
 import { PICTURE } from '../server/tests/support/riders.js';
-import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
-import { press } from './support/locators.js';
+import {
+  expect,
+  expectAccessible,
+  expectAccessibleInBothSchemes,
+  markDays,
+  test,
+} from './support/fixtures.js';
+import { button, press } from './support/locators.js';
 import { addPhotos, onboard, pick, signIn } from './support/signUp.js';
 
 test('check 1: a 17-year-old is refused, and no account is made', async ({ server, openPhone }) => {
@@ -88,6 +94,8 @@ test('Edit profile saves changes, and offers to move marks to a new home resort'
   await page.getByLabel('Years on snow').fill('12');
   await pick(page, 'Home resort', 'Verbier');
   await press(page, 'Save');
+  await button(page, 'Move my days').waitFor();
+  await expectAccessibleInBothSchemes(page);
   await press(page, 'Move my days');
 
   await expect.poll(async () => (await rider.get('/me/availability')).days[1].slot).toBe('am');

@@ -1,8 +1,9 @@
-import { DAY, MINUTE } from '../rules/index.js';
+import { DAY, MINUTE, SECOND } from '../rules/index.js';
 import { messageBox } from './support/chat.js';
 import { expectOnDisk } from './support/disk.js';
 import { expect, expectAccessible, markDays, ridersNamed, test } from './support/fixtures.js';
-import { button, shown, tab } from './support/locators.js';
+import { button, press, shown, tab } from './support/locators.js';
+import { createGate } from './support/signal.js';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
@@ -102,6 +103,28 @@ test('a decline can be undone, and once it is final the sender sees only "Not ac
   await button(bens, /^Ana, /).click();
   await expect(shown(bens, 'You can ask Ana again from 24 Feb.')).toBeVisible();
   await expect(button(bens, 'Request')).toBeDisabled();
+});
+
+test('a decline that is already on its way is too late to undo', async ({
+  server,
+  openPhone,
+  skipTime,
+}) => {
+  const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
+  await ben.post('/requests', { toId: ana.id });
+  const { page } = await openPhone({ rider: ana, path: '/requests' });
+  const gate = createGate();
+  await page.route(/decline$/, (route) => gate.opened.then(() => route.fallback()));
+  const declining = page.waitForRequest(/decline$/);
+
+  await press(page, 'Decline');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await skipTime(7 * SECOND);
+  await declining;
+  await press(page, 'Undo');
+  await expect(shown(page, 'Too late to undo')).toBeVisible();
+  gate.open();
+  await expect(shown(page, 'No requests waiting')).toBeVisible();
 });
 
 test('the next step follows the request: Accept, Request again, Withdraw', async ({

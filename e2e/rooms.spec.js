@@ -24,10 +24,10 @@ test("a rider joins a suggested room and any resort's, writes, and leaves", asyn
   await ben.socket.next('message:new', ({ text }) => text === 'Is the top open?');
   await button(page, 'Back').click();
   await ben.say('Since nine');
-  await expect(button(page, /^Zermatt.*Ben: Since nine, 1 unread/)).toBeVisible();
+  await expect(button(page, /^Zermatt.*Ben: Since nine 1 unread/)).toBeVisible();
   expect(await page.getByRole('alert').count(), 'notices for a room').toBe(0);
 
-  await button(page, /^Zermatt,/).click();
+  await button(page, /^Zermatt /).click();
   await expect(bubble(page, 'Since nine')).toContainText('Ben');
   await expectAccessible(page);
   await button(page, 'Room options').click();
@@ -90,6 +90,6 @@ test('a reported message that is hidden while the phone is offline is gone on th
   const [report] = (await moderator.get('/moderation/reports')).items;
   await moderator.put(`/moderation/reports/${report.id}/hide`);
   await signal.restore();
-  await button(page, /^Zermatt,.*Nice day/).click();
+  await button(page, /^Zermatt .*Nice day/).click();
   await expect(page.getByTestId('message')).toHaveText([/Nice day/]);
 });

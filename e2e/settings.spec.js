@@ -1,6 +1,12 @@
 import { anaAndBen, bubble, write } from './support/chat.js';
 import { expectOnDisk, onDisk } from './support/disk.js';
-import { expect, expectAccessible, ridersNamed, test } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectAccessibleInBothSchemes,
+  ridersNamed,
+  test,
+} from './support/fixtures.js';
 import { button, shown } from './support/locators.js';
 
 test('deleting an account says what happens, and leaves messages from "Deleted user"', async ({
@@ -40,6 +46,8 @@ test('signing out asks first when something is unsent', async ({ server, openPho
   await visit('/settings');
 
   await button(page, 'Sign out').click();
+  await button(page, 'Stay signed in').waitFor();
+  await expectAccessibleInBothSchemes(page);
   await button(page, 'Stay signed in').click();
   await button(page, 'Sign out').click();
   await button(page, 'Sign out anyway').click();
@@ -82,4 +90,21 @@ test('a blocked rider can still be reported with their note, and unblocked', asy
   await button(page.getByRole('dialog'), 'Unblock').click();
   await expect(shown(page, 'You have not blocked anyone')).toBeVisible();
   expect((await ana.call('GET', `/riders/${ben.id}`)).status).toBe(200);
+});
+
+test("a real server's mail switch is saved, and its terms are linked", async ({ openPhone }) => {
+  const { page, context, rider, visit } = await openPhone({ path: '/settings/safety' });
+  const termsUrl = new URL('/health', page.url()).href;
+  const about = { ...(await rider.get('/about')), mails: true, termsUrl, privacyUrl: termsUrl };
+  await page.route('**/about', (route) => route.fulfill({ json: about }));
+  await visit('/settings');
+
+  await page.getByRole('switch', { name: /^Mails/ }).click();
+  await expect.poll(async () => (await rider.get('/me')).mailsOn).toBe(false);
+  await expect(page.getByRole('link', { name: 'Privacy policy' })).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
+
+  const opened = context.waitForEvent('page');
+  await page.getByRole('link', { name: 'Terms of use' }).click();
+  await expect(await opened).toHaveURL(termsUrl);
 });

@@ -1,5 +1,11 @@
 import { DAY } from '../rules/index.js';
-import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectAccessibleInBothSchemes,
+  markDays,
+  test,
+} from './support/fixtures.js';
 import { button } from './support/locators.js';
 
 const MARCH = { resortId: 'verbier', startDate: '2027-03-01', endDate: '2027-03-07' };
@@ -54,6 +60,7 @@ test('saving a trip offers to clear the marks elsewhere on its dates, and no oth
   await expect(
     page.getByText('On 2 days of it you are also marked as free at Zermatt.'),
   ).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
   await button(page, 'Clear them').click();
   const marked = async () => (await rider.get('/me/availability')).days.filter(({ slot }) => slot);
   await expect

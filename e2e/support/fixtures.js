@@ -8,7 +8,7 @@ export { connectRiders, markDays } from '../../server/tests/support/riders.js';
 export { expect };
 
 /** Every test starts on this Wednesday morning, 10:00 in Zurich. */
-export const START = '2027-02-10T09:00:00Z';
+const START = '2027-02-10T09:00:00Z';
 
 export const test = base.extend({
   serverOptions: [{}, { option: true }],

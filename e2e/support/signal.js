@@ -69,3 +69,10 @@ export async function controlSignal(context) {
     },
   };
 }
+
+/** A promise for a route to wait on, and the way to let it through. */
+export function createGate() {
+  let open;
+  const opened = new Promise((resolve) => (open = resolve));
+  return { opened, open };
+}

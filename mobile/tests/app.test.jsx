@@ -6,6 +6,8 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
+import { push } from '../src/services/push';
+
 // The whole app, on the phone's code paths, against the real server.
 
 const routes = getMockContext(path.join(__dirname, '../app'));
@@ -71,6 +73,16 @@ test('every screen renders with its data', async () => {
     .filter((file) => file.startsWith('./(rider)') && !file.endsWith('_layout.jsx'))
     .map((file) => file.replace(/^\.|\/\(\w+\)|(\/index)?\.jsx$/g, '') || '/');
   expect(Object.keys(scene.screens)).toEqual(expect.arrayContaining(riderScreens));
+});
+
+test('Settings explains notifications that the phone has denied', async () => {
+  const register = jest.spyOn(push, 'register').mockResolvedValue({ granted: false });
+  await launchAndSignIn(scene.ana.email);
+  await press('Settings');
+
+  expect(await see('Notifications are turned off')).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeEnabled();
+  register.mockRestore();
 });
 
 test('a rider marks a day, finds someone, asks, is accepted and chats', async () => {
