@@ -1,14 +1,23 @@
 import pino from 'pino';
 
 import { RATES } from '../../../rules/index.js';
-import { localSettings } from '../../commands/settings.js';
+import { localSettings, SAMPLE_MODERATOR, serveSettings } from '../../commands/settings.js';
 import { createServer } from '../../createServer.js';
 import { JOBS } from '../../jobs/index.js';
 import { openDatabase } from '../../services/database.js';
 import { createLog } from '../../services/log.js';
 import { serveParent } from './forkedServer.js';
 
+const SERVE = {
+  SMTP_URL: 'smtp://localhost',
+  MAIL_FROM: 'hello@example.com',
+  PUBLIC_URL: 'https://example.com',
+  MODERATOR_EMAILS: SAMPLE_MODERATOR,
+  TRUST_PROXY: '1',
+};
+
 const {
+  mode = 'local',
   dataDir,
   uri,
   relay = false,
@@ -16,8 +25,10 @@ const {
   logPath = '/dev/null',
 } = JSON.parse(process.argv[2]);
 
+const mails = [];
 const server = await createServer({
-  settings: localSettings({}),
+  settings: mode === 'serve' ? serveSettings(SERVE) : localSettings({}),
+  mailer: { send: async (mail) => mails.push(mail) },
   database: { ...(await openDatabase({ dataDir, uri })), shared: relay },
   log: createLog('info', pino.destination({ dest: logPath, sync: false, minLength: 4096 })),
   rates: Object.fromEntries(
@@ -29,5 +40,5 @@ serveParent(await server.listen(port, '127.0.0.1'), async ({ collect, runJobs })
   if (runJobs) for (const job of JOBS) await job(server.world);
   await server.world.background.settled();
   if (collect) globalThis.gc();
-  return { cpu: process.cpuUsage(), memory: process.memoryUsage() };
+  return { cpu: process.cpuUsage(), memory: process.memoryUsage(), mails: mails.splice(0) };
 });
