@@ -30,12 +30,15 @@ export function countBits(bits) {
 
 /** A rider's free days at one resort: each mark, and all day on a trip's unmarked dates. */
 export function freeDaysOf({ marks, trips }, today) {
-  return windowFrom(today).flatMap((date) => {
+  const days = [];
+  for (const date of windowFrom(today)) {
     const slot = marks.find((mark) => mark.date === date)?.slot;
-    if (slot) return [{ date, slot }];
-    const visiting = trips.some((trip) => trip.startDate <= date && date <= trip.endDate);
-    return visiting ? [{ date, slot: 'all', visiting }] : [];
-  });
+    if (slot) days.push({ date, slot });
+    else if (trips.some((trip) => trip.startDate <= date && date <= trip.endDate)) {
+      days.push({ date, slot: 'all', visiting: true });
+    }
+  }
+  return days;
 }
 
 /** The `{ resortId, date, slot }` that two calendars have in common, in the first one's order. */

@@ -10,7 +10,7 @@ import { createSessionLookup } from './controllers/sessions.js';
 import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
 import { openModels } from './models/index.js';
-import { createPlanLookup, createRiderLookup } from './models/riderCache.js';
+import { createRiderLookup, createScheduleLookup } from './models/riderCache.js';
 import { createApple } from './services/apple.js';
 import { createBackground } from './services/background.js';
 import { localStore, noStore } from './services/billing.js';
@@ -37,8 +37,8 @@ export function createWorld({ secret, ...given }) {
     queues: new AsyncLock({ maxPending: Infinity }),
     keyedHash: (value) => createHmac('sha256', secret).update(value).digest('hex').slice(0, 32),
     lookUpPairs: createPairLookup(db),
-    lookUpPlans: createPlanLookup(db),
     lookUpRiders: createRiderLookup(db),
+    lookUpSchedules: createScheduleLookup(db),
     lookUpSession: createSessionLookup(db),
   };
   return Object.assign(world, {

@@ -3,36 +3,45 @@ import { freeDaysOf, mayMarkAt, shiftDay, todayIn } from '../../rules/index.js';
 const byDate = (one, other) => (one.date > other.date) - (one.date < other.date);
 const inBoth = (mine, theirs) => [...new Set(mine)].filter((value) => theirs.includes(value));
 
+function resortIdsIn(schedules) {
+  const ids = new Set();
+  for (const { marks, trips } of schedules) {
+    for (const { resortId } of marks.concat(trips)) ids.add(resortId);
+  }
+  return [...ids];
+}
+
+/** A rider's free days at one resort. Marks that the tier hides are left out. */
+export function freeDaysAt({ id, timeZone }, rider, { marks, trips }, now) {
+  const isHere = (row) => row.resortId === id;
+  const shownMarks = mayMarkAt(rider, id, now) ? marks.filter(isHere) : [];
+  return freeDaysOf({ marks: shownMarks, trips: trips.filter(isHere) }, todayIn(timeZone, now));
+}
+
 /** No resort's today is earlier than this. */
 export const earliestToday = (now) => shiftDay(todayIn('UTC', now), -1);
 
 /**
  * Riders' calendars at all their resorts, by rider id: `days` as `{ date, slot, resortId }` in date
- * order, current `trips`, and `resortIds` for home and trips. Marks that the tier hides are left out.
+ * order, current `trips`, and `resortIds` for home and trips.
  */
 export async function loadCalendars(world, riders) {
   const now = world.clock.now();
-  const plans = await world.lookUpPlans(riders, earliestToday(now));
-  const rows = [...plans.values()].flatMap(({ marks, trips }) => [...marks, ...trips]);
-  const resorts = await world.catalogue.including(rows.map((row) => row.resortId));
+  const schedules = await world.lookUpSchedules(riders, earliestToday(now));
+  const resorts = await world.catalogue.including(resortIdsIn(schedules.values()));
   const todayAt = (resortId) => todayIn(resorts.get(resortId).timeZone, now);
 
   function calendarOf(rider) {
-    const { marks, trips } = plans.get(rider._id);
-    const ownMarks = marks.filter((mark) => mayMarkAt(rider, mark.resortId, now));
-    const ownTrips = trips.filter((trip) => trip.endDate >= todayAt(trip.resortId));
-
-    const resortIds = new Set([...ownMarks, ...ownTrips].map((row) => row.resortId));
-    const days = [...resortIds].flatMap((resortId) => {
-      const here = (row) => row.resortId === resortId;
-      const plans = { marks: ownMarks.filter(here), trips: ownTrips.filter(here) };
-      return freeDaysOf(plans, todayAt(resortId)).map((day) => ({ ...day, resortId }));
-    });
-    return {
-      days: days.sort(byDate),
-      trips: ownTrips,
-      resortIds: [rider.homeResortId, ...ownTrips.map((trip) => trip.resortId)],
-    };
+    const schedule = schedules.get(rider._id);
+    const trips = schedule.trips.filter((trip) => trip.endDate >= todayAt(trip.resortId));
+    const days = [];
+    for (const resortId of resortIdsIn([schedule])) {
+      for (const day of freeDaysAt(resorts.get(resortId), rider, schedule, now)) {
+        days.push(Object.assign(day, { resortId }));
+      }
+    }
+    const resortIds = [rider.homeResortId, ...trips.map((trip) => trip.resortId)];
+    return { days: days.sort(byDate), trips, resortIds };
   }
 
   return new Map(riders.map((rider) => [rider._id, calendarOf(rider)]));

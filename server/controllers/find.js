@@ -1,9 +1,6 @@
-import { z } from 'zod';
-
 import {
   countBits,
   filtersInUse,
-  INTERESTS,
   metresBetween,
   Refusal,
   slotAt,
@@ -13,16 +10,13 @@ import {
 import { cutPage, positionOf } from '../models/pages.js';
 import { partnerIdsOf } from './chatAccess.js';
 import { matcherFor, requireAllowedFilters } from './filters.js';
+import { bestRiders, SCORE_AND_ID } from './ranking.js';
 import { standingsWith } from './requestStates.js';
 import { requireResort, resortView } from './resorts.js';
 import { cardOf } from './riderViews.js';
 import { interestBitsOf } from './rosters.js';
 import { unlistedFor } from './visibility.js';
 
-const SLOT_WEIGHT = INTERESTS.length + 1;
-const PRO_WEIGHT = SLOT_WEIGHT * (2 * WINDOW_DAYS + 1);
-const TOP_SCORE = 2 * PRO_WEIGHT - 1;
-const SCORE_AND_ID = z.tuple([z.int().min(0).max(TOP_SCORE), z.string()]);
 const NEARBY = { metres: 100_000, searched: 8, shown: 3 };
 
 /** The roster as one viewer may see it through their filters. */
@@ -47,36 +41,6 @@ function dayIndexIn({ today }, date = today) {
   return index;
 }
 
-/** The rows of a day's riders, in a list for each score. It reads the columns only. */
-function rowsByScore({ fortnights, interestBits, pro }, dayIndex, mine) {
-  const dayBits = 3 << (2 * dayIndex);
-  const byScore = new Array(TOP_SCORE + 1);
-  for (let row = 0; row < fortnights.length; row += 1) {
-    if ((fortnights[row] & dayBits) === 0) continue;
-    const score =
-      pro[row] * PRO_WEIGHT +
-      countBits(fortnights[row] & mine.fortnight) * SLOT_WEIGHT +
-      countBits(interestBits[row] & mine.interestBits);
-    (byScore[score] ??= []).push(row);
-  }
-  return byScore;
-}
-
-/** The riders after a position, up to the score that fills `count`. The rest are never looked at. */
-function bestOf({ table, shows }, byScore, [afterScore, afterId] = [TOP_SCORE, ''], count) {
-  const best = [];
-  for (let score = afterScore; score >= 0 && best.length < count; score -= 1) {
-    if (!byScore[score]) continue;
-    const tied = byScore[score]
-      .filter(shows)
-      .map((row) => table.listings[row])
-      .filter(({ id }) => score < afterScore || id > afterId)
-      .sort((one, other) => (one.id < other.id ? -1 : 1));
-    for (const listing of tied.slice(0, count)) best.push({ score, listing });
-  }
-  return best;
-}
-
 /** Paid riders first, then by half-days in common, then by interests in common, then by id. */
 export async function findRiders(world, me, { date, limit, cursor, ...query }) {
   const roster = await openRoster(world, me, query);
@@ -86,8 +50,7 @@ export async function findRiders(world, me, { date, limit, cursor, ...query }) {
     interestBits: interestBitsOf(me),
   };
 
-  const byScore = rowsByScore(roster.table, dayIndex, mine);
-  const top = bestOf(roster, byScore, positionOf(cursor, SCORE_AND_ID), limit + 1);
+  const top = bestRiders(roster, dayIndex, mine, positionOf(cursor, SCORE_AND_ID), limit + 1);
   const { items, nextCursor } = cutPage(top, limit, ({ score, listing }) => [score, listing.id]);
   const standingWith = await standingsWith(
     world,

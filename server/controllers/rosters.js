@@ -1,19 +1,13 @@
 import { LRUCache } from 'lru-cache';
 
-import {
-  fortnightOf,
-  freeDaysOf,
-  INTERESTS,
-  mayMarkAt,
-  perksOf,
-  tierOf,
-  todayIn,
-  windowFrom,
-} from '../../rules/index.js';
+import { fortnightOf, INTERESTS, perksOf, tierOf, todayIn } from '../../rules/index.js';
+import { schedulesOf } from '../models/calendar.js';
+import { byId } from '../models/record.js';
 import { readChanges, relist } from '../models/rosterLog.js';
 import { RosterTable } from '../models/rosterTable.js';
 import { PROFILE_FIELDS } from '../models/user.js';
 import { inBatches } from '../services/batches.js';
+import { freeDaysAt } from './calendars.js';
 
 // A roster is everyone who is free at one resort in its 14 days, held in memory. Each write that
 // could change it logs the rider in the same transaction, and each read checks that log first.
@@ -30,8 +24,8 @@ export async function relistEverywhere(tx, userId) {
 export const interestBitsOf = ({ interests }) =>
   interests.reduce((bits, interest) => bits | (1 << INTERESTS.indexOf(interest)), 0);
 
-function listingOf(rider, { marks, trips }, { resortId, today }, now) {
-  const days = freeDaysOf({ marks: mayMarkAt(rider, resortId, now) ? marks : [], trips }, today);
+function listingOf(rider, schedule, { resort, today }, now) {
+  const days = freeDaysAt(resort, rider, schedule, now);
   return {
     id: rider._id,
     fortnight: fortnightOf(days, today),
@@ -47,37 +41,18 @@ function listingOf(rider, { marks, trips }, { resortId, today }, now) {
 }
 
 /** The listings of some riders, or without `riderIds` of everyone. */
-async function loadListings(world, roster, now, riderIds) {
-  const { resortId, today } = roster;
-  const lastDay = windowFrom(today).at(-1);
-  const here = { resortId, ...(riderIds && { userId: { $in: riderIds } }) };
+async function loadListings({ db }, roster, now, riderIds) {
+  const here = { resortId: roster.resort.id, ...(riderIds && { userId: { $in: riderIds } }) };
   const readRiders = (ids) =>
-    world.db.User.collection
-      .find({ _id: { $in: ids } })
-      .project(LISTING_FIELDS)
-      .toArray();
-  const [marked, trips, named] = await Promise.all([
-    world.db.Availability.collection
-      .aggregate([
-        { $match: { ...here, date: { $gte: today, $lte: lastDay }, slot: { $gt: '' } } },
-        { $group: { _id: '$userId', marks: { $push: { date: '$date', slot: '$slot' } } } },
-      ])
-      .toArray(),
-    world.db.Trip.collection
-      .find({ ...here, endDate: { $gte: today }, startDate: { $lte: lastDay } })
-      .toArray(),
+    db.User.collection.find({ _id: { $in: ids } }, { projection: LISTING_FIELDS }).toArray();
+  const [schedules, named] = await Promise.all([
+    db.Availability.collection.aggregate(schedulesOf(here, roster.today)).toArray().then(byId),
     riderIds && readRiders(riderIds),
   ]);
 
-  const plans = new Map(marked.map(({ _id, marks }) => [_id, { marks, trips: [] }]));
-  for (const trip of trips) {
-    if (!plans.has(trip.userId)) plans.set(trip.userId, { marks: [], trips: [] });
-    plans.get(trip.userId).trips.push(trip);
-  }
-  const riders = named ?? (await readRiders([...plans.keys()]));
-  return riders
-    .filter((rider) => rider.status === 'active' && plans.has(rider._id))
-    .map((rider) => listingOf(rider, plans.get(rider._id), roster, now))
+  return (named ?? (await readRiders([...schedules.keys()])))
+    .filter((rider) => rider.status === 'active' && schedules.has(rider._id))
+    .map((rider) => listingOf(rider, schedules.get(rider._id), roster, now))
     .filter((listing) => listing.fortnight !== 0);
 }
 
@@ -90,9 +65,8 @@ async function refreshed(world, resort, held) {
   const { seen, changedIds } = await readChanges(world.db, resort.id, held?.seen);
 
   if (held?.today !== today || !changedIds) {
-    const roster = { resortId: resort.id, today, seen, table: new RosterTable() };
-    for (const listing of await loadListings(world, roster, now)) roster.table.add(listing);
-    return { ...roster, nextLapse: earliestLapse(roster.table.listings) };
+    const listings = await loadListings(world, { resort, today }, now);
+    return { today, seen, table: new RosterTable(listings), nextLapse: earliestLapse(listings) };
   }
 
   // A lapse changes a listing without any write, so the roster keeps the time of the next one.
@@ -103,7 +77,7 @@ async function refreshed(world, resort, held) {
   const lapsedIds = lapseIsDue ? table.listings.filter(hasLapsed).map(({ id }) => id) : [];
 
   const staleIds = [...changedIds, ...lapsedIds];
-  const current = await loadListings(world, held, now, staleIds);
+  const current = await loadListings(world, { resort, today }, now, staleIds);
   for (const id of staleIds) table.remove(id);
   for (const listing of current) table.add(listing);
   return {

@@ -15,3 +15,21 @@ export const Trip = recordSchema(
   { userId: String, resortId: String, startDate: String, endDate: String, clientKey: String },
   [[{ userId: 1, endDate: 1 }], [{ resortId: 1, endDate: 1 }], uniqueClientKey],
 );
+
+/**
+ * A pipeline on the marks that gives schedules: `{ _id, marks, trips }` for each rider who has
+ * either, among those that match the filter, from a date on.
+ */
+export function schedulesOf(filter, from) {
+  const pick = (...fields) => Object.fromEntries(fields.map((field) => [field, `$${field}`]));
+  const trips = [
+    { $match: { ...filter, endDate: { $gte: from } } },
+    { $project: { _id: 0, userId: 1, trip: pick('resortId', 'startDate', 'endDate') } },
+  ];
+  return [
+    { $match: { ...filter, date: { $gte: from }, slot: { $gt: '' } } },
+    { $project: { _id: 0, userId: 1, mark: pick('resortId', 'date', 'slot') } },
+    { $unionWith: { coll: 'trips', pipeline: trips } },
+    { $group: { _id: '$userId', marks: { $push: '$mark' }, trips: { $push: '$trip' } } },
+  ];
+}

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { HOUR } from '../../rules/index.js';
 import { inBatches } from '../services/batches.js';
+import { schedulesOf } from './calendar.js';
 import { byId } from './record.js';
 import { PROFILE_FIELDS } from './user.js';
 
@@ -29,30 +30,28 @@ export function createRiderLookup(db) {
   });
 }
 
-/** A function from riders to their marks and trips from a date on, each as of its rider's stamp. */
-export function createPlanLookup(db) {
+/** A function from riders to their schedules from a date on, by id, each as of its rider's stamp. */
+export function createScheduleLookup(db) {
   const copies = new LRUCache({ max: MOST_RIDERS, ttl: HOUR });
 
-  async function load(riders, from) {
-    const userId = { $in: riders.map((rider) => rider._id) };
-    const [marks, trips] = await Promise.all([
-      db.Availability.collection
-        .find({ userId, date: { $gte: from }, slot: { $gt: '' } })
-        .project({ _id: 0, userId: 1, resortId: 1, date: 1, slot: 1 })
-        .toArray(),
-      db.Trip.collection.find({ userId, endDate: { $gte: from } }).toArray(),
-    ]);
-    return riders.map(({ _id, stamp }) => {
-      const own = (row) => row.userId === _id;
-      const plans = { _id, stamp, marks: marks.filter(own), trips: trips.filter(own) };
-      copies.set(_id, plans);
-      return plans;
-    });
-  }
+  const load = inBatches(async (calls) => {
+    const userId = { $in: calls.flatMap(({ riders }) => riders.map(({ _id }) => _id)) };
+    const [from] = calls.map((call) => call.from).sort();
+    const found = byId(
+      await db.Availability.collection.aggregate(schedulesOf({ userId }, from)).toArray(),
+    );
+    return calls.map(({ riders }) =>
+      riders.map(({ _id, stamp }) => ({ _id, stamp, marks: [], trips: [], ...found.get(_id) })),
+    );
+  });
 
   return async (riders, from) => {
     const held = byId(riders.map(({ _id }) => copies.get(_id)).filter(Boolean));
     const stale = riders.filter(({ _id, stamp }) => held.get(_id)?.stamp !== stamp);
-    return stale.length === 0 ? held : byId([...held.values(), ...(await load(stale, from))]);
+    for (const schedule of stale.length > 0 ? await load({ riders: stale, from }) : []) {
+      copies.set(schedule._id, schedule);
+      held.set(schedule._id, schedule);
+    }
+    return held;
   };
 }

@@ -1,6 +1,8 @@
+import { firstAtOrAfter } from '../services/sortedLists.js';
+
 /**
- * The listings of one resort. What Find reads of every rider is also kept in columns of small
- * integers, which scan many times faster than objects that are spread over the heap.
+ * The listings of one resort, in the order of their ids. What Find reads of every rider is also
+ * kept in columns of small integers, which scan many times faster than objects on the heap.
  */
 export class RosterTable {
   listings = [];
@@ -9,10 +11,16 @@ export class RosterTable {
   pro = [];
   /** The listings of the paid riders who have alerts on. */
   subscribers = new Set();
-  #rowById = new Map();
+  #ids = [];
+
+  constructor(listings) {
+    const inOrder = listings.toSorted((one, other) => (one.id < other.id ? -1 : 1));
+    for (const listing of inOrder) this.add(listing);
+  }
 
   rowOf(id) {
-    return this.#rowById.get(id);
+    const row = firstAtOrAfter(this.#ids, id);
+    return this.#ids[row] === id ? row : undefined;
   }
 
   get(id) {
@@ -20,26 +28,21 @@ export class RosterTable {
   }
 
   add(listing) {
-    this.#write(this.listings.length, listing);
+    const row = firstAtOrAfter(this.#ids, listing.id);
+    this.#ids.splice(row, 0, listing.id);
+    this.listings.splice(row, 0, listing);
+    this.fortnights.splice(row, 0, listing.fortnight);
+    this.interestBits.splice(row, 0, listing.interestBits);
+    this.pro.splice(row, 0, Number(listing.pro));
     if (listing.getsAlerts) this.subscribers.add(listing);
   }
 
-  /** The last row takes the place of the one that goes. */
   remove(id) {
     const row = this.rowOf(id);
     if (row === undefined) return;
     this.subscribers.delete(this.listings[row]);
-    this.#write(row, this.listings.at(-1));
-    this.#rowById.delete(id);
-    for (const column of [this.listings, this.fortnights, this.interestBits, this.pro])
-      column.pop();
-  }
-
-  #write(row, listing) {
-    this.#rowById.set(listing.id, row);
-    this.listings[row] = listing;
-    this.fortnights[row] = listing.fortnight;
-    this.interestBits[row] = listing.interestBits;
-    this.pro[row] = Number(listing.pro);
+    for (const column of [this.#ids, this.listings, this.fortnights, this.interestBits, this.pro]) {
+      column.splice(row, 1);
+    }
   }
 }

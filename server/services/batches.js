@@ -2,13 +2,19 @@ import { setImmediate } from 'node:timers/promises';
 
 const LARGEST_BATCH = 256;
 
+/** The second turn of the event loop reads the calls that arrived while the first was busy. */
+async function twoTurns() {
+  await setImmediate();
+  await setImmediate();
+}
+
 /**
  * Turns a function over many items into a function over one. One batch runs at a time, and calls
  * made meanwhile form the next. A call never joins a batch that has begun, so no answer is older
  * than its question. `handleAll` returns a result or an Error for each item, in order.
  * Before each batch it awaits `gather`, by default just the calls that have already arrived.
  */
-export function inBatches(handleAll, gather = setImmediate) {
+export function inBatches(handleAll, gather = twoTurns) {
   const waiting = [];
   let draining = false;
 

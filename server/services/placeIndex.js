@@ -8,6 +8,7 @@ import {
   swapsOf,
   tailsOf,
 } from './searchText.js';
+import { firstAtOrAfter } from './sortedLists.js';
 
 // A sorted list of names and a few typed arrays: MiniSearch would need several times the memory
 // for every town in the world, and cannot order by distance without first scoring every match.
@@ -65,16 +66,6 @@ export function indexPlaces(places) {
     areaOfRow: Uint16Array.from(places, areaNumberOf),
     areas: [...areas.values()],
   };
-}
-
-function firstAtOrAfter(keys, key) {
-  let [low, high] = [0, keys.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (keys[middle] < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 const hasPrefix = (keys, prefix) => keys[firstAtOrAfter(keys, prefix)]?.startsWith(prefix);
