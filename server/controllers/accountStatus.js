@@ -1,8 +1,8 @@
 import { newId } from '../models/record.js';
 import { freezeChats, endConnections, thawChats } from './connections.js';
 import { leaveEvents } from './eventSeats.js';
-import { resetPin } from './map.js';
 import { removePhotos } from './photos.js';
+import { removePin, resetPin } from './pins.js';
 import { voidRequests } from './requestStates.js';
 import { relistEverywhere } from './rosters.js';
 import { endSessionsOf } from './sessions.js';
@@ -27,7 +27,7 @@ async function takeOutOfView(tx, rider) {
   await voidRequests(tx, rider._id);
   await tx.db.Notice.deleteMany({ aboutId: rider._id, kind: 'alert' });
   await leaveEvents(tx, rider._id);
-  await tx.db.Location.deleteOne({ _id: rider._id });
+  await removePin(tx, rider);
   await relistEverywhere(tx, rider._id);
 }
 
@@ -47,7 +47,7 @@ export async function reinstate(tx, rider) {
   await tx.db.User.updateOne({ _id: rider._id }, { status, suspended: false });
   await thawChats(tx, { memberIds: rider._id }, `suspension:${rider._id}`);
   await tx.db.Message.updateMany(roomMessagesBy(rider), { $pull: { hiddenBy: 'suspension' } });
-  await resetPin(tx, { ...rider, status });
+  await resetPin(tx, rider, { ...rider, status });
   await relistEverywhere(tx, rider._id);
 }
 

@@ -16,15 +16,14 @@ export async function listMessages(world, me, { id, limit, cursor, ...bound }) {
   const { after, before = Number.MAX_SAFE_INTEGER } = positionOf(cursor, BOUND) ?? bound;
   const forward = after !== undefined;
 
-  const rows = await world.db.Message.find({
-    chatId: id,
-    seq: forward ? { $gt: after } : { $lt: before },
-    ...messagesVisibleTo(me),
-  })
+  const seq = forward ? { $gt: after } : { $lt: before };
+  const rows = await world.db.Message.collection
+    .find({ chatId: id, seq, ...messagesVisibleTo(me) })
     .sort({ seq: forward ? 1 : -1 })
-    .limit(limit + 1);
-  const { items, nextCursor } = cutPage(rows, limit, ({ seq }) =>
-    forward ? { after: seq } : { before: seq },
+    .limit(limit + 1)
+    .toArray();
+  const { items, nextCursor } = cutPage(rows, limit, (last) =>
+    forward ? { after: last.seq } : { before: last.seq },
   );
   const senders = await loadRiders(
     world,

@@ -13,8 +13,8 @@ import { insertRecord } from '../models/creation.js';
 import { clientKeyOf, newId } from '../models/record.js';
 import { inheritBlocks } from './blocks.js';
 import { leaveEvents } from './eventSeats.js';
-import { resetPin } from './map.js';
 import { keepOnlyPhotos, removeDiscardedPhotos, removePhotos } from './photos.js';
+import { resetPin } from './pins.js';
 import { findResort, PASSES, requirePlace, requireResort, resortView } from './resorts.js';
 import { ageOf, ownRecordOf } from './riderViews.js';
 import { leaveRooms } from './rooms.js';
@@ -112,7 +112,7 @@ async function followThrough(tx, before, after) {
     await leaveEvents(tx, after._id, { womenOnly: true });
   }
   if (before.visibility !== after.visibility || before.fixedPlace?.id !== after.fixedPlace?.id) {
-    await resetPin(tx, after);
+    await resetPin(tx, before, after);
   }
   const lostPassIds = before.passIds.filter((id) => !after.passIds.includes(id));
   await leaveRooms(

@@ -1,18 +1,17 @@
 import { sharedHalfDays, todayIn } from '../../rules/index.js';
 import { pairOf } from '../models/record.js';
-import { PROFILE_FIELDS } from '../models/user.js';
 import { commonGroundOf, loadCalendars } from './calendars.js';
 import { askAgainAt, standingOf } from './requestStates.js';
 import { resortView } from './resorts.js';
 import { profileOf } from './riderViews.js';
-import { requireVisible } from './visibility.js';
+import { loadRiders, requireVisible } from './visibility.js';
 
 export async function showRider(world, me, { id }) {
-  const [found, requests] = await Promise.all([
-    world.db.User.findById(id, PROFILE_FIELDS),
-    world.db.Request.find({ pair: pairOf(me._id, id) }),
+  const [riders, requests] = await Promise.all([
+    loadRiders(world, [id]),
+    world.db.Request.collection.find({ pair: pairOf(me._id, id) }).toArray(),
   ]);
-  const rider = requireVisible(me, found);
+  const rider = requireVisible(me, riders.get(id));
   const calendars = await loadCalendars(world, [me, rider]);
   const now = world.clock.now();
 

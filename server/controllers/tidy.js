@@ -1,5 +1,5 @@
 import { DAY, DELETED_RIDER_NAME, LIFETIMES, shiftDay, todayIn } from '../../rules/index.js';
-import { staleBefore } from './map.js';
+import { staleBefore } from './pins.js';
 
 // Every deadline is checked when it is read. These only remove what nobody can reach any more.
 

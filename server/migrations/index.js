@@ -2,10 +2,11 @@ import { MongoDBStorage, Umzug } from 'umzug';
 
 import { StartupError } from '../services/startupError.js';
 import * as deployment from './001-deployment.js';
+import * as sharedSpots from './002-shared-spots.js';
 
 // Each works on the driver's collections, never on the models, which will have moved on. Each is
 // safe to run twice, since one can be cut short, and two processes can start together.
-const MIGRATIONS = { '001-deployment': deployment };
+const MIGRATIONS = { '001-deployment': deployment, '002-shared-spots': sharedSpots };
 
 /** Brings the database up to this version, and refuses one that is ahead of it. */
 export async function migrate({ db }) {

@@ -1,11 +1,16 @@
 import { enumOf, recordSchema, uniqueClientKey } from './record.js';
 
-/** A rider's public pin, under the rider's id. The true position is never stored. */
+/**
+ * A public pin. A live one is under its rider's id, and the true position is never stored. A fixed
+ * spot is one pin for all its riders, in id order, so a crowd there costs a search no more than one.
+ */
 export const Location = recordSchema(
   'locations',
-  { lat: Number, lng: Number, point: [Number], live: Boolean, updatedAt: Date },
+  { lat: Number, lng: Number, point: [Number], live: Boolean, updatedAt: Date, riderIds: [String] },
   [[{ point: '2dsphere' }]],
 );
+
+export const spotIdOf = ({ lat, lng }) => `spot:${lat}:${lng}`;
 
 export const Event = recordSchema(
   'events',

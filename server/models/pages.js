@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Refusal } from '../../rules/index.js';
 
 const OFFSET = z.int().nonnegative();
-const INSTANT_AND_ID = z.tuple([z.iso.datetime(), z.string()]);
+const INSTANT_AND_ID = z.tuple([z.iso.datetime().transform((text) => new Date(text)), z.string()]);
 
 export const cursorAt = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
@@ -38,10 +38,10 @@ export async function pageByDate(model, filter, order, { limit, cursor }) {
     $or: [{ [field]: { [beyond]: instant } }, { [field]: instant, _id: { [beyond]: id } }],
   };
 
-  const rows = await model
-    .find(cursor ? { $and: [filter, rest] } : filter)
-    .sort({ ...order, _id: direction })
-    .limit(limit + 1);
+  const options = { sort: { ...order, _id: direction }, limit: limit + 1 };
+  const rows = await model.collection
+    .find(cursor ? { $and: [filter, rest] } : filter, options)
+    .toArray();
   return cutPage(rows, limit, (last) => [last[field], last._id]);
 }
 

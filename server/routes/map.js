@@ -1,5 +1,6 @@
 import { mapQuery, positionSchema } from '../../rules/index.js';
-import { listMap, shareLocation } from '../controllers/map.js';
+import { listMap } from '../controllers/map.js';
+import { shareLocation } from '../controllers/pins.js';
 import { card, flag, listOf, point, shape } from './answers.js';
 
 export const mapRoutes = {

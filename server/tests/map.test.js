@@ -55,6 +55,28 @@ test('pages neither repeat nor skip riders who share a fixed spot', async () => 
   }
 });
 
+test('riders come and go at a shared spot, and those around a viewer are left out', async () => {
+  const [viewer, blocker, leaver, ...others] = crowd.slice(0, 8);
+  const idsAround = async () => idsOf(await allPages(viewer, '/map?limit=2'));
+  await Promise.all([viewer, blocker, leaver].map((rider) => fixAt(rider, 'zermatt')));
+  await blocker.put(`/blocks/${viewer.id}`);
+  assert.deepEqual(await idsAround(), [leaver.id]);
+
+  await Promise.all([fixAt(leaver, 'verbier'), ...others.map((rider) => fixAt(rider, 'zermatt'))]);
+  assert.deepEqual(await idsAround(), [...idsOf(others).sort(), leaver.id]);
+  await Promise.all(others.map((rider) => rider.patch('/me', { visibility: 'live' })));
+  assert.deepEqual(await idsAround(), [leaver.id]);
+  await blocker.delete(`/blocks/${viewer.id}`);
+});
+
+test('live pins on one point are cut by id, page after page', async () => {
+  const viewer = await server.newRider({ pro: true });
+  const riders = crowd.slice(0, 9);
+  await Promise.all(riders.map((rider) => goLive(rider, zermatt)));
+  await server.db.Location.updateMany({}, { point: [zermatt.lng, zermatt.lat + 0.01] });
+  assert.deepEqual(idsOf(await allPages(viewer, '/map?limit=2')), idsOf(riders).sort());
+});
+
 test('the order is by haversine distance, with no radius, across the date line', async () => {
   const viewer = await server.newRider();
   const from = { lat: -44, lng: 179.9 };
@@ -94,7 +116,7 @@ test('a live pin lasts 30 minutes from its last update, and a fixed spot stays',
   server.clock.advance(2 * MINUTE);
   assert.equal(await pinOf(viewer, live), undefined);
   await server.runJobs();
-  assert.deepEqual(await server.db.Location.distinct('_id'), [fixed.id]);
+  assert.deepEqual(await server.db.Location.distinct('riderIds'), [fixed.id]);
   assert.ok(await pinOf(viewer, fixed));
 });
 
@@ -119,4 +141,16 @@ test('a deleted rider leaves the map at once', async () => {
   await rider.delete('/me');
   assert.equal(await pinOf(viewer, rider), undefined);
   assert.equal(await server.db.Location.countDocuments(), 0);
+});
+
+test('a suspended rider leaves their fixed spot, and is there once again after the undo', async () => {
+  const [rider, viewer] = await server.newRiders(2);
+  await fixAt(rider, 'zermatt');
+  const report = { targetType: 'user', targetId: rider.id, reason: 'spam' };
+  const suspension = `/moderation/reports/${(await viewer.post('/reports', report)).id}/suspend`;
+  const moderator = await server.signInModerator();
+  await moderator.put(suspension);
+  assert.equal(await server.db.Location.countDocuments(), 0);
+  await moderator.delete(suspension);
+  assert.deepEqual(idsOf(await allPages(viewer, '/map')), [rider.id]);
 });

@@ -7,6 +7,7 @@ import { after, test } from 'node:test';
 import { mongo } from 'mongoose';
 
 import { migrate, openDeployment } from '../migrations/index.js';
+import { spotIdOf } from '../models/nearby.js';
 import { openDatabase } from '../services/database.js';
 import { embeddedUriFor } from '../services/embeddedMongo.js';
 import { createClient } from './support/client.js';
@@ -63,6 +64,25 @@ for (const file of await readdir(FIXTURES)) {
     await withDatabase(restored, () => assertWhole(restored, fixture));
   });
 }
+
+test('fixed pins of one rider each become shared spots, also when two servers start together', () =>
+  withDatabase(join(scratch, 'spots'), async (connection) => {
+    const pins = connection.db.collection('locations');
+    const pinAt = (_id, lat, live) => ({ _id, lat, lng: 7.5, point: [7.5, lat], live });
+    await pins.insertMany([
+      pinAt('c', 46, false),
+      pinAt('a', 46, false),
+      pinAt('b', 46, true),
+      pinAt('d', 47, false),
+    ]);
+    await Promise.all([migrate(connection), migrate(connection)]);
+
+    assert.deepEqual(await pins.find().sort({ _id: 1 }).toArray(), [
+      { ...pinAt('b', 46, true), riderIds: ['b'] },
+      { ...pinAt(spotIdOf({ lat: 46, lng: 7.5 }), 46, false), riderIds: ['a', 'c'] },
+      { ...pinAt(spotIdOf({ lat: 47, lng: 7.5 }), 47, false), riderIds: ['d'] },
+    ]);
+  }));
 
 test('a database is not migrated by the other mode, nor opened by an older server', () =>
   withDatabase(join(scratch, 'guarded'), async (connection) => {
