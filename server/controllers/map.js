@@ -1,15 +1,23 @@
 import { z } from 'zod';
 
-import { perksOf, snapToCell } from '../../rules/index.js';
+import { EARTH_RADIUS_METRES, metresBetween, perksOf, snapToCell } from '../../rules/index.js';
 import { cutPage, mapPage, pageOfList, positionOf } from '../models/pages.js';
 import { shownAt } from './pins.js';
 import { findResort } from './resorts.js';
 import { cardOf } from './riderViews.js';
 import { unlistedFor, withVisibleRiders } from './visibility.js';
 
-const METRES_AND_ID = z.tuple([z.number().nonnegative(), z.string()]);
-// $geoNear bounds its search more coarsely than it measures, so its bounds get some room.
+// A rider's position in the list is their distance, then their pin's id, then their own.
+const POSITION = z.tuple([z.number().nonnegative(), z.string(), z.string()]);
+const START = [0, '', ''];
+// The database's distances differ from ours in the last digits.
 const SLACK_METRES = 1;
+// Pins that give no rider: the viewer's own, the last page's last, and one that shows the cut is clean.
+const SPARE_PINS = 3;
+
+const compare = (one, other) => (one > other) - (one < other);
+const byPosition = (one, other) =>
+  one[0] - other[0] || compare(one[1], other[1]) || compare(one[2], other[2]);
 
 function ownPinOf({ db, clock }, { _id, visibility, fixedPlace }) {
   if (visibility === 'live')
@@ -23,48 +31,50 @@ async function originOf(world, me, asked) {
   return { lat, lng };
 }
 
-/** Pins from the nearest on, each with up to `count` of its listed riders who come after a position. */
-function pinsAround(origin, me, now, [metres, id], count, bounds) {
-  const isListed = { $not: { $in: ['$$this', { $literal: unlistedFor(me) }] } };
-  const comesAfter = { $gt: [['$metres', '$$this'], { $literal: [metres, id] }] };
-  const riderIds = {
-    $filter: { input: '$riderIds', cond: { $and: [comesAfter, isListed] }, limit: count },
+/** The nearest pins from a position on. A fixed spot brings only as many riders as could be needed. */
+function pinsFrom({ db, clock }, origin, [metres, pinId, riderId], { limit, ridersEach }) {
+  const point = {
+    $nearSphere: [origin.lng, origin.lat],
+    $minDistance: Math.max(0, metres - SLACK_METRES) / EARTH_RADIUS_METRES,
   };
-  return [
-    {
-      $geoNear: {
-        near: { type: 'Point', coordinates: [origin.lng, origin.lat] },
-        distanceField: 'metres',
-        query: shownAt(now),
-        minDistance: Math.max(0, metres - SLACK_METRES),
-        ...bounds,
-      },
-    },
-    { $project: { _id: 0, lat: 1, lng: 1, live: 1, metres: 1, riderIds } },
-    { $match: { riderIds: { $ne: [] } } },
-  ];
+  const cond = {
+    $or: [{ $ne: ['$_id', { $literal: pinId }] }, { $gt: ['$$this', { $literal: riderId }] }],
+  };
+  const riderIds = { $filter: { input: '$riderIds', cond, limit: ridersEach } };
+  return db.Location.collection
+    .find({ point, ...shownAt(clock.now()) }, { limit, projection: { lat: 1, lng: 1, riderIds } })
+    .toArray();
 }
 
-const nearestFirst = (one, other) =>
-  one.pin.metres - other.pin.metres || (one.id < other.id ? -1 : 1);
-
-function firstRidersAt(pins, count) {
+function ridersAt(pins, origin) {
   const riders = [];
-  for (const pin of pins) for (const id of pin.riderIds) riders.push({ id, pin });
-  return riders.sort(nearestFirst).slice(0, count);
+  for (const pin of pins) {
+    const metres = metresBetween(origin, pin);
+    for (const id of pin.riderIds ?? [pin._id])
+      riders.push({ id, pin, position: [metres, pin._id, id] });
+  }
+  return riders;
 }
 
-/** The next `count` riders by distance and then by id, as `{ id, pin }`. */
-async function nearestRiders({ db, clock }, me, origin, after = [-1, ''], count) {
-  const around = (bounds) => pinsAround(origin, me, clock.now(), after, count, bounds);
-  const search = (pipeline) => db.Location.collection.aggregate(pipeline).toArray();
-
-  const pins = await search([...around(), { $limit: count + 1 }]);
-  const riders = firstRidersAt(pins, count);
-  const furthest = pins[count]?.metres;
-  const cutSplitsATie = furthest !== undefined && furthest === riders.at(-1).pin.metres;
-  if (!cutSplitsATie) return riders;
-  return firstRidersAt(await search(around({ maxDistance: furthest + SLACK_METRES })), count);
+/** The next `count` riders after a position, as `{ id, pin, position }`. */
+async function nearestRiders(world, me, origin, after = START, count) {
+  const unlisted = unlistedFor(me);
+  for (let limit = count + SPARE_PINS; ; limit *= 4) {
+    const pins = await pinsFrom(world, origin, after, {
+      limit,
+      ridersEach: count + unlisted.length,
+    });
+    // More pins may lie just as far away as the last one, and come before it by id.
+    const reach =
+      pins.length < limit ? Infinity : metresBetween(origin, pins.at(-1)) - SLACK_METRES;
+    const riders = ridersAt(pins, origin)
+      .filter(
+        ({ id, position }) =>
+          position[0] < reach && byPosition(position, after) > 0 && !unlisted.includes(id),
+      )
+      .sort((one, other) => byPosition(one.position, other.position));
+    if (riders.length >= count || reach === Infinity) return riders.slice(0, count);
+  }
 }
 
 async function pageOfRiders(world, me, origin, page) {
@@ -72,9 +82,9 @@ async function pageOfRiders(world, me, origin, page) {
   if (mapRiders < Infinity) {
     return pageOfList(await nearestRiders(world, me, origin, undefined, mapRiders), page);
   }
-  const after = positionOf(page.cursor, METRES_AND_ID);
+  const after = positionOf(page.cursor, POSITION);
   const riders = await nearestRiders(world, me, origin, after, page.limit + 1);
-  return cutPage(riders, page.limit, ({ id, pin }) => [pin.metres, id]);
+  return cutPage(riders, page.limit, (last) => last.position);
 }
 
 export async function listMap(world, me, { limit, cursor, ...asked }) {
@@ -84,6 +94,6 @@ export async function listMap(world, me, { limit, cursor, ...asked }) {
   const now = world.clock.now();
 
   return mapPage({ ...page, items, origin }, ({ row: { pin }, rider }) =>
-    cardOf(rider, now, { lat: pin.lat, lng: pin.lng, live: pin.live }),
+    cardOf(rider, now, { lat: pin.lat, lng: pin.lng, live: !pin.riderIds }),
   );
 }

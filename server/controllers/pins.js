@@ -32,7 +32,6 @@ export async function shareLocation(world, { rider: { _id }, pinOffset }, positi
   const pin = {
     ...placedAt(movedBy(snapToCell(position), pinOffset)),
     live: true,
-    riderIds: [_id],
   };
   await actingAs(world, [_id], async ({ db, clock }, me) => {
     if (me.visibility !== 'live') return;

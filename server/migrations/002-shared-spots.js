@@ -1,4 +1,4 @@
-const ONE_RIDER = { riderIds: { $exists: false } };
+const ONE_FIXED_RIDER = { live: false, riderIds: { $exists: false } };
 
 async function gather(pins, { _id: { lat, lng }, ids }, session) {
   const { deletedCount } = await pins.deleteMany({ _id: { $in: ids }, live: false }, { session });
@@ -14,14 +14,12 @@ async function gather(pins, { _id: { lat, lng }, ids }, session) {
   );
 }
 
-/** Every pin lists its riders, and the riders of one fixed spot share a pin. */
+/** The riders of one fixed spot share a pin. */
 export async function up(db) {
   const pins = db.collection('locations');
-  await pins.updateMany({ ...ONE_RIDER, live: true }, [{ $set: { riderIds: ['$_id'] } }]);
-
   const spots = await pins
     .aggregate([
-      { $match: ONE_RIDER },
+      { $match: ONE_FIXED_RIDER },
       { $group: { _id: { lat: '$lat', lng: '$lng' }, ids: { $push: '$_id' } } },
     ])
     .toArray();

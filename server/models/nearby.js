@@ -6,7 +6,14 @@ import { enumOf, recordSchema, uniqueClientKey } from './record.js';
  */
 export const Location = recordSchema(
   'locations',
-  { lat: Number, lng: Number, point: [Number], live: Boolean, updatedAt: Date, riderIds: [String] },
+  {
+    lat: Number,
+    lng: Number,
+    point: [Number],
+    live: Boolean,
+    updatedAt: Date,
+    riderIds: { type: [String], default: undefined },
+  },
   [[{ point: '2dsphere' }]],
 );
 

@@ -73,7 +73,7 @@ test('live pins on one point are cut by id, page after page', async () => {
   const viewer = await server.newRider({ pro: true });
   const riders = crowd.slice(0, 9);
   await Promise.all(riders.map((rider) => goLive(rider, zermatt)));
-  await server.db.Location.updateMany({}, { point: [zermatt.lng, zermatt.lat + 0.01] });
+  await server.db.Location.updateMany({}, { lat: 46, lng: 7.5, point: [7.5, 46] });
   assert.deepEqual(idsOf(await allPages(viewer, '/map?limit=2')), idsOf(riders).sort());
 });
 

@@ -25,6 +25,7 @@ const event = { title: 'Laps', meetPoint: 'Gondola', capacity: 4, startsAt: `${d
 await ann.post('/events', { ...event, resortId: 'zermatt' });
 await ben.patch('/me', { visibility: 'live' });
 await ben.put('/me/location', { lat: 46, lng: 7.7 });
+await di.patch('/me', { visibility: 'fixed', fixedPlaceId: 'zermatt' });
 await server.settled();
 
 const collections = {};
