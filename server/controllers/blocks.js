@@ -1,6 +1,6 @@
 import { Refusal } from '../../rules/index.js';
 import { mapPage, pageByDate } from '../models/pages.js';
-import { pairOf } from '../models/record.js';
+import { newId, pairOf } from '../models/record.js';
 import { freezeChats, thawChats } from './connections.js';
 import { leaveEvents } from './eventSeats.js';
 import { voidRequests } from './requestStates.js';
@@ -13,25 +13,32 @@ const bothWays = (oneId, otherId) => [
   [otherId, oneId],
 ];
 
+const changeHiddenIds = ({ db }, operator, oneId, otherId) =>
+  db.User.collection.bulkWrite(
+    bothWays(oneId, otherId).map(([_id, hiddenIds]) => ({
+      updateOne: { filter: { _id }, update: { [operator]: { hiddenIds } } },
+    })),
+  );
+
 /** Works on anyone who exists, so that blocking first does not stop a rider from being blocked. */
 export async function blockRider(world, { _id: blockerId }, { riderId: blockedId }) {
   if (blockedId === blockerId) throw Refusal.ofField('riderId', 'You cannot block yourself.');
 
-  await actingAs(world, [blockerId, blockedId], async (tx, _me, rider) => {
+  const { successorId } = await actingAs(world, [blockerId, blockedId], async (tx, _me, rider) => {
     if (!rider) throw new Refusal('not_found');
-    const created = { $setOnInsert: { createdAt: tx.clock.now() } };
-    await tx.db.Block.updateOne({ blockerId, blockedId }, created, { upsert: true });
+    const created = { $setOnInsert: { _id: newId(), createdAt: tx.clock.now() } };
+    await tx.db.Block.collection.updateOne({ blockerId, blockedId }, created, { upsert: true });
+    await changeHiddenIds(tx, '$addToSet', blockerId, blockedId);
     await voidRequests(tx, blockerId, blockedId);
     await freezeChats(tx, { pair: pairOf(blockerId, blockedId) }, `block:${blockerId}`);
 
     for (const [id, otherId] of bothWays(blockerId, blockedId)) {
-      await tx.db.User.updateOne({ _id: id }, { $addToSet: { hiddenIds: otherId } });
       await leaveEvents(tx, id, { hostId: otherId });
       tx.live.tell([id], 'rider:gone', { id: otherId });
     }
+    return rider;
   });
   // Someone who has signed up again since is the same person.
-  const { successorId } = await world.db.User.findById(blockedId, 'successorId');
   if (successorId && successorId !== blockerId) {
     await blockRider(world, { _id: blockerId }, { riderId: successorId });
   }
@@ -43,10 +50,7 @@ export const unblockRider = (world, { _id: blockerId }, { riderId: blockedId }) 
     if (!deletedCount) return;
     await thawChats(tx, { pair: pairOf(blockerId, blockedId) }, `block:${blockerId}`);
     if (await tx.db.Block.exists({ blockerId: blockedId, blockedId: blockerId })) return;
-
-    for (const [id, otherId] of bothWays(blockerId, blockedId)) {
-      await tx.db.User.updateOne({ _id: id }, { $pull: { hiddenIds: otherId } });
-    }
+    await changeHiddenIds(tx, '$pull', blockerId, blockedId);
   });
 
 export async function listBlocks(world, me, input) {
@@ -63,9 +67,9 @@ export async function listBlocks(world, me, input) {
 }
 
 /** Carries the blocks against a deleted account over to its new one. Returns the blockers' ids. */
-export async function inheritBlocks({ db }, formerId, newId) {
+export async function inheritBlocks({ db }, formerId, laterId) {
   const blockerIds = await db.Block.distinct('blockerId', { blockedId: formerId });
-  await db.Block.updateMany({ blockedId: formerId }, { blockedId: newId });
-  await db.User.updateMany({ _id: { $in: blockerIds } }, { $addToSet: { hiddenIds: newId } });
+  await db.Block.updateMany({ blockedId: formerId }, { blockedId: laterId });
+  await db.User.updateMany({ _id: { $in: blockerIds } }, { $addToSet: { hiddenIds: laterId } });
   return blockerIds;
 }

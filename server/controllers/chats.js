@@ -9,56 +9,55 @@ import { cardOf, nameOf } from './riderViews.js';
 import { digestRooms, roomTitleOf } from './rooms.js';
 import { canSee, loadRiders } from './visibility.js';
 
+const ROW_FIELDS = { pair: 0, readSeq: 0, lastSentAt: 0 };
+
 const awaitsMe = (me, plan) => Boolean(plan) && !plan.confirmed && plan.proposedBy !== me._id;
 
 async function viewChats(world, me, chats) {
   const now = world.clock.now();
-  const roomDigests = await digestRooms(
-    world,
-    me,
-    chats.filter((chat) => !isDirect(chat)),
-  );
+  const rooms = chats.filter((chat) => !isDirect(chat));
+  const roomDigests = await digestRooms(world, me, rooms);
   const riders = await loadRiders(world, [
     me._id,
     ...chats.filter(isDirect).map((chat) => partnerIdIn(chat, me)),
     ...[...roomDigests.values()].map(({ lastMessage }) => lastMessage.senderId),
   ]);
 
-  const directPart = (chat) => {
-    const partner = riders.get(partnerIdIn(chat, me));
-    return {
-      title: nameOf(partner),
-      rider: canSee(me, partner) ? cardOf(partner, now) : null,
-      unread: chat.unread[me._id] ?? 0,
-      lastMessage: chat.lastMessage,
-    };
-  };
-  const roomPart = async (room) => {
-    const { unread = 0, lastMessage = null } = roomDigests.get(room._id) ?? {};
-    return { title: await roomTitleOf(world, room), rider: null, unread, lastMessage };
-  };
-
-  return Promise.all(
-    chats.map(async (chat) => {
-      const { lastMessage, ...part } = isDirect(chat) ? directPart(chat) : await roomPart(chat);
-      return {
-        id: chat._id,
-        type: chat.type,
-        refId: chat.refId,
-        ...part,
-        lastMessage: lastMessage && messageView(lastMessage, riders.get(lastMessage.senderId)),
-        open: isOpen(chat),
-        planAwaitsMe: awaitsMe(me, chat.plan),
-      };
-    }),
+  const titles = new Map(
+    await Promise.all(rooms.map(async (room) => [room, await roomTitleOf(world, room)])),
   );
+
+  function viewChat(chat) {
+    const partner = isDirect(chat) ? riders.get(partnerIdIn(chat, me)) : undefined;
+    const { unread = 0, lastMessage = null } = isDirect(chat)
+      ? { unread: chat.unread[me._id], lastMessage: chat.lastMessage }
+      : (roomDigests.get(chat._id) ?? {});
+    return {
+      id: chat._id,
+      type: chat.type,
+      refId: chat.refId,
+      title: isDirect(chat) ? nameOf(partner) : titles.get(chat),
+      rider: canSee(me, partner) ? cardOf(partner, now) : null,
+      unread,
+      lastMessage: lastMessage && messageView(lastMessage, riders.get(lastMessage.senderId)),
+      open: isOpen(chat),
+      planAwaitsMe: awaitsMe(me, chat.plan),
+    };
+  }
+  return chats.map(viewChat);
 }
 
 export async function listChats(world, me, page) {
   const direct = { memberIds: me._id, ...NOT_FROZEN };
   const roomIds = Object.keys(me.rooms);
   const mine = roomIds.length > 0 ? { $or: [direct, { _id: { $in: roomIds } }] } : direct;
-  const { items, nextCursor } = await pageByDate(world.db.Chat, mine, { activeAt: -1 }, page);
+  const { items, nextCursor } = await pageByDate(
+    world.db.Chat,
+    mine,
+    { activeAt: -1 },
+    page,
+    ROW_FIELDS,
+  );
   return { items: await viewChats(world, me, items), nextCursor };
 }
 
@@ -72,10 +71,12 @@ export async function showChat(world, me, { id }) {
 export async function countBadges(world, me) {
   const [requests, [direct]] = await Promise.all([
     countIncoming(world, me),
-    world.db.Chat.aggregate([
-      { $match: { memberIds: me._id, ...NOT_FROZEN } },
-      { $group: { _id: null, unread: { $sum: `$unread.${me._id}` } } },
-    ]),
+    world.db.Chat.collection
+      .aggregate([
+        { $match: { memberIds: me._id, ...NOT_FROZEN } },
+        { $group: { _id: null, unread: { $sum: `$unread.${me._id}` } } },
+      ])
+      .toArray(),
   ]);
   return { requests, chats: direct?.unread ?? 0 };
 }

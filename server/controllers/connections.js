@@ -40,7 +40,7 @@ export async function endConnection(world, caller, { id }) {
 }
 
 export const freezeChats = ({ db }, filter, reason) =>
-  db.Chat.updateMany(filter, { $addToSet: { frozenBy: reason } });
+  db.Chat.collection.updateMany(filter, { $addToSet: { frozenBy: reason } });
 
 export async function thawChats(tx, filter, reason) {
   await tx.db.Chat.updateMany(filter, { $pull: { frozenBy: reason } });

@@ -44,7 +44,7 @@ export const giveUpSeat = (tx, event, riderId) =>
 /** Takes a rider out of the events that match, and cancels those of them that the rider hosts. */
 export async function leaveEvents(tx, riderId, filter) {
   const theirs = { ...filter, attendeeIds: riderId, ...stillOn(tx.clock.now()) };
-  for (const event of await tx.db.Event.find(theirs)) {
+  for (const event of await tx.db.Event.collection.find(theirs).toArray()) {
     await (event.hostId === riderId ? callOff(tx, event) : giveUpSeat(tx, event, riderId));
   }
 }

@@ -1,12 +1,10 @@
-import { LIFETIMES, Refusal, spendRate } from '../../rules/index.js';
+import { Refusal, spendRate } from '../../rules/index.js';
 import { createOnce, insertRecord } from '../models/creation.js';
-import { pageOfList } from '../models/pages.js';
 import { pairOf } from '../models/record.js';
-import { isDirect, isMember, partnerIdIn } from './chatAccess.js';
+import { isDirect, isMember } from './chatAccess.js';
 import { nameOf, shownPhotoIds } from './riderViews.js';
 import { saveTallies } from './tallies.js';
 import { actingAs } from './transactions.js';
-import { loadRiders } from './visibility.js';
 
 const MESSAGES_IN_EVIDENCE = 30;
 
@@ -81,32 +79,4 @@ export async function fileReport(world, caller, { clientId, ...report }) {
     }),
   );
   return { isNew, answer: { id: record._id } };
-}
-
-/** Everyone who asked me or wrote to me lately, even if they have since blocked me or left. */
-export async function listPastContacts(world, me, page) {
-  const since = new Date(world.clock.now() - LIFETIMES.evidence);
-  const [requests, chats] = await Promise.all([
-    world.db.Request.find({ toId: me._id, createdAt: { $gt: since } }).sort({ createdAt: 1 }),
-    world.db.Chat.find({ memberIds: me._id, activeAt: { $gt: since } }, 'memberIds lastSentAt'),
-  ]);
-
-  const contacts = new Map(
-    requests.map(({ _id, fromId, createdAt }) => [fromId, { requestId: _id, at: createdAt }]),
-  );
-  for (const chat of chats) {
-    const id = partnerIdIn(chat, me);
-    const at = chat.lastSentAt[id];
-    const { requestId = null, at: askedAt = since } = contacts.get(id) ?? {};
-    if (at > askedAt) contacts.set(id, { requestId, at });
-  }
-
-  const latestFirst = [...contacts].sort(([, one], [, other]) => other.at - one.at);
-  const { items, nextCursor } = pageOfList(latestFirst, page);
-  const riders = await loadRiders(
-    world,
-    items.map(([id]) => id),
-  );
-  const view = ([id, contact]) => ({ id, displayName: nameOf(riders.get(id)), ...contact });
-  return { items: items.map(view), nextCursor };
 }

@@ -6,6 +6,8 @@ import { resortView } from './resorts.js';
 import { cardOf } from './riderViews.js';
 import { withVisibleRiders } from './visibility.js';
 
+const ROW_FIELDS = { pair: 0, livePair: 0, clientKey: 0 };
+
 const BOXES = {
   incoming: (riderId, now) => ({ toId: riderId, ...stillPending(now) }),
   outgoing: (riderId, now) => ({ fromId: riderId, ...stillPending(now) }),
@@ -17,7 +19,7 @@ const BOXES = {
 };
 
 export const countIncoming = ({ db, clock }, me) =>
-  db.Request.countDocuments(BOXES.incoming(me._id, clock.now()));
+  db.Request.collection.countDocuments(BOXES.incoming(me._id, clock.now()));
 
 export function requestAllowanceOf(me, now) {
   const tally = me.tallies.requestsToday;
@@ -53,7 +55,13 @@ export async function viewRequests(world, me, entries) {
 export async function listRequests(world, me, { box, ...page }) {
   const now = world.clock.now();
   const filter = BOXES[box](me._id, now);
-  const { items, nextCursor } = await pageByDate(world.db.Request, filter, { createdAt: -1 }, page);
+  const { items, nextCursor } = await pageByDate(
+    world.db.Request,
+    filter,
+    { createdAt: -1 },
+    page,
+    ROW_FIELDS,
+  );
   const otherIdOf = ({ fromId, toId }) => (fromId === me._id ? toId : fromId);
   const entries = await withVisibleRiders(world, me, items, otherIdOf);
 

@@ -37,7 +37,7 @@ export function announceRequest({ live, clock }, request) {
 
 /** Ends a pending request and tells both riders. Does nothing if it has already ended. */
 export async function settle(world, { _id }, state, fields) {
-  const settled = await world.db.Request.findOneAndUpdate(
+  const settled = await world.db.Request.collection.findOneAndUpdate(
     { _id, state: 'pending' },
     { $set: { state, ...fields }, ...(state !== 'accepted' && { $unset: { livePair: 1 } }) },
     { returnDocument: 'after' },
@@ -46,15 +46,14 @@ export async function settle(world, { _id }, state, fields) {
 }
 
 /** Closes a rider's pending requests without a word, and takes them off every list. */
-export async function voidRequests({ db }, riderId, onlyWithId) {
-  const other = (field) => (onlyWithId ? { [field]: onlyWithId } : {});
-  const closeAs = (state, filter) =>
-    db.Request.updateMany(
-      { ...filter, state: 'pending' },
-      { $set: { state, voided: true }, $unset: { livePair: 1 } },
-    );
-  await closeAs('withdrawn', { fromId: riderId, ...other('toId') });
-  await closeAs('declined', { toId: riderId, ...other('fromId') });
+export function voidRequests({ db }, riderId, onlyWithId) {
+  const theirs = onlyWithId
+    ? { pair: pairOf(riderId, onlyWithId) }
+    : { $or: [{ fromId: riderId }, { toId: riderId }] };
+  const state = { $cond: [{ $eq: ['$fromId', riderId] }, 'withdrawn', 'declined'] };
+  return db.Request.collection.updateMany({ ...theirs, state: 'pending' }, [
+    { $set: { state, voided: true, livePair: '$$REMOVE' } },
+  ]);
 }
 
 /** Where I stand with a rider, from our pending or connected request if there is one. */

@@ -37,7 +37,7 @@ const MAY_ASK = {
 };
 
 async function checkHistory(tx, me, pair, now) {
-  const requests = await tx.db.Request.find({ pair });
+  const requests = await tx.db.Request.collection.find({ pair }).toArray();
   const live = requests.find((request) => request.livePair);
   const standing = standingOf(me, live, now);
   if (standing.state !== 'none') {
@@ -95,13 +95,13 @@ export async function sendRequest(world, caller, { toId, note, ride, clientId })
 
 /** Runs `work` with both riders held, if the move is this caller's to make. */
 async function withOwnMove(world, caller, id, { by }, work) {
-  const found = await world.db.Request.findOne({ _id: id, [by]: caller._id });
+  const found = await world.db.Request.collection.findOne({ _id: id, [by]: caller._id });
   if (!found) throw new Refusal('not_found');
   const otherId = by === 'toId' ? found.fromId : found.toId;
 
   return actingAs(world, [caller._id, otherId], async (tx, me, other) => {
     requireVisible(me, other);
-    return work(tx, await tx.db.Request.findById(id), me, other);
+    return work(tx, await tx.db.Request.collection.findOne({ _id: id }), me, other);
   });
 }
 

@@ -28,11 +28,8 @@ function fromLatestResorts(build) {
 const resortSearchOf = fromLatestResorts(createResortSearch);
 const placeSearchOf = fromLatestResorts(createPlaceSearch);
 
-export const resortView = (resort) => ({
-  ...placeOf(resort),
-  timeZone: resort.timeZone,
-  passIds: resort.passIds,
-});
+export const resortView = (resort) =>
+  Object.assign(placeOf(resort), { timeZone: resort.timeZone, passIds: resort.passIds });
 
 export const findResort = async ({ catalogue }, id) => (await catalogue.including([id])).get(id);
 

@@ -31,16 +31,18 @@ export async function digestRooms({ db }, me, rooms) {
   const isUnread = { $and: [{ $gt: ['$seq', readSeq] }, { $ne: ['$senderId', me._id] }] };
 
   return byId(
-    await db.Message.aggregate([
-      { $match: { $or: rooms.map(recent), ...messagesVisibleTo(me) } },
-      {
-        $group: {
-          _id: '$chatId',
-          unread: { $sum: { $cond: [isUnread, 1, 0] } },
-          lastMessage: { $top: { sortBy: { seq: -1 }, output: '$$ROOT' } },
+    await db.Message.collection
+      .aggregate([
+        { $match: { $or: rooms.map(recent), ...messagesVisibleTo(me) } },
+        {
+          $group: {
+            _id: '$chatId',
+            unread: { $sum: { $cond: [isUnread, 1, 0] } },
+            lastMessage: { $top: { sortBy: { seq: -1 }, output: '$$ROOT' } },
+          },
         },
-      },
-    ]),
+      ])
+      .toArray(),
   );
 }
 

@@ -21,7 +21,7 @@ export const createSessionLookup = (db) =>
 
 export async function openSession({ db, clock }, { authId, email, role = 'rider' }) {
   const token = randomBytes(32).toString('base64url');
-  await db.Session.insertOne({
+  await db.Session.collection.insertOne({
     _id: sessionIdOf(token),
     authId,
     email,

@@ -52,14 +52,16 @@ export async function sendCode(world, { networkAddress }, { email }) {
 async function useStoredCode(world, authId, code) {
   const { db } = world;
   const usable = { _id: authId, triesLeft: { $gt: 0 }, expiresAt: { $gt: world.clock.now() } };
-  if (!(await db.SignInCode.findOneAndUpdate(usable, { $inc: { triesLeft: -1 } }))) return false;
+  const tried = await db.SignInCode.collection.updateOne(usable, { $inc: { triesLeft: -1 } });
+  if (!tried.matchedCount) return false;
 
   // Counted as wrong until proved right, so that parallel guesses cannot pass the limit.
   const wrongKey = `wrong:${authId}`;
   await throttle(world, wrongKey, world.rates.wrongCodesPerAddress);
   const hash = world.keyedHash(`code:${authId}:${code}`);
-  const { deletedCount } = await db.SignInCode.deleteOne({ _id: authId, hash });
-  if (deletedCount) await db.Throttle.updateOne({ _id: wrongKey }, { $inc: { count: -1 } });
+  const { deletedCount } = await db.SignInCode.collection.deleteOne({ _id: authId, hash });
+  if (deletedCount)
+    await db.Throttle.collection.updateOne({ _id: wrongKey }, { $inc: { count: -1 } });
   return deletedCount > 0;
 }
 
@@ -73,7 +75,7 @@ async function proveAddress(world, { email, code }) {
 }
 
 async function admit(world, identity) {
-  const user = await world.db.User.findOne({ authId: identity.authId });
+  const user = await world.db.User.collection.findOne({ authId: identity.authId });
   if (user?.suspended && isRemembered(user, world.clock.now())) {
     const { contactEmail } = world.settings;
     throw new Refusal('suspended', {

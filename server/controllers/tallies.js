@@ -16,11 +16,11 @@ export const saveTallies = ({ db }, changes) =>
 
 /** Spends from a rate that is counted under a key, not on a rider's record. */
 export function throttle(world, key, rate) {
-  const spend = async (tx) => {
-    const tally = spendRate(await tx.db.Throttle.findById(key), rate, tx.clock.now());
-    await tx.db.Throttle.updateOne({ _id: key }, tally, { upsert: true });
+  const spend = async ({ db, clock }) => {
+    const tally = spendRate(await db.Throttle.collection.findOne({ _id: key }), rate, clock.now());
+    await db.Throttle.collection.updateOne({ _id: key }, { $set: tally }, { upsert: true });
   };
   return world.queues.acquire(key, () => inTransaction(world, spend));
 }
 
-export const releaseThrottle = ({ db }, key) => db.Throttle.deleteOne({ _id: key });
+export const releaseThrottle = ({ db }, key) => db.Throttle.collection.deleteOne({ _id: key });

@@ -1,24 +1,22 @@
-import { z } from 'zod';
-
 import { daysBetween, LIMITS, perksOf, Refusal, todayIn, tripSchema } from '../../rules/index.js';
 import { createOnce, insertRecord } from '../models/creation.js';
-import { cutPage, pageOfList, positionOf } from '../models/pages.js';
+import { pageOfList } from '../models/pages.js';
 import { relist } from '../models/rosterLog.js';
-import { standingsWith } from './requestStates.js';
 import { requireResort, resortView } from './resorts.js';
-import { cardOf } from './riderViews.js';
 import { actingAs } from './transactions.js';
-import { unlistedFor, withVisibleRiders } from './visibility.js';
 
 function statusOf({ startDate, endDate }, today) {
   if (endDate < today) return 'past';
   return startDate <= today ? 'active' : 'upcoming';
 }
 
+const readTrips = ({ db }, me) => db.Trip.collection.find({ userId: me._id }).toArray();
+const sortKeyOf = ({ startDate, _id }) => startDate + _id;
+
 /** Current trips, earliest first, then past ones. Those beyond the tier's count are read-only. */
-async function loadTrips(world, me) {
+async function viewTrips(world, me, unsorted) {
   const now = world.clock.now();
-  const records = await world.db.Trip.find({ userId: me._id }).sort({ startDate: 1, _id: 1 });
+  const records = unsorted.toSorted((one, other) => (sortKeyOf(one) < sortKeyOf(other) ? -1 : 1));
   const resorts = await world.catalogue.including(records.map((trip) => trip.resortId));
   const trips = records.map(({ _id, resortId, startDate, endDate }) => {
     const resort = resortView(resorts.get(resortId));
@@ -31,6 +29,8 @@ async function loadTrips(world, me) {
     .map((trip, index) => ({ ...trip, readOnly: index >= perksOf(me, now).trips }));
   return [...current, ...trips.filter((trip) => trip.status === 'past').reverse()];
 }
+
+const loadTrips = async (world, me) => viewTrips(world, me, await readTrips(world, me));
 
 function pickTrip(trips, id) {
   const trip = trips.find((candidate) => candidate.id === id);
@@ -63,13 +63,15 @@ export const showTrip = async (world, me, { id }) => pickTrip(await loadTrips(wo
 
 export const createTrip = (world, { _id }, { clientId, ...fields }) =>
   actingAs(world, [_id], async (tx, me) => {
+    const records = await readTrips(tx, me);
     const { isNew, record } = await createOnce(tx.db.Trip, _id, clientId, async (clientKey) => {
       await checkDates(tx, fields);
-      checkRoomForOneMore(await loadTrips(tx, me), me, tx.clock.now());
+      checkRoomForOneMore(await viewTrips(tx, me, records), me, tx.clock.now());
       await announce(tx, me, [fields.resortId]);
       return insertRecord(tx.db.Trip, { ...fields, userId: _id, clientKey });
     });
-    return { isNew, answer: await showTrip(tx, me, { id: record._id }) };
+    const trips = await viewTrips(tx, me, isNew ? [...records, record] : records);
+    return { isNew, answer: pickTrip(trips, record._id) };
   });
 
 export const changeTrip = (world, { _id }, { id, ...change }) =>
@@ -92,47 +94,3 @@ export const deleteTrip = (world, { _id }, { id }) =>
     if (!trip) throw new Refusal('not_found');
     await announce(tx, me, [trip.resortId]);
   });
-
-/** The riders whose own trips to the resort overlap this one, with the dates in common. */
-export async function listTripCompany(world, me, { id, limit, cursor }) {
-  const trip = await world.db.Trip.collection.findOne({ _id: id, userId: me._id });
-  if (!trip) throw new Refusal('not_found');
-
-  const overlapping = await world.db.Trip.collection
-    .aggregate([
-      {
-        $match: {
-          resortId: trip.resortId,
-          endDate: { $gte: trip.startDate },
-          startDate: { $lte: trip.endDate },
-          userId: { $nin: unlistedFor(me), $gt: positionOf(cursor, z.string()) ?? '' },
-        },
-      },
-      { $sort: { startDate: 1 } },
-      { $group: { _id: '$userId', from: { $first: '$startDate' }, to: { $first: '$endDate' } } },
-      { $sort: { _id: 1 } },
-      { $limit: limit + 1 },
-    ])
-    .toArray();
-  const { items, nextCursor } = cutPage(overlapping, limit, (last) => last._id);
-  const [visible, standingWith] = await Promise.all([
-    withVisibleRiders(world, me, items, (row) => row._id),
-    standingsWith(
-      world,
-      me,
-      items.map((row) => row._id),
-    ),
-  ]);
-
-  const now = world.clock.now();
-  return {
-    nextCursor,
-    items: visible.map(({ row, rider }) =>
-      cardOf(rider, now, {
-        startDate: row.from > trip.startDate ? row.from : trip.startDate,
-        endDate: row.to < trip.endDate ? row.to : trip.endDate,
-        standing: standingWith(rider._id),
-      }),
-    ),
-  };
-}

@@ -38,6 +38,7 @@ const SCHEMAS = {
 const MODEL_OPTIONS_AT = { insertOne: 1, insertMany: 1, bulkWrite: 1 };
 const DRIVER_OPTIONS_AT = {
   ...MODEL_OPTIONS_AT,
+  aggregate: 1,
   find: 1,
   findOne: 1,
   updateOne: 2,

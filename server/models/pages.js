@@ -29,8 +29,17 @@ export function pageOfList(list, { limit, cursor }) {
   return cutPage(list.slice(offset, offset + limit + 1), limit, () => offset + limit);
 }
 
+/** A page of what a pipeline gives. */
+export async function pageByOffset(model, pipeline, { limit, cursor }) {
+  const offset = positionOf(cursor, OFFSET) ?? 0;
+  const rows = await model.collection
+    .aggregate([...pipeline, { $skip: offset }, { $limit: limit + 1 }])
+    .toArray();
+  return cutPage(rows, limit, () => offset + limit);
+}
+
 /** A page of a collection in the order of one date field, such as `{ createdAt: -1 }`. */
-export async function pageByDate(model, filter, order, { limit, cursor }) {
+export async function pageByDate(model, filter, order, { limit, cursor }, projection) {
   const [[field, direction]] = Object.entries(order);
   const [instant, id] = positionOf(cursor, INSTANT_AND_ID) ?? [];
   const beyond = direction > 0 ? '$gt' : '$lt';
@@ -38,7 +47,7 @@ export async function pageByDate(model, filter, order, { limit, cursor }) {
     $or: [{ [field]: { [beyond]: instant } }, { [field]: instant, _id: { [beyond]: id } }],
   };
 
-  const options = { sort: { ...order, _id: direction }, limit: limit + 1 };
+  const options = { sort: { ...order, _id: direction }, limit: limit + 1, projection };
   const rows = await model.collection
     .find(cursor ? { $and: [filter, rest] } : filter, options)
     .toArray();

@@ -1,6 +1,7 @@
 import { pageQuery, reportSchema } from '../../rules/index.js';
 import { blockRider, listBlocks, unblockRider } from '../controllers/blocks.js';
-import { fileReport, listPastContacts } from '../controllers/reports.js';
+import { listPastContacts } from '../controllers/contacts.js';
+import { fileReport } from '../controllers/reports.js';
 import { id, instant, listOf, shape, text } from './answers.js';
 
 export const safetyRoutes = {

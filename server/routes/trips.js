@@ -1,14 +1,8 @@
 import { z } from 'zod';
 
 import { pageQuery, tripChangeSchema, tripSchema } from '../../rules/index.js';
-import {
-  changeTrip,
-  createTrip,
-  deleteTrip,
-  listTripCompany,
-  listTrips,
-  showTrip,
-} from '../controllers/trips.js';
+import { listTripCompany } from '../controllers/tripCompany.js';
+import { changeTrip, createTrip, deleteTrip, listTrips, showTrip } from '../controllers/trips.js';
 import { card, day, flag, id, listOf, resort, shape, standing } from './answers.js';
 
 const dates = { startDate: day, endDate: day };
