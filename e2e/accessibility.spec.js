@@ -93,7 +93,17 @@ for (let first = 0; first < Object.keys(SCREENS).length; first += SCREENS_PER_TE
   });
 }
 
-test('signing up at 200% text and 320 wide cuts nothing off', async ({ openPhone }) => {
+const WHILE_EMPTY = {
+  Find: 'No riders free',
+  Calendar: 'Tap the days',
+  Requests: 'No requests waiting',
+  Chats: 'No chats yet',
+  Nearby: 'Nobody is on the map',
+};
+
+test('signing up, and the empty tabs after it, cut nothing off at 200% text and 320 wide', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ rider: null, viewport: SMALL_PHONE });
   const { page } = phone;
   await setTextScale(phone, 2);
@@ -105,6 +115,12 @@ test('signing up at 200% text and 320 wide cuts nothing off', async ({ openPhone
   await expectDoubledAndWhole(page);
   await codeInput(page).fill('123456');
   await onboard(page, { name: 'Ana', onStep: () => expectDoubledAndWhole(page) });
+
+  for (const [name, words] of Object.entries(WHILE_EMPTY)) {
+    await tab(page, name).click();
+    await expect(shown(page, words)).toBeVisible();
+    await expectDoubledAndWhole(page);
+  }
 });
 
 test('a dark phone gets a dark page before any script has run', async ({ openPhone }) => {

@@ -7,6 +7,7 @@ import {
   ridersNamed,
   test,
 } from './support/fixtures.js';
+import { setTextScale, wordsCutOff } from './support/layout.js';
 import { button, shown } from './support/locators.js';
 
 const MARKUP = ['<b>hi</b>', '<img src=x>', '=1+1', '{"$ne":null}', '(a+)+$'];
@@ -74,7 +75,7 @@ test('a report goes from the app through each moderator action and its undo', as
   expect((await server.signIn(ben.email)).id).toBe(ben.id);
 });
 
-test("riders' text stays text in the queue, which is accessible in light and dark", async ({
+test("riders' text stays text in the queue, which is accessible in light, dark and large text", async ({
   server,
   page,
 }) => {
@@ -89,6 +90,7 @@ test("riders' text stays text in the queue, which is accessible in light and dar
   await reporter.post('/reports', { ...filed, text: '<u>why</u>' });
 
   await page.setViewportSize({ width: 320, height: 640 });
+  await setTextScale({ context: page.context(), page }, 2);
   await signIn(page, server, 'rider@example.com');
   await expect(shown(page, 'This is for moderators only.')).toBeVisible();
   await expectAccessible(page);
@@ -101,6 +103,7 @@ test("riders' text stays text in the queue, which is accessible in light and dar
   for (const text of [...MARKUP, '<i>me</i>', '<u>why</u>']) await expect(card).toContainText(text);
   await expect(card.locator('b, i, u, img[src=x]')).toHaveCount(0);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  expect(await wordsCutOff(page)).toEqual([]);
   await expectAccessibleInBothSchemes(page);
 
   await button(card, 'Suspend user').click();

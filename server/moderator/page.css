@@ -32,6 +32,12 @@ h1 {
   line-height: 1.2;
 }
 
+@media (width < 30rem) {
+  h1 {
+    font-size: 1.375rem;
+  }
+}
+
 h2 {
   font-size: 1.25rem;
   line-height: 1.3;

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Button, Column, Icon, Row, Words } from '..';
 import { useSaveState } from '../../hooks/useCalendar';
 import { useCanUndo } from '../../hooks/useMarkEditor';
@@ -19,7 +21,7 @@ export function EditorHeader({ editor, days }) {
   const [today, lastDay] = [days[0].date, days.at(-1).date];
   return (
     <Row spread wrap>
-      <Column>
+      <Column style={styles.summary}>
         <Words variant="subheading" level={2}>
           {dayRange(today, lastDay)}
         </Words>
@@ -41,3 +43,7 @@ export function EditorHeader({ editor, days }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { maxWidth: '100%' },
+});

@@ -90,7 +90,7 @@ export function PushedScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: sizes.banner, paddingBottom: space.md },
+  header: { paddingTop: sizes.banner + space.xs, paddingBottom: space.md },
   scrolling: { paddingBottom: space.lg },
   fill: { flex: 1 },
 });

@@ -61,7 +61,7 @@ export function StepPage({
 }
 
 const useStyles = createStyles(({ colors, corners }) => ({
-  top: { paddingTop: sizes.banner, paddingBottom: space.md },
+  top: { paddingTop: sizes.banner + space.xs, paddingBottom: space.md },
   side: { width: sizes.target, height: 46 },
   buttons: { marginTop: 'auto' },
   card: { gap: space.xl },

@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, useLargeText } from '../../theme';
 import { Column } from '../Column';
 import { IconTile } from '../IconTile';
 import { Words } from '../Words';
@@ -10,12 +10,13 @@ import { Scrim } from './Scrim';
 /** Shown while mounted. The children are its stacked buttons. */
 export function Dialog({ title, message, icon, tone, onClose, children }) {
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          {icon && <IconTile icon={icon} tone={tone} />}
+          {icon && !largeText && <IconTile icon={icon} tone={tone} />}
           <Column gap="sm">
             <Words variant="heading" level={2}>
               {title}
