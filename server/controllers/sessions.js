@@ -1,11 +1,11 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 
 import { drawPinOffset, HOUR, LIFETIMES, Refusal } from '../../rules/index.js';
 import { inBatches } from '../services/batches.js';
 
 const RANDOM_STEPS = 2 ** 47;
 
-export const sessionIdOf = (token) => createHash('sha256').update(token).digest('hex');
+export const sessionIdOf = (token) => hash('sha256', token);
 
 /** Looks up sessions with their riders, one query for all the calls that arrive together. */
 export const createSessionLookup = (db) =>

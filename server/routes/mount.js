@@ -36,12 +36,15 @@ function inputReaderFor({ method, input, readBody = readJson }) {
   };
 }
 
+// Without `response.json`, which copies the text once more and checks for a cached copy.
+const sendJson = (response, answer) =>
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(answer));
+
 function senderFor({ send, creates, answer }) {
   if (send) return send;
-  if (creates) return (response, made) => response.status(made.isNew ? 201 : 200).json(made.answer);
-  return answer
-    ? (response, result) => response.json(result)
-    : (response) => response.status(204).end();
+  if (creates)
+    return (response, made) => sendJson(response.status(made.isNew ? 201 : 200), made.answer);
+  return answer ? sendJson : (response) => response.status(204).end();
 }
 
 /** Every call goes the same way: guard, validation, controller, reply. */
