@@ -120,6 +120,28 @@ test('after more than 500 missed messages the chat starts again at the end, with
   expect(seen.slice(seen.indexOf(460), seen.indexOf(480))).toEqual(numbers(479).slice(459));
 });
 
+test('a message on an older page goes and comes back as a moderator decides', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, chatId, path, say } = await anaAndBen(server);
+  await Promise.all(numbers(60).map((number) => say(`#${number}.`)));
+  const { items } = await ana.get(`/chats/${chatId}/messages?before=9`);
+  await ana.post('/reports', { targetType: 'message', targetId: items.at(-1).id, reason: 'spam' });
+  const moderator = await server.signInModerator();
+  const [report] = (await moderator.get('/moderation/reports')).items;
+
+  const { page } = await openPhone({ rider: ana, path });
+  await expect(bubble(page, '#60.')).toBeInViewport();
+  await scrollUpTo(page, 7);
+  await expect(bubble(page, '#8.')).toBeAttached();
+
+  await moderator.put(`/moderation/reports/${report.id}/hide`);
+  await expect(bubble(page, '#8.')).toHaveCount(0);
+  await moderator.delete(`/moderation/reports/${report.id}/hide`);
+  await expect(bubble(page, '#8.')).toBeAttached();
+});
+
 test('an answer follows its question though one clock is slow, and text stays text', async ({
   server,
   openPhone,
