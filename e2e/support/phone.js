@@ -1,12 +1,12 @@
 import { controlSignal } from './signal.js';
 
-const PHONE = {
+export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'Europe/Zurich',
 };
 
-const signedInAs = ({ token, accountId }, origin) => ({
+export const signedInAs = ({ token, accountId }, origin) => ({
   cookies: [],
   origins: [
     { origin, localStorage: [{ name: 'session', value: JSON.stringify({ token, accountId }) }] },
