@@ -42,7 +42,7 @@ export function createWorld({ secret, ...given }) {
     lookUpSession: createSessionLookup(db),
   };
   return Object.assign(world, {
-    rosterAt: createRosters(world),
+    rosters: createRosters(world),
     deliver: createDelivery(world),
     spreadMarkNews: createMarkNews(world),
   });

@@ -21,7 +21,7 @@ const newsIn = (saves, today) =>
     .filter(({ bits }) => bits !== 0);
 
 async function alertAt(world, resort, saves) {
-  const { table, today } = await world.rosterAt(resort);
+  const { table, today } = await world.rosters.current(resort);
   const news = newsIn(saves, today);
   const anyBits = news.reduce((all, { bits }) => all | bits, 0);
   const concerned = [...table.subscribers].filter(({ fortnight }) => fortnight & anyBits);

@@ -1,5 +1,6 @@
 import { filtersInUse, perksOf, Refusal, usesPaidFilters } from '../../rules/index.js';
 import { ageOf } from './riderViews.js';
+import { unlistedFor } from './visibility.js';
 
 const overlaps = (wanted, held) => held.some((value) => wanted.includes(value));
 
@@ -28,4 +29,13 @@ export function matcherFor(filters, now) {
 
 export function requireAllowedFilters(me, filters, now) {
   if (usesPaidFilters(filters) && !perksOf(me, now).allFilters) throw new Refusal('limit_filters');
+}
+
+/** A roster with `shows`, which tells the rows that one viewer may see through their filters. */
+export function rosterSeenBy(me, { table, today }, filters, now) {
+  requireAllowedFilters(me, filters, now);
+  const unlistedRows = new Set(unlistedFor(me).map((id) => table.rowOf(id)));
+  const matches = filtersInUse(filters).length > 0 && matcherFor(filters, now);
+  const shows = (row) => !unlistedRows.has(row) && (!matches || matches(table.listings[row].rider));
+  return { table, today, shows };
 }

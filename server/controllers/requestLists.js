@@ -1,7 +1,7 @@
 import { dailyReset, perksOf, usedOf } from '../../rules/index.js';
 import { pageByDate } from '../models/pages.js';
 import { commonGroundOf, loadCalendars } from './calendars.js';
-import { expiryOf, overdue, stateSeenBy, stillPending } from './requestStates.js';
+import { expiryOf, otherRiderIn, overdue, stateSeenBy, stillPending } from './requestStates.js';
 import { resortView } from './resorts.js';
 import { cardOf } from './riderViews.js';
 import { withVisibleRiders } from './visibility.js';
@@ -62,8 +62,7 @@ export async function listRequests(world, me, { box, ...page }) {
     page,
     ROW_FIELDS,
   );
-  const otherIdOf = ({ fromId, toId }) => (fromId === me._id ? toId : fromId);
-  const entries = await withVisibleRiders(world, me, items, otherIdOf);
+  const entries = await withVisibleRiders(world, me, items, (row) => otherRiderIn(row, me));
 
   return {
     items: await viewRequests(world, me, entries),

@@ -11,6 +11,8 @@ export const MOVES = {
 
 const NO_STANDING = { state: 'none' };
 
+export const otherRiderIn = ({ fromId, toId }, me) => (fromId === me._id ? toId : fromId);
+
 export const expiryOf = ({ createdAt }) => new Date(+createdAt + LIFETIMES.request);
 
 const expiryCutoff = (now) => new Date(now - LIFETIMES.request);
@@ -70,15 +72,19 @@ export const createPairLookup = (db) =>
     const requests = await db.Request.collection
       .find({ livePair: { $in: calls.flat() } })
       .toArray();
-    const byPair = new Map(requests.map((request) => [request.pair, request]));
-    return calls.map(() => byPair);
+    return calls.map(() => requests);
   });
 
 /** A function from each of these riders' ids to where I stand with them. */
 export async function standingsWith(world, me, riderIds) {
-  const byPair = await world.lookUpPairs(riderIds.map((id) => pairOf(me._id, id)));
+  const requests = await world.lookUpPairs(riderIds.map((id) => pairOf(me._id, id)));
   const now = world.clock.now();
-  return (id) => standingOf(me, byPair.get(pairOf(me._id, id)), now);
+  const standings = new Map(
+    requests
+      .filter(({ fromId, toId }) => fromId === me._id || toId === me._id)
+      .map((request) => [otherRiderIn(request, me), standingOf(me, request, now)]),
+  );
+  return (id) => standings.get(id) ?? NO_STANDING;
 }
 
 /** When I may next ask the rider with whom I have had these requests, or null if I may now. */

@@ -9,6 +9,7 @@ import {
   announceRequest,
   askAgainAt,
   MOVES,
+  otherRiderIn,
   overdue,
   settle,
   standingOf,
@@ -97,9 +98,8 @@ export async function sendRequest(world, caller, { toId, note, ride, clientId })
 async function withOwnMove(world, caller, id, { by }, work) {
   const found = await world.db.Request.collection.findOne({ _id: id, [by]: caller._id });
   if (!found) throw new Refusal('not_found');
-  const otherId = by === 'toId' ? found.fromId : found.toId;
 
-  return actingAs(world, [caller._id, otherId], async (tx, me, other) => {
+  return actingAs(world, [caller._id, otherRiderIn(found, caller)], async (tx, me, other) => {
     requireVisible(me, other);
     return work(tx, await tx.db.Request.collection.findOne({ _id: id }), me, other);
   });

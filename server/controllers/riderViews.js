@@ -7,6 +7,14 @@ export const photoView = (id) => ({ id, url: `/photos/${id}` });
 export const shownPhotoIds = ({ photoIds, hiddenPhotoIds }) =>
   photoIds.filter((id) => !hiddenPhotoIds.includes(id));
 
+// Lists show the same copy of a rider many times, and no copy is ever changed.
+const photoViews = new WeakMap();
+
+function photosOf(rider) {
+  if (!photoViews.has(rider)) photoViews.set(rider, shownPhotoIds(rider).map(photoView));
+  return photoViews.get(rider);
+}
+
 export const ageOf = ({ birthDate, timeZone }, now) => ageOn(birthDate, todayIn(timeZone, now));
 
 export const nameOf = (rider) => rider?.displayName ?? DELETED_RIDER_NAME;
@@ -16,7 +24,7 @@ export const cardOf = (rider, now, beside) => ({
   id: rider._id,
   displayName: rider.displayName,
   age: ageOf(rider, now),
-  photos: shownPhotoIds(rider).map(photoView),
+  photos: photosOf(rider),
   sport: rider.sport,
   ability: rider.ability,
   pro: tierOf(rider, now) === 'pro',

@@ -87,7 +87,6 @@ async function refreshed(world, resort, held) {
   };
 }
 
-/** A function from a resort to its roster, as of no earlier than the call. */
 export function createRosters(world) {
   const rosters = new LRUCache({
     maxSize: MOST_LISTINGS,
@@ -95,7 +94,8 @@ export function createRosters(world) {
   });
   const readers = new Map();
 
-  return (resort) => {
+  /** As of no earlier than the call. It is the same object as before if nothing has changed. */
+  function current(resort) {
     if (!readers.has(resort.id)) {
       const readForAll = async (callers) => {
         const roster = await refreshed(world, resort, rosters.get(resort.id));
@@ -105,5 +105,13 @@ export function createRosters(world) {
       readers.set(resort.id, inBatches(readForAll));
     }
     return readers.get(resort.id)();
-  };
+  }
+
+  /** Today's roster without a check. It is good for a head start, and never for an answer. */
+  function unchecked(resort) {
+    const held = rosters.get(resort.id);
+    return held?.today === todayIn(resort.timeZone, world.clock.now()) ? held : current(resort);
+  }
+
+  return { current, unchecked };
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { companyQuery, findQuery } from '../../rules/index.js';
-import { findNearbyResorts, findRiders, showCompany } from '../controllers/find.js';
+import { findNearbyResorts, showCompany } from '../controllers/company.js';
+import { findRiders } from '../controllers/find.js';
 import { showRider } from '../controllers/riders.js';
 import {
   calendar,

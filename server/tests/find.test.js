@@ -129,6 +129,17 @@ test('a card says where we stand', async () => {
   for (const { displayName, standing } of cards) assert.equal(standing.state, displayName);
 });
 
+test('a rider who is new since the last read comes with where we stand', async () => {
+  const local = localsOf('flaine');
+  const [viewer, newcomer] = [await local('Viewer'), await local('Newcomer')];
+  const { id: requestId } = await newcomer.post('/requests', { toId: viewer.id });
+  assert.deepEqual(await found(viewer), []);
+
+  await markDays(newcomer, { 0: 'am' });
+  const [{ standing }] = await found(viewer);
+  assert.deepEqual(standing, { state: 'waiting', requestId });
+});
+
 test('a birthday comes at the rider’s own midnight', async () => {
   const local = localsOf('tignes');
   const viewer = await local('Viewer');

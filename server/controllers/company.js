@@ -1,0 +1,74 @@
+import { metresBetween, WINDOW_DAYS, windowFrom } from '../../rules/index.js';
+import { partnerIdsOf } from './chatAccess.js';
+import { requireAllowedFilters, rosterSeenBy } from './filters.js';
+import { requireResort, resortView } from './resorts.js';
+import { cardOf } from './riderViews.js';
+
+const NEARBY = { metres: 100_000, searched: 8, shown: 3 };
+
+function countDays({ table: { fortnights }, shows, today }) {
+  // Riders by day and by that day's two bits: none, morning, afternoon, all day.
+  const tallies = new Int32Array(4 * WINDOW_DAYS);
+  for (let row = 0; row < fortnights.length; row += 1) {
+    if (!shows(row)) continue;
+    for (let day = 0; day < WINDOW_DAYS; day += 1) {
+      tallies[4 * day + ((fortnights[row] >> (2 * day)) & 3)] += 1;
+    }
+  }
+  return windowFrom(today).map((date, index) => {
+    const [, am, pm, all] = tallies.subarray(4 * index);
+    return { date, riders: am + pm + all, am: am + all, pm: pm + all };
+  });
+}
+
+/** How many riders are free on each day and half-day, and which of my partners are. */
+export async function showCompany(world, me, { resortId = me.homeResortId, ...filters }) {
+  const resort = await requireResort(world, resortId);
+  const [whole, partnerIds] = await Promise.all([
+    world.rosters.current(resort),
+    partnerIdsOf(world, me),
+  ]);
+  const now = world.clock.now();
+  const roster = rosterSeenBy(me, whole, filters, now);
+  const partners = partnerIds
+    .map((id) => roster.table.rowOf(id))
+    .filter((row) => row !== undefined && roster.shows(row))
+    .map((row) => roster.table.listings[row])
+    .map(({ rider, fortnight }) => cardOf(rider, now, { fortnight }));
+
+  return { resort: resortView(resort), today: roster.today, days: countDays(roster), partners };
+}
+
+/** The closest other resorts that have riders on a date. */
+export async function findNearbyResorts(
+  world,
+  me,
+  { resortId = me.homeResortId, date, ...filters },
+) {
+  const now = world.clock.now();
+  requireAllowedFilters(me, filters, now);
+  const origin = await requireResort(world, resortId);
+  const resorts = await world.catalogue.including([]);
+  const metresTo = new Map(
+    [...resorts.values()]
+      .filter((resort) => resort !== origin && Math.abs(resort.lat - origin.lat) < 1)
+      .map((resort) => [resort.id, metresBetween(origin, resort)])
+      .filter(([, metres]) => metres <= NEARBY.metres),
+  );
+  const usedIds = await world.db.RosterLog.distinct('resortId', {
+    resortId: { $in: [...metresTo.keys()] },
+  });
+  const closest = usedIds
+    .sort((a, b) => metresTo.get(a) - metresTo.get(b))
+    .slice(0, NEARBY.searched);
+
+  const counted = closest.map(async (id) => {
+    const resort = resorts.get(id);
+    const roster = rosterSeenBy(me, await world.rosters.current(resort), filters, now);
+    const day = countDays(roster).find((counts) => counts.date === (date ?? roster.today));
+    const km = Math.round(metresTo.get(id) / 1000);
+    return { resort: resortView(resort), km, riders: day?.riders ?? 0 };
+  });
+  const items = (await Promise.all(counted)).filter(({ riders }) => riders > 0);
+  return { items: items.slice(0, NEARBY.shown), nextCursor: null };
+}
