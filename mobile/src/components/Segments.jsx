@@ -28,7 +28,6 @@ export function Segments({ label, options, value, onChange, variant = 'panel' })
             key={option.value}
             role="tab"
             aria-selected={selected}
-
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && raised]}
           >

@@ -39,7 +39,6 @@ function CompanyDay({ counts, partners, most, today, onPress }) {
   return (
     <Tappable
       role="link"
-
       onPress={onPress}
       style={[styles.day, date !== today && styles.ruled]}
     >
