@@ -1,4 +1,4 @@
-import { metresBetween, WINDOW_DAYS, windowFrom } from '../../rules/index.js';
+import { metresBetween, windowFrom } from '../../rules/index.js';
 import { partnerIdsOf } from './chatAccess.js';
 import { requireAllowedFilters, rosterSeenBy } from './filters.js';
 import { requireResort, resortView } from './resorts.js';
@@ -6,19 +6,13 @@ import { cardOf } from './riderViews.js';
 
 const NEARBY = { metres: 100_000, searched: 8, shown: 3 };
 
-function countDays({ table: { fortnights }, shows, today }) {
-  // Riders by day and by that day's two bits: none, morning, afternoon, all day.
-  const tallies = new Int32Array(4 * WINDOW_DAYS);
-  for (let row = 0; row < fortnights.length; row += 1) {
-    if (!shows(row)) continue;
-    for (let day = 0; day < WINDOW_DAYS; day += 1) {
-      tallies[4 * day + ((fortnights[row] >> (2 * day)) & 3)] += 1;
-    }
-  }
-  return windowFrom(today).map((date, index) => {
-    const [, am, pm, all] = tallies.subarray(4 * index);
-    return { date, riders: am + pm + all, am: am + all, pm: pm + all };
-  });
+function countDays({ table, hiddenRows, today }) {
+  return table.countSlotsWithout(hiddenRows()).map(({ am, pm, all }, day) => ({
+    date: windowFrom(today)[day],
+    riders: am + pm + all,
+    am: am + all,
+    pm: pm + all,
+  }));
 }
 
 /** How many riders are free on each day and half-day, and which of my partners are. */

@@ -31,11 +31,14 @@ export function requireAllowedFilters(me, filters, now) {
   if (usesPaidFilters(filters) && !perksOf(me, now).allFilters) throw new Refusal('limit_filters');
 }
 
-/** A roster with `shows`, which tells the rows that one viewer may see through their filters. */
+/** A roster as one viewer may see it through their filters: `shows` a row, or all `hiddenRows`. */
 export function rosterSeenBy(me, { table, today }, filters, now) {
   requireAllowedFilters(me, filters, now);
   const unlistedRows = new Set(unlistedFor(me).map((id) => table.rowOf(id)));
+  unlistedRows.delete(undefined);
   const matches = filtersInUse(filters).length > 0 && matcherFor(filters, now);
   const shows = (row) => !unlistedRows.has(row) && (!matches || matches(table.listings[row].rider));
-  return { table, today, shows };
+  const hiddenRows = () =>
+    matches ? [...table.listings.keys()].filter((row) => !shows(row)) : unlistedRows;
+  return { table, today, shows, hiddenRows };
 }

@@ -26,11 +26,11 @@ async function conversationIn({ db }, chat, accusedId, upToSeq = chat.lastSeq) {
 const GATHER = {
   async user(world, me, { targetId, requestId }) {
     const { db, photoFiles } = world;
-    const rider = await found(await db.User.findById(targetId));
+    const rider = await found(await db.User.collection.findOne({ _id: targetId }));
     const request =
       requestId &&
       (await found(await db.Request.findOne({ _id: requestId, fromId: targetId, toId: me._id })));
-    const chat = await db.Chat.findOne({ pair: pairOf(me._id, targetId) });
+    const chat = await db.Chat.collection.findOne({ pair: pairOf(me._id, targetId) });
     const photoIds = rider.deletedAt ? [] : shownPhotoIds(rider);
     const photos = await Promise.all(photoIds.map((id) => photoFiles.read(id, 'small')));
     return {
@@ -60,7 +60,7 @@ const GATHER = {
 export async function fileReport(world, caller, { clientId, ...report }) {
   const { accusedId, ...copy } = await GATHER[report.targetType](world, caller, report);
   if (accusedId === caller._id) throw Refusal.ofField('targetId', 'You cannot report yourself.');
-  const accused = await world.db.User.findById(accusedId, 'displayName firstId');
+  const accused = await world.db.User.collection.findOne({ _id: accusedId });
   const evidence = JSON.parse(JSON.stringify({ displayName: nameOf(accused), ...copy }));
 
   const { isNew, record } = await actingAs(world, [caller._id], (tx, me) =>

@@ -1,4 +1,12 @@
+import { WINDOW_DAYS } from '../../rules/index.js';
 import { firstAtOrAfter } from '../services/sortedLists.js';
+
+/** `counts` has four places for each day, by its two bits: none, morning, afternoon, all day. */
+function tally(counts, fortnight, step) {
+  for (let day = 0; day < WINDOW_DAYS; day += 1) {
+    counts[4 * day + ((fortnight >> (2 * day)) & 3)] += step;
+  }
+}
 
 /**
  * The listings of one resort, in the order of their ids. What Find reads of every rider is also
@@ -12,6 +20,7 @@ export class RosterTable {
   /** The listings of the paid riders who have alerts on. */
   subscribers = new Set();
   #ids = [];
+  #counts = new Int32Array(4 * WINDOW_DAYS);
 
   constructor(listings) {
     const inOrder = listings.toSorted((one, other) => (one.id < other.id ? -1 : 1));
@@ -27,6 +36,16 @@ export class RosterTable {
     return this.listings[this.rowOf(id)];
   }
 
+  /** For each day, how many riders have each slot, with these rows left out. */
+  countSlotsWithout(rows) {
+    const counts = this.#counts.slice();
+    for (const row of rows) tally(counts, this.fortnights[row], -1);
+    return Array.from({ length: WINDOW_DAYS }, (_, day) => {
+      const [, am, pm, all] = counts.subarray(4 * day);
+      return { am, pm, all };
+    });
+  }
+
   add(listing) {
     const row = firstAtOrAfter(this.#ids, listing.id);
     this.#ids.splice(row, 0, listing.id);
@@ -34,12 +53,14 @@ export class RosterTable {
     this.fortnights.splice(row, 0, listing.fortnight);
     this.interestBits.splice(row, 0, listing.interestBits);
     this.pro.splice(row, 0, Number(listing.pro));
+    tally(this.#counts, listing.fortnight, 1);
     if (listing.getsAlerts) this.subscribers.add(listing);
   }
 
   remove(id) {
     const row = this.rowOf(id);
     if (row === undefined) return;
+    tally(this.#counts, this.fortnights[row], -1);
     this.subscribers.delete(this.listings[row]);
     for (const column of [this.#ids, this.listings, this.fortnights, this.interestBits, this.pro]) {
       column.splice(row, 1);
