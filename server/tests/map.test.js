@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
 import { metresBetween, MINUTE, movedBy, snapToCell } from '../../rules/index.js';
+import { cursorAt } from '../models/pages.js';
 import { refused } from './support/client.js';
 import { goLive, pinOf } from './support/nearby.js';
 import { allPages } from './support/riders.js';
@@ -75,6 +76,15 @@ test('live pins on one point are cut by id, page after page', async () => {
   await Promise.all(riders.map((rider) => goLive(rider, zermatt)));
   await server.db.Location.updateMany({}, { lat: 46, lng: 7.5, point: [7.5, 46] });
   assert.deepEqual(idsOf(await allPages(viewer, '/map?limit=2')), idsOf(riders).sort());
+});
+
+test('a cursor beyond the far side of the Earth ends the list, and its ids are only text', async () => {
+  const viewer = await server.newRider({ pro: true });
+  await fixAt(crowd[0], 'verbier');
+  const idsAfter = async (position) =>
+    idsOf((await viewer.get(`/map?cursor=${cursorAt(position)}`)).items);
+  for (const metres of [3e7, 1e300]) assert.deepEqual(await idsAfter([metres, '', '']), []);
+  assert.deepEqual(await idsAfter([0, '$_id', '$$ROOT']), [crowd[0].id]);
 });
 
 test('the order is by haversine distance, with no radius, across the date line', async () => {
