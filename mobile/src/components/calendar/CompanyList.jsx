@@ -37,11 +37,7 @@ function CompanyDay({ counts, partners, most, today, onPress }) {
   const who = someOf(partners.map(({ displayName, slot }) => `${displayName}: ${slotWords(slot)}`));
 
   return (
-    <Tappable
-      role="link"
-      onPress={onPress}
-      style={[styles.day, date !== today && styles.ruled]}
-    >
+    <Tappable role="link" onPress={onPress} style={[styles.day, date !== today && styles.ruled]}>
       <Row gap="md" style={largeText && styles.stacked}>
         <Column style={!largeText && styles.date}>
           <Words variant="label">{relativeDay(date, today, shortWeekday)}</Words>
