@@ -3,10 +3,15 @@ import { MongoDBStorage, Umzug } from 'umzug';
 import { StartupError } from '../services/startupError.js';
 import * as deployment from './001-deployment.js';
 import * as sharedSpots from './002-shared-spots.js';
+import * as unindexedStamps from './003-unindexed-stamps.js';
 
 // Each works on the driver's collections, never on the models, which will have moved on. Each is
 // safe to run twice, since one can be cut short, and two processes can start together.
-const MIGRATIONS = { '001-deployment': deployment, '002-shared-spots': sharedSpots };
+const MIGRATIONS = {
+  '001-deployment': deployment,
+  '002-shared-spots': sharedSpots,
+  '003-unindexed-stamps': unindexedStamps,
+};
 
 /** Brings the database up to this version, and refuses one that is ahead of it. */
 export async function migrate({ db }) {

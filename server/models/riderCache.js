@@ -21,7 +21,6 @@ export function createRiderLookup(db) {
     const changed = await db.User.collection
       .find({ _id: { $in: ids }, stamp: { $nin: held.map(({ stamp }) => stamp) } })
       .project(PROFILE_FIELDS)
-      .hint({ _id: 1, stamp: 1 })
       .toArray();
     for (const rider of changed) copies.set(rider._id, rider);
 

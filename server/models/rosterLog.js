@@ -9,7 +9,7 @@ const REMEMBERED_CHANGES = 16;
 export const RosterLog = recordSchema(
   'rosterLogs',
   { resortId: String, version: Number, stamp: String, changedIds: [String] },
-  [[{ resortId: 1, stamp: 1 }]],
+  [[{ resortId: 1 }]],
 );
 
 /** Call it in the transaction of any write that could change how a rider is listed. */

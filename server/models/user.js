@@ -54,7 +54,7 @@ export const User = recordSchema(
     successorId: String,
     firstId: String,
   },
-  [[{ authId: 1 }, { unique: true }], [{ _id: 1, stamp: 1 }], wherePresent('deletedAt')],
+  [[{ authId: 1 }, { unique: true }], wherePresent('deletedAt')],
 );
 
 /** All that a card, a profile or a filter needs. */

@@ -84,6 +84,17 @@ test('fixed pins of one rider each become shared spots, also when two servers st
     ]);
   }));
 
+test('the indexes on stamps are dropped, and no other', () =>
+  withDatabase(join(scratch, 'stamps'), async (connection) => {
+    const [users, logs] = ['users', 'rosterLogs'].map((name) => connection.db.collection(name));
+    await users.createIndexes([{ key: { _id: 1, stamp: 1 } }, { key: { authId: 1 } }]);
+    await logs.createIndex({ resortId: 1, stamp: 1 });
+    await Promise.all([migrate(connection), migrate(connection)]);
+
+    assert.deepEqual(Object.keys(await users.indexInformation()), ['_id_', 'authId_1']);
+    assert.deepEqual(Object.keys(await logs.indexInformation()), ['_id_']);
+  }));
+
 test('a database is not migrated by the other mode, nor opened by an older server', () =>
   withDatabase(join(scratch, 'guarded'), async (connection) => {
     const migrations = connection.db.collection('migrations');
