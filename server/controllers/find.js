@@ -4,7 +4,7 @@ import { rosterSeenBy } from './filters.js';
 import { bestRiders, SCORE_AND_ID } from './ranking.js';
 import { standingsWith } from './requestStates.js';
 import { requireResort } from './resorts.js';
-import { cardOf } from './riderViews.js';
+import { cardTextOf } from './riderViews.js';
 import { interestBitsOf } from './rosters.js';
 
 function dayIndexIn({ today }, date = today) {
@@ -50,7 +50,7 @@ export async function findRiders(world, me, { resortId = me.homeResortId, ...que
     today: roster.today,
     nextCursor,
     items: listings.map(({ id, rider, fortnight, visiting }) =>
-      cardOf(rider, now, {
+      cardTextOf(rider, now, {
         slot: slotAt(fortnight, dayIndex),
         visiting: slotAt(visiting, dayIndex) !== null,
         fortnight,

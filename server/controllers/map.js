@@ -4,7 +4,7 @@ import { EARTH_RADIUS_METRES, metresBetween, perksOf, snapToCell } from '../../r
 import { cutPage, mapPage, pageOfList, positionOf } from '../models/pages.js';
 import { shownAt } from './pins.js';
 import { findResort } from './resorts.js';
-import { cardOf } from './riderViews.js';
+import { cardTextOf } from './riderViews.js';
 import { unlistedFor, withVisibleRiders } from './visibility.js';
 
 // A rider's position in the list is their distance, then their pin's id, then their own.
@@ -94,6 +94,6 @@ export async function listMap(world, me, { limit, cursor, ...asked }) {
   const now = world.clock.now();
 
   return mapPage({ ...page, items, origin }, ({ row: { pin }, rider }) =>
-    cardOf(rider, now, { lat: pin.lat, lng: pin.lng, live: !pin.riderIds }),
+    cardTextOf(rider, now, { lat: pin.lat, lng: pin.lng, live: !pin.riderIds }),
   );
 }

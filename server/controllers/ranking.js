@@ -12,11 +12,12 @@ const NO_ROWS = [];
 export const SCORE_AND_ID = z.tuple([z.int().min(0).max(TOP_SCORE), z.string()]);
 
 /** The rows of one tier's riders on a day, in a list for each score. It reads the columns only. */
-function rowsByScore({ fortnights, interestBits, pro }, isPro, dayIndex, mine) {
+function rowsByScore({ fortnights, interestBits, paidCount }, isPro, dayIndex, mine) {
   const dayBits = 3 << (2 * dayIndex);
   const byScore = new Array(PRO_WEIGHT);
-  for (let row = 0; row < fortnights.length; row += 1) {
-    if (pro[row] !== isPro || (fortnights[row] & dayBits) === 0) continue;
+  const end = isPro ? paidCount : fortnights.length;
+  for (let row = isPro ? 0 : paidCount; row < end; row += 1) {
+    if ((fortnights[row] & dayBits) === 0) continue;
     const score =
       countBits(fortnights[row] & mine.fortnight) * SLOT_WEIGHT +
       countBits(interestBits[row] & mine.interestBits);

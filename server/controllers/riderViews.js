@@ -1,4 +1,5 @@
-import { ageOn, DELETED_RIDER_NAME, tierOf, todayIn } from '../../rules/index.js';
+import { ageOn, DELETED_RIDER_NAME, MINUTE, tierOf, todayIn } from '../../rules/index.js';
+import { closedWith, openingOf } from '../services/jsonText.js';
 
 // Which fields of a rider leave the server. Others get a name, a card or a profile, never more.
 
@@ -9,6 +10,7 @@ export const shownPhotoIds = ({ photoIds, hiddenPhotoIds }) =>
 
 // Lists show the same copy of a rider many times, and no copy is ever changed.
 const photoViews = new WeakMap();
+const cardOpenings = new WeakMap();
 
 function photosOf(rider) {
   if (!photoViews.has(rider)) photoViews.set(rider, shownPhotoIds(rider).map(photoView));
@@ -30,6 +32,27 @@ export const cardOf = (rider, now, beside) => ({
   pro: tierOf(rider, now) === 'pro',
   ...beside,
 });
+
+/** An age changes only as a minute turns, and a tier only at its lapse. */
+function cardHoldsUntil(rider, now) {
+  const nextMinute = (Math.floor(now / MINUTE) + 1) * MINUTE;
+  return tierOf(rider, now) === 'pro' ? Math.min(nextMinute, rider.proUntil) : nextMinute;
+}
+
+/** The same card as JSON text, for a route with `itemsAreText`. Only `beside` is encoded each time. */
+export function cardTextOf(rider, now, beside) {
+  const time = now.getTime();
+  let held = cardOpenings.get(rider);
+  if (!held || time < held.from || time >= held.until) {
+    held = {
+      opening: openingOf(cardOf(rider, now)),
+      from: time,
+      until: cardHoldsUntil(rider, now),
+    };
+    cardOpenings.set(rider, held);
+  }
+  return closedWith(held.opening, beside);
+}
 
 export const profileOf = (rider, now) => ({
   ...cardOf(rider, now),

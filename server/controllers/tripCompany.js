@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Refusal } from '../../rules/index.js';
 import { cutPage, positionOf } from '../models/pages.js';
 import { standingsWith } from './requestStates.js';
-import { cardOf } from './riderViews.js';
+import { cardTextOf } from './riderViews.js';
 import { unlistedFor, withVisibleRiders } from './visibility.js';
 
 /** The riders whose own trips to the resort overlap this one, with the dates in common. */
@@ -41,7 +41,7 @@ export async function listTripCompany(world, me, { id, limit, cursor }) {
   return {
     nextCursor,
     items: visible.map(({ row, rider }) =>
-      cardOf(rider, now, {
+      cardTextOf(rider, now, {
         startDate: row.from > trip.startDate ? row.from : trip.startDate,
         endDate: row.to < trip.endDate ? row.to : trip.endDate,
         standing: standingWith(rider._id),

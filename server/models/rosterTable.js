@@ -8,32 +8,35 @@ function tally(counts, fortnight, step) {
   }
 }
 
+const keyOf = ({ pro, id }) => `${pro ? 'a' : 'b'}${id}`;
+
 /**
- * The listings of one resort, in the order of their ids. What Find reads of every rider is also
- * kept in columns of small integers, which scan many times faster than objects on the heap.
+ * The listings of one resort, paid riders first and then by id. What Find reads of every rider is
+ * also kept in columns of small integers, which scan many times faster than objects on the heap.
  */
 export class RosterTable {
   listings = [];
   fortnights = [];
   interestBits = [];
-  pro = [];
+  paidCount = 0;
   /** The listings of the paid riders who have alerts on. */
   subscribers = new Set();
-  #ids = [];
+  #keys = [];
+  #byId = new Map();
   #counts = new Int32Array(4 * WINDOW_DAYS);
 
   constructor(listings) {
-    const inOrder = listings.toSorted((one, other) => (one.id < other.id ? -1 : 1));
+    const inOrder = listings.toSorted((one, other) => (keyOf(one) < keyOf(other) ? -1 : 1));
     for (const listing of inOrder) this.add(listing);
   }
 
   rowOf(id) {
-    const row = firstAtOrAfter(this.#ids, id);
-    return this.#ids[row] === id ? row : undefined;
+    const listing = this.get(id);
+    return listing && firstAtOrAfter(this.#keys, keyOf(listing));
   }
 
   get(id) {
-    return this.listings[this.rowOf(id)];
+    return this.#byId.get(id);
   }
 
   /** For each day, how many riders have each slot, with these rows left out. */
@@ -47,12 +50,13 @@ export class RosterTable {
   }
 
   add(listing) {
-    const row = firstAtOrAfter(this.#ids, listing.id);
-    this.#ids.splice(row, 0, listing.id);
+    const row = firstAtOrAfter(this.#keys, keyOf(listing));
+    this.#byId.set(listing.id, listing);
+    this.#keys.splice(row, 0, keyOf(listing));
     this.listings.splice(row, 0, listing);
     this.fortnights.splice(row, 0, listing.fortnight);
     this.interestBits.splice(row, 0, listing.interestBits);
-    this.pro.splice(row, 0, Number(listing.pro));
+    if (listing.pro) this.paidCount += 1;
     tally(this.#counts, listing.fortnight, 1);
     if (listing.getsAlerts) this.subscribers.add(listing);
   }
@@ -62,7 +66,9 @@ export class RosterTable {
     if (row === undefined) return;
     tally(this.#counts, this.fortnights[row], -1);
     this.subscribers.delete(this.listings[row]);
-    for (const column of [this.#ids, this.listings, this.fortnights, this.interestBits, this.pro]) {
+    this.#byId.delete(id);
+    if (row < this.paidCount) this.paidCount -= 1;
+    for (const column of [this.#keys, this.listings, this.fortnights, this.interestBits]) {
       column.splice(row, 1);
     }
   }

@@ -33,6 +33,7 @@ export const findRoutes = {
       card.extend({ slot, visiting: flag, fortnight, matchingSlots: count, standing }),
       { today: day },
     ),
+    itemsAreText: true,
     run: findRiders,
   },
   'GET /find/days': {

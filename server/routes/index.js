@@ -36,6 +36,7 @@ const GROUPS = {
  * Every call of the API. A route is for onboarded riders unless its `access` says otherwise.
  * `input` checks the query of a GET or else the body, and `answer` describes the reply (none: 204).
  * A route that `creates` gets `{ isNew, answer }` from its controller, for 201 or 200.
+ * With `itemsAreText`, the controller gives a page whose items are JSON text already.
  */
 export const ROUTES = Object.entries(GROUPS).flatMap(([group, routes]) =>
   Object.entries(routes).map(([name, route]) => {

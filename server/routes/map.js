@@ -14,6 +14,7 @@ export const mapRoutes = {
     summary: 'Riders by the distance of their pin from `origin`',
     input: mapQuery,
     answer: listOf(card.extend({ ...point, live: flag }), { origin: shape(point) }),
+    itemsAreText: true,
     run: listMap,
   },
 };

@@ -9,6 +9,7 @@ import {
   requireRiderSession,
   requireSession,
 } from '../controllers/sessions.js';
+import { pageTextOf } from '../services/jsonText.js';
 import { ROUTES } from './index.js';
 
 // Each guard returns who is calling, which the controller is handed.
@@ -37,11 +38,14 @@ function inputReaderFor({ method, input, readBody = readJson }) {
 }
 
 // Without `response.json`, which copies the text once more and checks for a cached copy.
-const sendJson = (response, answer) =>
-  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(answer));
+const sendJsonText = (response, text) =>
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(text);
 
-function senderFor({ send, creates, answer }) {
+const sendJson = (response, answer) => sendJsonText(response, JSON.stringify(answer));
+
+function senderFor({ send, creates, answer, itemsAreText }) {
   if (send) return send;
+  if (itemsAreText) return (response, page) => sendJsonText(response, pageTextOf(page));
   if (creates)
     return (response, made) => sendJson(response.status(made.isNew ? 201 : 200), made.answer);
   return answer ? sendJson : (response) => response.status(204).end();

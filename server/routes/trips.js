@@ -37,6 +37,7 @@ export const tripRoutes = {
     summary: 'The riders whose trips overlap this one, with the dates in common',
     input: pageQuery,
     answer: listOf(card.extend({ ...dates, standing })),
+    itemsAreText: true,
     run: listTripCompany,
   },
 };

@@ -3,6 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 
 import { DAY } from '../../rules/index.js';
 import { refused } from './support/client.js';
+import { pinOf } from './support/nearby.js';
 import { markDays } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -37,6 +38,18 @@ test('the trial comes once, and each later purchase adds its period to the end',
     ],
   );
   assert.deepEqual((await rider.get('/billing/entitlement')).entitlement, bought[2]);
+});
+
+test('the badge on a card goes at the millisecond of the lapse', async () => {
+  const [viewer, rider] = await server.newRiders(2);
+  await rider.patch('/me', { visibility: 'fixed', fixedPlaceId: 'zermatt' });
+  now = +START + 30_500;
+  const lapse = +new Date((await buy(rider, 'monthly')).expiresAt);
+
+  now = lapse - 1;
+  assert.equal((await pinOf(viewer, rider)).pro, true);
+  now = lapse;
+  assert.equal((await pinOf(viewer, rider)).pro, false);
 });
 
 test('a purchase that is sent many times at once is made once', async () => {

@@ -145,10 +145,15 @@ test('a birthday comes at the rider’s own midnight', async () => {
   const viewer = await local('Viewer');
   await local('Tokyo', { 0: 'am' }, { birthDate: '1997-02-11', timeZone: 'Asia/Tokyo' });
   await local('Zurich', { 0: 'am' }, { birthDate: '1997-02-11' });
-  server.clock.set('2027-02-10T15:00:00Z');
+  async function agesAt(instant) {
+    server.clock.set(instant);
+    const riders = await found(viewer);
+    return Object.fromEntries(riders.map(({ displayName, age }) => [displayName, age]));
+  }
 
-  const ages = (await found(viewer)).map(({ displayName, age }) => [displayName, age]);
-  assert.deepEqual(Object.fromEntries(ages), { Tokyo: 30, Zurich: 29 });
+  assert.deepEqual(await agesAt('2027-02-10T14:59:30Z'), { Tokyo: 29, Zurich: 29 });
+  assert.deepEqual(await agesAt('2027-02-10T15:00:00Z'), { Tokyo: 30, Zurich: 29 });
+  assert.deepEqual(await agesAt('2027-02-10T14:59:30Z'), { Tokyo: 29, Zurich: 29 });
 });
 
 test('a profile holds the half-days we share, and common resorts, passes, dates and interests', async () => {
