@@ -3,18 +3,23 @@ import { freezeChats, endConnections, thawChats } from './connections.js';
 import { leaveEvents } from './eventSeats.js';
 import { removePhotos } from './photos.js';
 import { removePin, resetPin } from './pins.js';
-import { voidRequests } from './requestStates.js';
+import { involving, otherRiderIn, voidRequests } from './requestStates.js';
 import { relistEverywhere } from './rosters.js';
 import { endSessionsOf } from './sessions.js';
 import { actingAs } from './transactions.js';
 
 const roomMessagesBy = (rider) => ({ senderId: rider._id, inRoom: true });
 
-async function acquaintanceIdsOf({ db }, { _id }) {
-  const partnerIds = await db.Chat.distinct('memberIds', { memberIds: _id });
-  const askerIds = await db.Request.distinct('fromId', { toId: _id, state: 'pending' });
-  const askedIds = await db.Request.distinct('toId', { fromId: _id, state: 'pending' });
-  return [...partnerIds, ...askerIds, ...askedIds].filter((id) => id !== _id);
+async function acquaintanceIdsOf({ db }, rider) {
+  const { _id } = rider;
+  const memberIds = await db.Chat.collection.distinct('memberIds', { memberIds: _id });
+  const pending = await db.Request.collection
+    .find({ ...involving(_id), state: 'pending' })
+    .toArray();
+  return [
+    ...memberIds.filter((id) => id !== _id),
+    ...pending.map((one) => otherRiderIn(one, rider)),
+  ];
 }
 
 /** What suspension and deletion share: the rider leaves everyone's view at once. */
@@ -25,7 +30,7 @@ async function takeOutOfView(tx, rider) {
   }
   await endSessionsOf(tx, rider);
   await voidRequests(tx, rider._id);
-  await tx.db.Notice.deleteMany({ aboutId: rider._id, kind: 'alert' });
+  await tx.db.Notice.collection.deleteMany({ aboutId: rider._id, kind: 'alert' });
   await leaveEvents(tx, rider._id);
   await removePin(tx, rider);
   await relistEverywhere(tx, rider._id);
@@ -33,12 +38,14 @@ async function takeOutOfView(tx, rider) {
 
 export async function suspend(tx, rider) {
   const status = rider.deletedAt ? 'deleted' : 'suspended';
-  await tx.db.User.updateOne({ _id: rider._id }, { status, suspended: true });
+  await tx.db.User.collection.updateOne({ _id: rider._id }, { $set: { status, suspended: true } });
   await takeOutOfView(tx, rider);
   if (rider.deletedAt) return;
 
   await freezeChats(tx, { memberIds: rider._id }, `suspension:${rider._id}`);
-  await tx.db.Message.updateMany(roomMessagesBy(rider), { $addToSet: { hiddenBy: 'suspension' } });
+  await tx.db.Message.collection.updateMany(roomMessagesBy(rider), {
+    $addToSet: { hiddenBy: 'suspension' },
+  });
 }
 
 /** Closed requests and cancelled events stay as they are. */
@@ -56,18 +63,18 @@ async function erase(tx, me) {
   const { _id, authId, trialUsed, hiddenIds, firstId = _id } = me;
   const now = tx.clock.now();
   // First, because notices quote an event's title, and that may hold the rider's name.
-  await db.Event.updateMany({ hostId: _id }, { title: 'Event by a deleted user', meetPoint: '' });
-  await db.Notice.deleteMany({ aboutId: _id });
+  const anonymous = { title: 'Event by a deleted user', meetPoint: '' };
+  await db.Event.collection.updateMany({ hostId: _id }, { $set: anonymous });
+  await db.Notice.collection.deleteMany({ aboutId: _id });
   await takeOutOfView(tx, me);
-  await endConnections(tx, me, await db.Chat.find({ memberIds: _id }));
+  await endConnections(tx, me, await db.Chat.collection.find({ memberIds: _id }).toArray());
 
-  await db.Availability.deleteMany({ userId: _id });
-  await db.Trip.deleteMany({ userId: _id });
-  await db.Entitlement.deleteMany({ userId: _id });
-  await db.Notice.deleteMany({ riderId: _id });
-  await db.Block.deleteMany({ blockerId: _id });
-  await db.Photo.updateMany({ authId }, { discardAt: now });
-  await db.User.deleteOne({ _id });
+  await db.Availability.collection.deleteMany({ userId: _id });
+  await db.Trip.collection.deleteMany({ userId: _id });
+  await db.Entitlement.collection.deleteMany({ userId: _id });
+  await db.Notice.collection.deleteMany({ riderId: _id });
+  await db.Block.collection.deleteMany({ blockerId: _id });
+  await db.Photo.collection.updateMany({ authId }, { $set: { discardAt: now } });
   const trace = {
     stamp: newId(),
     _id,
@@ -78,11 +85,11 @@ async function erase(tx, me) {
     status: 'deleted',
     deletedAt: now,
   };
-  await db.User.insertMany([trace], { lean: true });
+  await db.User.collection.replaceOne({ _id }, trace);
 
-  const links = await db.AppleLink.find({ authId, refreshToken: { $exists: true } });
-  await db.AppleLink.updateMany({ authId }, { $unset: { refreshToken: 1 } });
-  return links.map((link) => link.refreshToken);
+  const appleTokens = await db.AppleLink.collection.distinct('refreshToken', { authId });
+  await db.AppleLink.collection.updateMany({ authId }, { $unset: { refreshToken: 1 } });
+  return appleTokens;
 }
 
 export async function deleteAccount(world, { _id, authId }) {

@@ -21,6 +21,7 @@ export async function openDirectChat({ db, clock }, { pair, fromId, toId, ride }
 /** Makes these chats read-only for both riders. */
 export async function endConnections(tx, me, chats) {
   const stillOpen = chats.filter((chat) => !chat.endedBy);
+  if (stillOpen.length === 0) return;
   await tx.db.Chat.updateMany(
     { _id: { $in: stillOpen.map((chat) => chat._id) } },
     { endedBy: me._id, plan: null },

@@ -11,10 +11,13 @@ async function viewReports(world, reports) {
   const accusedIds = reports.map((report) => report.accusedId);
   const [riders, counts] = await Promise.all([
     loadRiders(world, [...accusedIds, ...reports.map((report) => report.reporterId)]),
-    world.db.Report.aggregate([
-      { $match: { personId: { $in: reports.map((report) => report.personId) } } },
-      { $group: { _id: '$personId', count: { $sum: 1 } } },
-    ]).then(byId),
+    world.db.Report.collection
+      .aggregate([
+        { $match: { personId: { $in: reports.map((report) => report.personId) } } },
+        { $group: { _id: '$personId', count: { $sum: 1 } } },
+      ])
+      .toArray()
+      .then(byId),
   ]);
   const party = (id) => ({
     id,
@@ -48,7 +51,7 @@ export async function listReports(world, _session, { state, ...page }) {
 
 /** The accused's account, and each account that they have made since deleting it. */
 async function accountIdsOf({ db }, accusedId) {
-  const rider = await db.User.findById(accusedId, 'successorId');
+  const rider = await db.User.collection.findOne({ _id: accusedId });
   if (!rider) return [];
   return [accusedId, ...(rider.successorId ? await accountIdsOf({ db }, rider.successorId) : [])];
 }
@@ -72,11 +75,9 @@ const EFFECTS = {
   },
   async suspend(tx, { _id }, inForce, accounts) {
     const accusedId = { $in: accounts.map((rider) => rider._id) };
-    const held = await tx.db.Report.exists({ _id: { $ne: _id }, accusedId, actions: 'suspend' });
-    for (const rider of accounts) {
-      if (inForce) await suspend(tx, rider);
-      else if (!held) await reinstate(tx, rider);
-    }
+    const otherHolders = { _id: { $ne: _id }, accusedId, actions: 'suspend' };
+    if (!inForce && (await tx.db.Report.exists(otherHolders))) return;
+    for (const rider of accounts) await (inForce ? suspend : reinstate)(tx, rider);
   },
 };
 
@@ -92,7 +93,7 @@ async function setAction(world, moderator, { id, action }, inForce) {
 
   const accountIds = await accountIdsOf(world, found.accusedId);
   const saved = await withRiders(world, accountIds, async (tx, ...accounts) => {
-    const report = await tx.db.Report.findById(id);
+    const report = await tx.db.Report.collection.findOne({ _id: id });
     if (report.actions.includes(action) === inForce) return report;
     await EFFECTS[action](tx, report, inForce, accounts);
 
@@ -100,9 +101,9 @@ async function setAction(world, moderator, { id, action }, inForce) {
       .filter((other) => other !== action)
       .concat(inForce ? action : []);
     const entry = { action, undo: !inForce, by: moderator.email, at: tx.clock.now() };
-    return tx.db.Report.findOneAndUpdate(
+    return tx.db.Report.collection.findOneAndUpdate(
       { _id: id },
-      { actions, state: stateAfter(actions), $push: { log: entry } },
+      { $set: { actions, state: stateAfter(actions) }, $push: { log: entry } },
       { returnDocument: 'after' },
     );
   });

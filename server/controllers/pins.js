@@ -11,7 +11,7 @@ export const shownAt = (now) => ({
 const placedAt = ({ lat, lng }) => ({ lat, lng, point: [lng, lat] });
 
 export async function removePin({ db }, { _id, visibility, fixedPlace }) {
-  if (visibility !== 'fixed') return db.Location.deleteOne({ _id });
+  if (visibility !== 'fixed') return db.Location.collection.deleteOne({ _id });
   const spot = { _id: spotIdOf(fixedPlace) };
   await db.Location.updateOne(spot, { $pull: { riderIds: _id } });
   await db.Location.deleteOne({ ...spot, riderIds: [] });

@@ -47,11 +47,11 @@ export async function settle(world, { _id }, state, fields) {
   if (settled) announceRequest(world, settled);
 }
 
+export const involving = (riderId) => ({ $or: [{ fromId: riderId }, { toId: riderId }] });
+
 /** Closes a rider's pending requests without a word, and takes them off every list. */
 export function voidRequests({ db }, riderId, onlyWithId) {
-  const theirs = onlyWithId
-    ? { pair: pairOf(riderId, onlyWithId) }
-    : { $or: [{ fromId: riderId }, { toId: riderId }] };
+  const theirs = onlyWithId ? { pair: pairOf(riderId, onlyWithId) } : involving(riderId);
   const state = { $cond: [{ $eq: ['$fromId', riderId] }, 'withdrawn', 'declined'] };
   return db.Request.collection.updateMany({ ...theirs, state: 'pending' }, [
     { $set: { state, voided: true, livePair: '$$REMOVE' } },

@@ -16,8 +16,8 @@ const MOST_LISTINGS = 200_000;
 const LISTING_FIELDS = { ...PROFILE_FIELDS, alertsOn: 1, alertFilters: 1 };
 
 export async function relistEverywhere(tx, userId) {
-  const marked = await tx.db.Availability.distinct('resortId', { userId });
-  const visited = await tx.db.Trip.distinct('resortId', { userId });
+  const marked = await tx.db.Availability.collection.distinct('resortId', { userId });
+  const visited = await tx.db.Trip.collection.distinct('resortId', { userId });
   await relist(tx, userId, [...marked, ...visited]);
 }
 

@@ -76,6 +76,6 @@ export async function signOut({ db, live }, { _id, role, rider }) {
 }
 
 export async function endSessionsOf({ db, live }, rider) {
-  await db.Session.deleteMany({ authId: rider.authId, role: 'rider' });
+  await db.Session.collection.deleteMany({ authId: rider.authId, role: 'rider' });
   live.dropRider(rider._id);
 }

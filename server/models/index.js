@@ -39,8 +39,12 @@ const MODEL_OPTIONS_AT = { insertOne: 1, insertMany: 1, bulkWrite: 1 };
 const DRIVER_OPTIONS_AT = {
   ...MODEL_OPTIONS_AT,
   aggregate: 1,
+  deleteOne: 1,
+  deleteMany: 1,
   find: 1,
   findOne: 1,
+  distinct: 2,
+  replaceOne: 2,
   updateOne: 2,
   updateMany: 2,
   findOneAndUpdate: 2,
