@@ -1,5 +1,6 @@
 import { DAY, DELETED_RIDER_NAME, LIFETIMES, shiftDay, todayIn } from '../../rules/index.js';
 import { staleBefore } from './pins.js';
+import { involving } from './requestStates.js';
 
 // Every deadline is checked when it is read. These only remove what nobody can reach any more.
 
@@ -38,7 +39,7 @@ export async function forgetDeletedRiders({ db, clock }) {
   // A suspension outlives its evidence, and its report is the only way to undo it.
   const blank = { evidence: { displayName: DELETED_RIDER_NAME }, text: null };
   await db.Report.updateMany({ accusedId: ids }, blank);
-  await db.Request.deleteMany({ $or: [{ fromId: ids }, { toId: ids }] });
+  await db.Request.deleteMany(involving(ids));
 
   const forgotten = await db.User.find({ deletedAt: ago(now, LIFETIMES.deletedAccountTrace) });
   const valuesOf = (field) => ({ $in: forgotten.map((trace) => trace[field]) });
