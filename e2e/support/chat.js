@@ -1,4 +1,4 @@
-import { connectRiders, ridersNamed } from './fixtures.js';
+import { connectRiders, expect, ridersNamed } from './fixtures.js';
 import { button } from './locators.js';
 
 export const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text });
@@ -39,3 +39,21 @@ export const scrollMessages = (page, by) =>
     list.scrollTop += pixels;
     await new Promise((resolve) => setTimeout(resolve, 150));
   }, by);
+
+export const numbers = (count) => Array.from({ length: count }, (_, index) => index + 1);
+
+const numberOf = ({ text }) => Number(text.match(/#(\d+)/)[1]);
+
+export const unsent = (page) => page.getByTestId('unsent');
+
+/** Scrolls back to a numbered message, and returns the numbers on the way, from the top. */
+export async function scrollUpTo(page, oldest) {
+  const seen = new Set();
+  await expect(async () => {
+    const inView = (await messagesInView(page)).map(numberOf);
+    inView.reverse().forEach((number) => seen.add(number));
+    await scrollMessages(page, -250);
+    expect(seen.has(oldest)).toBe(true);
+  }).toPass({ intervals: [0] });
+  return [...seen].reverse();
+}
