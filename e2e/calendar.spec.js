@@ -174,3 +174,34 @@ test('on a narrow phone the days are a list, with a choice for each slot', async
   await expectStored(rider, '..A...........');
   await expectAccessible(page);
 });
+
+test('with a brush, a swipe from a blank cell scrolls, and one from a day paints', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone({ path, hasTouch: true });
+  await page.getByRole('radio', { name: 'Morning' }).click();
+  await swipe(page, await centreOf(dayOf(page, 11)), await centreOf(dayOf(page, 18)));
+  await expectShown(page, '.MMMMMMMM.....');
+
+  const [sunday, lastDay] = [await centreOf(dayOf(page, 14)), await centreOf(dayOf(page, 23))];
+  await swipe(page, { x: sunday.x, y: lastDay.y }, sunday);
+  await expect.poll(async () => (await centreOf(dayOf(page, 23))).y).toBeLessThan(lastDay.y);
+  await expectShown(page, '.MMMMMMMM.....');
+});
+
+test('a trip day says where I am free, and is not copied as a blank', async ({
+  server,
+  openPhone,
+}) => {
+  const rider = await server.newRider();
+  const dates = await markDays(rider, { 0: 'pm', 8: 'am', 10: 'am' });
+  await rider.post('/trips', { resortId: 'verbier', startDate: dates[1], endDate: dates[2] });
+  const { page } = await openPhone({ rider, path });
+  await expect(dayOf(page, 11)).toHaveAccessibleName(/free as a visitor.*trip to Verbier/);
+  await expect(
+    page.getByText(/11 Feb – 12 Feb: riders at Verbier.* see you as free/),
+  ).toBeVisible();
+
+  await press(page, 'Copy week 1 to week 2');
+  await expectStored(rider, 'A......AM.....');
+});

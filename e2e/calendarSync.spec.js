@@ -9,7 +9,7 @@ import {
 } from './support/calendar.js';
 import { expectOnDisk } from './support/disk.js';
 import { expect, markDays, test } from './support/fixtures.js';
-import { press, shown } from './support/locators.js';
+import { button, press, shown, tab } from './support/locators.js';
 
 const path = '/calendar';
 
@@ -134,4 +134,26 @@ test.describe('in Denver at 23:30, a week before the clocks go forward', () => {
     const [sunday, monday] = await gridOf(page).getByRole('button').all();
     expect((await sunday.boundingBox()).y).toBe((await monday.boundingBox()).y);
   });
+});
+
+test('marks that waited until Pro had lapsed are reported, clear of the tab bar', async ({
+  server,
+  openPhone,
+  skipTime,
+}) => {
+  const rider = await server.newRider({ pro: true });
+  const { page, signal } = await openPhone({ rider, path: `${path}?resortId=vail` });
+  await button(page, /^Vail/).waitFor();
+  await expectShown(page, '..............');
+  await signal.cut();
+  await dayOf(page, 22).click();
+  await skipTime(8 * DAY);
+  await signal.restore();
+
+  await expect(page.getByText(/22 Feb: away from your home resort/)).toBeVisible();
+  await expect(page.getByText('Some days were not saved')).toBeVisible();
+  const [note, tabs] = await Promise.all(
+    [button(page, 'Got it'), tab(page, 'Find')].map((one) => one.boundingBox()),
+  );
+  expect(note.y + note.height).toBeLessThan(tabs.y);
 });

@@ -193,3 +193,44 @@ for (const order of ['before', 'after']) {
     await expect(messageBox(page)).toHaveCount(0);
   });
 }
+
+test('web addresses and phone numbers are links, and other schemes are text', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, path, say } = await anaAndBen(server);
+  await say('https://example.com/map?x=1, +41 79 123 45 67, javascript:alert(1) ftp://example.com');
+  const { page } = await openPhone({ rider: ana, path });
+
+  const links = bubble(page, 'javascript:alert(1)').getByRole('link');
+  await expect(links).toHaveText(['https://example.com/map?x=1', '+41 79 123 45 67']);
+  await expect(links.last()).toHaveAttribute('href', 'tel:+41791234567');
+});
+
+test('without a secure address, a chat works, and an input method’s Enter sends nothing', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, chatId, path } = await anaAndBen(server);
+  const { page, context } = await openPhone({ rider: ana, path });
+  await context.addInitScript(() => delete Crypto.prototype.randomUUID);
+  await page.reload();
+
+  await messageBox(page).fill('にせこ');
+  await messageBox(page).dispatchEvent('keydown', { key: 'Enter', keyCode: 229 });
+  await write(page, 'ニセコ');
+  await expect.poll(() => storedTexts(ana, chatId)).toEqual(['ニセコ']);
+});
+
+test('a profile stops offering the chat once the other rider has ended it', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, chatId } = await anaAndBen(server);
+  const { page } = await openPhone({ rider: ana, path: `/riders/${ben.id}` });
+  await button(page, 'Open chat').waitFor();
+  await expect.poll(() => server.world.live.isConnected(ana.id)).toBe(true);
+
+  await ben.post(`/chats/${chatId}/end`);
+  await expect(button(page, 'Request')).toBeDisabled();
+});

@@ -2,7 +2,7 @@ import { DAY } from '../rules/index.js';
 import { photoForm } from '../server/tests/support/riders.js';
 import { dayOf } from './support/calendar.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
-import { press } from './support/locators.js';
+import { button, press } from './support/locators.js';
 
 const cardOf = (page, name) => page.getByRole('group', { name, exact: true });
 const sheetOf = (page) => page.getByRole('dialog', { name: 'Filters' });
@@ -204,4 +204,30 @@ test('a tap on the right or left of a photo steps through them all', async ({
   }
   await press(page, 'Previous photo');
   await expectPhoto(1);
+});
+
+test('a day’s count agrees with its list after others change their marks', async ({
+  server,
+  openPhone,
+}) => {
+  const riders = await server.newRiders(2);
+  await Promise.all(riders.map((rider) => markDays(rider, { 2: 'all' })));
+  const { page } = await openPhone();
+  const chip = (name) => page.getByRole('radio', { name });
+  await chip('Fri 12 February, 2 riders').waitFor();
+
+  await Promise.all(riders.map((rider) => markDays(rider, { 1: 'all', 2: null })));
+  await chip('Thu 11').click();
+  await expect(button(page, /^Request to ride/)).toHaveCount(2);
+  await expect(chip('Thu 11 February, 2 riders')).toBeVisible();
+  await expect(chip('Fri 12 February, 0 riders')).toBeVisible();
+});
+
+test('away from home, an empty day offers a free rider a trip there', async ({ openPhone }) => {
+  const { page } = await openPhone({ path: '/?resortId=vail' });
+  await button(page, 'Plan a trip here').waitFor();
+  await expect(button(page, 'Add your availability')).toHaveCount(0);
+
+  await press(page, 'Plan a trip here');
+  await expect(button(page, 'Resort: Vail')).toBeVisible();
 });

@@ -171,14 +171,62 @@ test('live pins never reach the disk, and leave a list that cannot be refreshed'
   await expect(rowOf(page, 'Fiona')).toBeVisible();
 });
 
-test('with location denied, live ends and the map centres on the home resort', async ({
+test('a second device with location denied leaves a live rider on the map', async ({
   server,
   openPhone,
 }) => {
   const [ana, viewer] = await ridersNamed(server, 'Ana', 'Ben');
   await goLive(ana, SLOPE);
-  // Granting one permission denies all others.
   const { page } = await openPhone({ rider: ana, path: '/nearby', permissions: ['notifications'] });
+
+  await expect(page.getByText('Only your other devices can share')).toBeVisible();
+  expect(await pinOf(viewer, ana)).toBeDefined();
+});
+
+test('a device that gives no position does not claim a pin', async ({ openPhone }) => {
+  const { page, context } = await openPhone({ path: '/nearby', ...ON_THE_SLOPE });
+  await context.setGeolocation(null);
+  await choice(page, 'Live').click();
+
+  await expect(page.getByText('This device gives no position')).toBeVisible();
+});
+
+test('a fixed spot that is chosen after a queued Hidden is what stands', async ({
+  server,
+  openPhone,
+}) => {
+  const ana = await server.newRider();
+  await ana.patch('/me', { ...FIXED, fixedPlaceId: 'vail' });
+  const { page, signal } = await openPhone({ rider: ana, path: '/nearby' });
+  await choice(page, 'Fixed spot').click();
+  await button(page, /^Zermatt/)
+    .first()
+    .waitFor();
+  await button(page, 'Close').click();
+
+  await signal.cut();
+  await choice(page, 'Hidden').click();
+  await choice(page, 'Fixed spot').click();
+  await button(page, /^Zermatt/)
+    .first()
+    .click();
+  await signal.restore();
+  await expect(page.getByText('Your pin is at Zermatt')).toBeVisible();
+  expect((await ana.get('/me')).visibility).toBe('fixed');
+});
+
+test('with location taken away, live ends and the map centres on the home resort', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, viewer] = await ridersNamed(server, 'Ana', 'Ben');
+  await ana.patch('/me', { visibility: 'live' });
+  const { page, context } = await openPhone({ rider: ana, path: '/nearby', ...ON_THE_SLOPE });
+  await expect(page.getByText('Your pin is blurred')).toBeVisible();
+  await context.clearPermissions();
+  // Granting one permission denies all others.
+  await context.grantPermissions(['notifications']);
+  await page.reload();
   await expect(choice(page, 'Live')).toBeDisabled();
   await expect(choice(page, 'Hidden')).toBeChecked();
   await expect(page.getByText('You are not on the map.')).toBeVisible();
@@ -203,8 +251,7 @@ test('a crowd at one spot is one pin: 50 riders when free, and all of them when 
 
   await page.getByText('Pro shows everyone.').scrollIntoViewIfNeeded();
   await rider.post('/billing/purchase', { plan: 'monthly' });
-  await expect(async () => {
-    await page.mouse.wheel(0, 9000);
-    await expect(button(page, 'Pin of 53 riders')).toBeAttached({ timeout: 1000 });
-  }).toPass();
+  await page.reload();
+  await button(page, 'Pin of 53 riders').click();
+  await expect(button(page.getByRole('dialog'), /^Block or report/).first()).toBeVisible();
 });

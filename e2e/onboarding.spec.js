@@ -1,13 +1,10 @@
+import { DAY } from '../rules/index.js';
 import { PICTURE } from '../server/tests/support/riders.js';
-import {
-  expect,
-  expectAccessible,
-  expectAccessibleInBothSchemes,
-  markDays,
-  test,
-} from './support/fixtures.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, press } from './support/locators.js';
-import { addPhotos, onboard, pick, signIn } from './support/signUp.js';
+import { createGate } from './support/signal.js';
+import { addPhotos, onboard, signIn } from './support/signUp.js';
+import { doubleTap } from './support/thumb.js';
 
 test('check 1: a 17-year-old is refused, and no account is made', async ({ server, openPhone }) => {
   const { page } = await openPhone({ rider: null });
@@ -79,44 +76,56 @@ test('onboarding says what is missing, and keeps its answers through a restart',
   await expect(page.getByLabel('Birth date')).toHaveValue('2009-02-10');
 });
 
-test('Edit profile saves changes, and offers to move marks to a new home resort', async ({
+async function reachPhotos(server, openPhone) {
+  const phone = await openPhone({ rider: await server.signIn() });
+  await phone.page.getByLabel('Birth date').fill('1995-02-10');
+  await press(phone.page, 'Continue');
+  return phone;
+}
+
+test('an upload outlasts Back, and goes when the birth date becomes a minor’s', async ({
   server,
   openPhone,
 }) => {
-  const rider = await server.newRider();
-  await markDays(rider, { 1: 'am' });
-  const { page } = await openPhone({ rider, path: '/settings/profile' });
+  const { page } = await reachPhotos(server, openPhone);
+  const gate = createGate();
+  await page.route('**/photos', (call) => gate.opened.then(() => call.fallback()));
+  await addPhotos(page, PICTURE);
+  await page.getByRole('progressbar').waitFor();
+  await press(page, 'Back');
+  gate.open();
+  await expect(button(page, 'Continue')).not.toHaveAttribute('aria-busy', 'true');
+  await press(page, 'Continue');
+  await expect(button(page, 'Main photo')).toBeVisible();
 
-  await addPhotos(page, ...Array(7).fill(PICTURE));
-  await press(page, 'Photo 6');
-  await expect(page.getByRole('button', { name: 'Add photos' })).toBeHidden();
-  await press(page, 'Make it my main photo');
-  await page.getByLabel('Years on snow').fill('12');
-  await pick(page, 'Home resort', 'Verbier');
-  await press(page, 'Save');
-  await button(page, 'Move my days').waitFor();
-  await expectAccessibleInBothSchemes(page);
-  await press(page, 'Move my days');
-
-  await expect.poll(async () => (await rider.get('/me/availability')).days[1].slot).toBe('am');
-  const me = await rider.get('/me');
-  expect(me).toMatchObject({
-    experience: 12,
-    homeResort: { name: expect.stringContaining('Verbier') },
-  });
-  expect(me.photos).toHaveLength(6);
-  expect(me.photos[1].id).toBe(rider.user.photos[0].id);
+  await press(page, 'Back');
+  await page.getByLabel('Birth date').fill('2012-02-10');
+  await press(page, 'Continue');
+  await expect.poll(() => server.db.Photo.countDocuments()).toBe(0);
 });
 
-test('leaving Edit profile with unsaved changes asks first', async ({ openPhone }) => {
-  const { page, rider } = await openPhone({ path: '/settings/profile' });
-  await page.getByLabel('Your name').fill('Someone else');
-  await press(page, 'Back');
-  await press(page, 'Keep editing');
-  await expect(page.getByLabel('Your name')).toHaveValue('Someone else');
+test('onboarding that is finished a day later asks once for the photo that has gone', async ({
+  server,
+  openPhone,
+  skipTime,
+}) => {
+  const { page } = await openPhone({ rider: await server.signIn() });
 
-  await press(page, 'Back');
-  await press(page, 'Discard');
-  await expect(page.getByLabel('Your name')).toBeHidden();
-  expect((await rider.get('/me')).displayName).toBe(rider.displayName);
+  async function finishTooLate() {
+    await expect(button(page, /^(Continue|Not now)$/)).toBeVisible();
+    if (await button(page, 'Not now').isHidden()) return;
+    await skipTime(2 * DAY);
+    await press(page, 'Not now');
+    await press(page, /A photo waited too long/);
+    await expect(button(page, 'Main photo')).toHaveCount(0);
+    await addPhotos(page, PICTURE);
+    await button(page, 'Main photo').waitFor();
+    for (let step = 2; step <= 6; step += 1) {
+      await page.getByRole('img', { name: `Step ${step} of 7` }).waitFor();
+      await doubleTap(button(page, 'Continue'));
+    }
+  }
+  await onboard(page, { name: 'Ana', onStep: finishTooLate });
+
+  expect(await server.db.User.countDocuments()).toBe(1);
 });

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '../rules/index.js';
 import { expect, expectAccessible, markDays, test } from './support/fixtures.js';
-import { button, shown } from './support/locators.js';
+import { button, press, shown } from './support/locators.js';
 
 const TRIP = { resortId: 'verbier', startDate: '2027-03-01', endDate: '2027-03-05' };
 
@@ -22,7 +22,7 @@ test('the trial is bought from a limit, and the rider is back where they were', 
   await button(page, 'Restore purchases').click();
   await expect(shown(page, 'no subscription to restore')).toBeVisible();
   await page.getByRole('radio', { name: /Monthly/ }).click();
-  await expect(shown(page, /Then .*4\.99 a month/)).toBeVisible();
+  await expect(shown(page, 'It ends by itself, and nothing is charged.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Start 7-day free trial').click();
 
@@ -93,4 +93,12 @@ test('an alert that matches my filters waits while I am offline, and leads to th
   await expect(page).toHaveURL(RegExp(`date=${dates[3]}`));
   await expect(shown(page, /^Eve, /)).toBeVisible();
   await expect.poll(async () => (await rider.get('/notices')).items).toEqual([]);
+});
+
+test('a trial that is started from the Alerts lock switches alerts on', async ({ openPhone }) => {
+  const { page } = await openPhone({ path: '/settings' });
+  await press(page, /^Alerts/);
+  await press(page, 'Start 7-day free trial');
+
+  await expect(page.getByRole('switch', { name: /^Alerts/ })).toBeChecked();
 });

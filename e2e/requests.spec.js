@@ -101,8 +101,10 @@ test('a decline can be undone, and once it is final the sender sees only "Not ac
   await expect(bens.locator('body')).not.toContainText(/declin/i);
 
   await button(bens, /^Ana, /).click();
-  await expect(shown(bens, 'You can ask Ana again from 24 Feb.')).toBeVisible();
+  await expect(shown(bens, 'You can ask Ana again from 24 Feb at 10:01.')).toBeVisible();
   await expect(button(bens, 'Request')).toBeDisabled();
+  await skipTime(14 * DAY);
+  await expect(button(bens, 'Request')).toBeEnabled();
 });
 
 test('a decline that is already on its way is too late to undo', async ({

@@ -93,3 +93,21 @@ test('a reported message that is hidden while the phone is offline is gone on th
   await button(page, /^Zermatt .*Nice day/).click();
   await expect(page.getByTestId('message')).toHaveText([/Nice day/]);
 });
+
+test('an open room gets a rider’s messages back when the block is lifted', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, ben] = await ridersNamed(server, 'Ana', 'Ben');
+  const room = { type: 'resort', refId: 'zermatt' };
+  const [{ chatId }] = await Promise.all([ana, ben].map((one) => one.post('/rooms/join', room)));
+  await (await ben.connect()).say(chatId, 'Top lift is open');
+  await (await ana.connect()).say(chatId, 'Anyone?');
+  await ben.put(`/blocks/${ana.id}`);
+  const { page } = await openPhone({ rider: ana, path: `/chats/${chatId}` });
+  await write(page, 'Quiet here');
+  await expect(page.getByTestId('message')).toHaveCount(2);
+
+  await ben.delete(`/blocks/${ana.id}`);
+  await expect(bubble(page, 'Top lift is open')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { LIFETIMES } from '../rules/index.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { press } from './support/locators.js';
+import { press, shown } from './support/locators.js';
 import { askForCode, codeInput, signIn } from './support/signUp.js';
 
 const EMAIL = 'rider@example.com';
@@ -100,4 +100,17 @@ test('a bad address and no signal are both explained beside the field', async ({
   await signal.restore();
   await press(page, 'Send code');
   await expect(codeInput(page)).toBeVisible();
+});
+
+test('a link that is opened signed out leads to its screen, even after a restart', async ({
+  server,
+  openPhone,
+}) => {
+  const { email } = await server.newRider();
+  const { page } = await openPhone({ rider: null, path: '/requests?box=outgoing' });
+  await askForCode(page, email);
+  await page.reload();
+  await codeInput(page).fill('123456');
+
+  await expect(shown(page, 'No requests out')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { nextMonday } from './days.js';
 import { Refusal } from './errors.js';
 import { DAY, HOUR, SECOND } from './limits.js';
+import { perksOf } from './tiers.js';
 import { nextMidnight, startOfDayIn, todayIn } from './zones.js';
 
 // A tally is `{ count, resetAt }`: how much of an allowance is used, and until when.
@@ -29,8 +30,14 @@ const SHORTEST_WEEK = 6 * DAY + SHORTEST_DAY;
 const noSoonerThan = (gap, tally, resetAt) =>
   tally ? new Date(Math.max(resetAt, +tally.resetAt + gap)) : resetAt;
 
-export const dailyReset = (tally, timeZone, now) =>
-  noSoonerThan(SHORTEST_DAY, tally, nextMidnight(timeZone, now));
+export const dailyReset = (tally, zone, now) =>
+  noSoonerThan(SHORTEST_DAY, tally, nextMidnight(zone, now));
 
-export const weeklyReset = (tally, timeZone, now) =>
-  noSoonerThan(SHORTEST_WEEK, tally, startOfDayIn(timeZone, nextMonday(todayIn(timeZone, now))));
+export const weeklyReset = (tally, zone, now) =>
+  noSoonerThan(SHORTEST_WEEK, tally, startOfDayIn(zone, nextMonday(todayIn(zone, now))));
+
+/** When the rider may next host an event, or null if they may now. */
+export function hostAgainAt(rider, now) {
+  const tally = rider.tallies.events;
+  return usedOf(tally, now) >= perksOf(rider, now).eventsPerWeek ? tally.resetAt : null;
+}

@@ -6,7 +6,7 @@ const { free } = TIERS;
 /** Every error code, with its HTTP status and a message that is fit to show to a rider. */
 export const ERRORS = {
   invalid: [400, 'Something in that is not right.'],
-  wrong_code: [400, 'That code is wrong or has expired.'],
+  wrong_code: [400, 'That code is wrong. Check the newest mail.'],
   signed_out: [401, 'Please sign in again.'],
 
   onboarding_needed: [403, 'Finish your profile first.'],
@@ -24,6 +24,7 @@ export const ERRORS = {
   limit_trips: [403, 'More than one trip at a time is part of Pro.'],
   limit_events: [403, 'Hosting more than one event a week is part of Pro.'],
   limit_filters: [403, 'That filter is part of Pro.'],
+  limit_map: [403, `Seeing more than the nearest ${free.mapRiders} riders is part of Pro.`],
   limit_alerts: [403, 'Alerts are part of Pro.'],
 
   not_found: [404, 'That is not available.'],

@@ -50,6 +50,12 @@ export function sharedHalfDays(mine, theirs) {
   });
 }
 
+/** An edit that claims no time was made after whatever is stored, and none was made in the future. */
+export function timeOfEdit(claimedAt, storedAt, now) {
+  const justNow = new Date(Math.max(now, +(storedAt ?? 0) + 1));
+  return claimedAt && new Date(claimedAt) <= now ? new Date(claimedAt) : justNow;
+}
+
 /** Of two edits to one day the later wins. A tie goes by slot, so arrival order never matters. */
 export function supersedes(edit, earlier) {
   if (!earlier) return true;

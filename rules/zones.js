@@ -1,65 +1,42 @@
 import { shiftDay } from './days.js';
 import { DAY, MINUTE } from './limits.js';
 
-// Plain Intl, because @date-fns/tz needs a polyfill with the whole zone database on Hermes.
+// A zone is anything that has `utcOffsets`, as every resort does. Each is `{ minutes, until }`: how
+// far clocks are ahead of UTC, up to an instant. The server supplies them, because the zone data of
+// a phone or of Node can be years old.
 
-const zones = new Map();
-
-function zoneNamed(timeZone) {
-  const key = timeZone.toLowerCase();
-  if (!zones.has(key)) {
-    const twoDigits = '2-digit';
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: twoDigits,
-      day: twoDigits,
-      hour: twoDigits,
-      minute: twoDigits,
-    });
-    zones.set(key, { formatter });
-  }
-  return zones.get(key);
+function offsetAt({ utcOffsets }, instant) {
+  const inForce = utcOffsets.find(({ until }) => instant < Date.parse(until)) ?? utcOffsets.at(-1);
+  return inForce.minutes * MINUTE;
 }
 
-export function isTimeZone(name) {
-  try {
-    return Boolean(zoneNamed(name));
-  } catch {
-    return false;
-  }
-}
+// A list asks about the same minute for each of its riders.
+const lastReadings = new WeakMap();
 
 /** What clocks in the zone show at an instant: `{ date: 'YYYY-MM-DD', time: 'HH:mm' }`. */
-export function wallClockIn(timeZone, instant) {
-  const zone = zoneNamed(timeZone);
-  const epochMinute = Math.floor(instant / MINUTE);
-  // Formatting is slow, and a list asks about the same minute for each of its riders.
-  if (zone.epochMinute !== epochMinute) {
-    const [month, day, year, hour, minute] = zone.formatter.format(instant).match(/\d+/g);
-    zone.wallClock = { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
-    zone.epochMinute = epochMinute;
-  }
-  return zone.wallClock;
+export function wallClockIn(zone, instant) {
+  const minute = Math.floor(instant / MINUTE);
+  const last = lastReadings.get(zone.utcOffsets);
+  if (last?.minute === minute) return last.wallClock;
+
+  const shown = new Date(+instant + offsetAt(zone, instant)).toISOString();
+  const wallClock = { date: shown.slice(0, 10), time: shown.slice(11, 16) };
+  lastReadings.set(zone.utcOffsets, { minute, wallClock });
+  return wallClock;
 }
 
-export const todayIn = (timeZone, now) => wallClockIn(timeZone, now).date;
-
-const asIfUtc = ({ date, time }) => Date.parse(`${date}T${time}:00Z`);
+export const todayIn = (zone, now) => wallClockIn(zone, now).date;
 
 /** When clocks in the zone first show this date and time. A skipped time moves past the gap. */
-export function instantIn(timeZone, wallClock) {
-  const wanted = asIfUtc(wallClock);
-  const shownAt = (instant) => asIfUtc(wallClockIn(timeZone, instant));
+export function instantIn(zone, { date, time }) {
+  const wanted = Date.parse(`${date}T${time}:00Z`);
   const [byOldOffset, byNewOffset] = [wanted - DAY, wanted + DAY].map(
-    (probe) => wanted - (shownAt(probe) - probe),
+    (probe) => wanted - offsetAt(zone, probe),
   );
-  const exact = [byOldOffset, byNewOffset].find((instant) => shownAt(instant) === wanted);
+  const exact = [byOldOffset, byNewOffset].find((at) => at + offsetAt(zone, at) === wanted);
   return new Date(exact ?? byOldOffset);
 }
 
-export const startOfDayIn = (timeZone, date) => instantIn(timeZone, { date, time: '00:00' });
+export const startOfDayIn = (zone, date) => instantIn(zone, { date, time: '00:00' });
 
-export const nextMidnight = (timeZone, now) =>
-  startOfDayIn(timeZone, shiftDay(todayIn(timeZone, now), 1));
+export const nextMidnight = (zone, now) => startOfDayIn(zone, shiftDay(todayIn(zone, now), 1));

@@ -3,6 +3,7 @@ import { createHmac } from 'node:crypto';
 import AsyncLock from 'async-lock';
 
 import { createDelivery } from './controllers/delivery.js';
+import { createPinScan } from './controllers/map.js';
 import { createMarkNews } from './controllers/markNews.js';
 import { createPairLookup } from './controllers/requestStates.js';
 import { createRosters } from './controllers/rosters.js';
@@ -36,6 +37,7 @@ export function createWorld({ secret, ...given }) {
     background: createBackground(log),
     queues: new AsyncLock({ maxPending: Infinity }),
     keyedHash: (value) => createHmac('sha256', secret).update(value).digest('hex').slice(0, 32),
+    scanPins: createPinScan(given),
     lookUpPairs: createPairLookup(db),
     lookUpRiders: createRiderLookup(db),
     lookUpSchedules: createScheduleLookup(db),

@@ -56,7 +56,7 @@ export const smallTargets = (page) =>
 
 /** Words drawn smaller than this. The tab bar keeps its size, as the system's own does. */
 export const wordsUnder = (page, pixels) =>
-  page.locator('[dir=auto]:visible:not([role=navigation] *, nav *)').evaluateAll(
+  page.locator('[dir]:not(html):visible:not([role=navigation] *, nav *)').evaluateAll(
     (texts, least) =>
       texts
         .filter((text) => /[\p{L}\p{N}]/u.test(text.textContent))

@@ -1,4 +1,5 @@
 import { controlSignal } from './signal.js';
+import { paceTaps } from './thumb.js';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -24,6 +25,7 @@ export async function openPhone(browser, server, { rider, path = '/', ...options
     ...options,
   });
   await context.clock.install({ time: server.clock.now() });
+  await paceTaps(context);
   const signal = await controlSignal(context);
   const page = await context.newPage();
   const errors = [];

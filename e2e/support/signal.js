@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { Refusal } from '../../rules/index.js';
 
 const UNAVAILABLE = { status: 503, json: { error: new Refusal('unavailable') } };
@@ -75,4 +77,18 @@ export function createGate() {
   let open;
   const opened = new Promise((resolve) => (open = resolve));
   return { opened, open };
+}
+
+/** Does something whose call arrives and whose answer is lost, and then has no signal. */
+export async function loseAnswerThenSignal(signal, act, hasArrived) {
+  signal.loseAnswers();
+  await act();
+  await expect.poll(hasArrived).toBeTruthy();
+  await signal.cut();
+}
+
+/** The same, with the signal back afterwards. */
+export async function loseAnswerTo(signal, ...steps) {
+  await loseAnswerThenSignal(signal, ...steps);
+  await signal.restore();
 }

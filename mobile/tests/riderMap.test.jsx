@@ -16,12 +16,12 @@ const origin = { lat: -44, lng: 179.99, name: 'you' };
 
 const pinAt = (id, north, east = 0) => ({
   id,
-  displayName: id,
-  photos: [],
+  riders: 1,
+  pin: { displayName: id, photos: [] },
   ...movedBy(origin, { north, east }),
 });
 
-const plot = (pins) => layOutPlot({ origin, pins, radius: 100, spotSize: 44 });
+const plot = (markers) => layOutPlot({ origin, markers, radius: 100, spotSize: 44 });
 
 describe('the plain plot', () => {
   test('has north up and east to the right, across the date line', () => {
@@ -43,7 +43,7 @@ describe('the plain plot', () => {
       pinAt(String(n), (n % 30) * 400 - 6000, Math.floor(n / 30) * 400 - 6000),
     );
     const { spots } = plot(pins);
-    expect(spots.flatMap((spot) => spot.pins)).toHaveLength(pins.length);
+    expect(spots.flatMap((spot) => spot.markers)).toHaveLength(pins.length);
     const gaps = spots.flatMap((one, index) =>
       spots.slice(index + 1).map((other) => Math.hypot(one.x - other.x, one.y - other.y)),
     );
@@ -56,7 +56,7 @@ describe('with Mapbox', () => {
 
   function show() {
     const onPick = jest.fn();
-    render(<RiderMap origin={origin} pins={pins} onPick={onPick} />);
+    render(<RiderMap origin={origin} markers={pins} onPick={onPick} />);
     const [frame] = screen.UNSAFE_getByType(mapbox.MapView).children;
     fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 340, height: 284 } } });
     return onPick;
@@ -75,11 +75,24 @@ describe('with Mapbox', () => {
     expect(onPick).toHaveBeenLastCalledWith(pins.slice(0, 2));
   });
 
-  test('the plain plot takes over when tiles fail', () => {
+  test('one tile that fails leaves the map in place', () => {
+    show();
+    const { onDidFinishLoadingStyle, onMapLoadingError } = screen.UNSAFE_getByType(
+      mapbox.MapView,
+    ).props;
+    act(() => void [onDidFinishLoadingStyle(), onMapLoadingError()]);
+    expect(screen.queryByLabelText('Pin of Cat')).toBeNull();
+  });
+
+  test('the plain plot takes over for a while when the map cannot load', () => {
+    jest.useFakeTimers();
     const onPick = show();
     expect(screen.queryByLabelText('Pin of Cat')).toBeNull();
     act(() => screen.UNSAFE_getByType(mapbox.MapView).props.onMapLoadingError());
     fireEvent.press(screen.getByLabelText('Pin of 2 riders'));
     expect(onPick).toHaveBeenCalledWith(pins.slice(0, 2));
+
+    act(() => jest.advanceTimersByTime(30_000));
+    expect(screen.queryByLabelText('Pin of Cat')).toBeNull();
   });
 });

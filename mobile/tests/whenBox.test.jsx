@@ -26,8 +26,8 @@ function pick(mode, date, type = 'set') {
 }
 
 test.each([
-  ['00:15', new Date(2027, 1, 10, 0, 15)],
-  ['23:30', new Date(2027, 1, 10, 23, 30)],
+  ['00:15', new Date('2027-02-10T00:15:00Z')],
+  ['23:30', new Date('2027-02-10T23:30:00Z')],
 ])('a day and a time picked at %s are what the picker showed', (time, date) => {
   expect(pick('date', date)).toBe('2027-02-10');
   expect(pick('time', date)).toBe(time);
@@ -35,4 +35,23 @@ test.each([
 
 test('a dismissed picker changes nothing', () => {
   expect(pick('date', new Date(), 'dismissed')).toBeUndefined();
+});
+
+test('the picker works in UTC, and reaches back before 1970', () => {
+  render(<WhenBox mode="date" label="Born" max="2027-02-10" />);
+  fireEvent.press(screen.getByRole('button'));
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType(DateTimePicker).props;
+
+  expect([picker.timeZoneName, picker.minimumDate.getUTCFullYear()]).toEqual(['UTC', 1900]);
+});
+
+test('an optional time can be cleared', () => {
+  const onChange = jest.fn();
+  render(<WhenBox optional mode="time" label="When" value="09:30" onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Clear the time' }));
+
+  expect(onChange).toHaveBeenCalledWith(null);
 });

@@ -1,14 +1,15 @@
+import punycode from 'punycode.js';
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
 import { PLAN_MONTHS } from '../tiers.js';
 import { ABILITIES, GENDERS, INTERESTS, SPORTS, VISIBILITIES, WHO_CAN_ASK } from '../vocabulary.js';
-import { isTimeZone } from '../zones.js';
 import {
   choiceField,
   countryField,
   dayField,
   idField,
+  instantField,
   languageField,
   lineField,
   passIdField,
@@ -23,17 +24,29 @@ const EMAIL_ERROR = 'Enter an e-mail address, like name@example.com.';
 const CODE_ERROR = `Enter the ${LIMITS.codeDigits}-digit code.`;
 const ZONE_ERROR = 'This must be an IANA time zone, such as Europe/Zurich.';
 
+const EMAIL = /^[\w'+-]+(\.[\w'+-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** What a phone reports when it cannot tell its zone. */
+export const UNKNOWN_ZONE = 'Etc/Unknown';
+
+/** Undoes what keyboards and copying add: capitals, curly apostrophes and invisible marks. */
+const cleanAddress = (typed) =>
+  typed.normalize('NFKC').replace(INVISIBLE, '').replace(/[‘’ʼ]/g, "'").trim().toLowerCase();
+
+/** An address in the one spelling that its account is kept under, with an `xn--` domain. */
+export const emailField = z
+  .string({ error: EMAIL_ERROR })
+  .overwrite(cleanAddress)
+  .max(254, { error: 'An e-mail address can have at most 254 characters.', abort: true })
+  .regex(/^[^@]+@[^@]+$/, { error: EMAIL_ERROR, abort: true })
+  .overwrite(punycode.toASCII)
+  .pipe(z.email({ pattern: EMAIL, error: EMAIL_ERROR }));
+
 /** The digits of a code as it was typed or pasted. */
 export const digitsOf = (typed) => typed.normalize('NFKC').replace(/\D/g, '');
 
-export const codeRequestSchema = z.object({
-  email: z
-    .string({ error: EMAIL_ERROR })
-    .trim()
-    .toLowerCase()
-    .max(254, 'An e-mail address can have at most 254 characters.')
-    .pipe(z.email(EMAIL_ERROR)),
-});
+export const codeRequestSchema = z.object({ email: emailField });
 
 export const codeCheckSchema = codeRequestSchema.extend({
   code: z.string({ error: CODE_ERROR }).overwrite(digitsOf).length(LIMITS.codeDigits, CODE_ERROR),
@@ -59,7 +72,7 @@ export const profileSchema = z.object({
   interests: setField(choiceField(INTERESTS)),
   gender: choiceField(GENDERS, 'Choose a gender, or leave it unspecified.'),
   nationality: countryField,
-  timeZone: z.string({ error: ZONE_ERROR }).trim().refine(isTimeZone, ZONE_ERROR),
+  timeZone: z.string({ error: ZONE_ERROR }).trim().max(64, ZONE_ERROR),
   experience: experienceField.nullish(),
 });
 
@@ -71,6 +84,7 @@ export const profileChangeSchema = z
     whoCanAsk: choiceField(WHO_CAN_ASK),
     visibility: choiceField(VISIBILITIES),
     fixedPlaceId: idField('Choose a place.').nullable(),
+    visibilityChosenAt: instantField,
     alertsOn: z.boolean(),
     alertFilters: filtersSchema,
     mailsOn: z.boolean(),

@@ -23,12 +23,20 @@ const lng = degreesField('Longitude', 180);
 
 export const positionSchema = z.object({ lat, lng });
 
-export const mapQuery = pageQuery
-  .extend({ lat: orAsText(lat).optional(), lng: orAsText(lng).optional() })
+export const originQuery = z
+  .object({ lat: orAsText(lat).optional(), lng: orAsText(lng).optional() })
   .refine((query) => (query.lat === undefined) === (query.lng === undefined), {
     path: ['lng'],
     error: 'Give both lat and lng, or neither.',
   });
+
+export const mapQuery = originQuery.safeExtend({
+  ...pageQuery.shape,
+  clusters: z
+    .string()
+    .regex(/^\d+(,\d+)*$/, 'Give the ids of clusters, with commas between them.')
+    .optional(),
+});
 
 const eventFields = z.object({
   title: lineField('The title', LIMITS.eventTitle),

@@ -5,6 +5,7 @@ import { REQUEST_BOXES } from '../vocabulary.js';
 import {
   blankable,
   choiceField,
+  clientIdField,
   dayField,
   idField,
   pageQuery,
@@ -22,6 +23,8 @@ export const requestSchema = z.object({
   ride: blankable(rideSchema),
   ...repeatable,
 });
+
+export const recallSchema = z.object({ clientId: clientIdField });
 
 export const requestBoxQuery = pageQuery.extend({
   box: choiceField(REQUEST_BOXES).default('incoming'),

@@ -4,6 +4,7 @@ import envPaths from 'env-paths';
 import express from 'express';
 import { z } from 'zod';
 
+import { emailField } from '../../rules/index.js';
 import { StartupError } from '../services/startupError.js';
 
 export const dataFolderOf = (mode, given) =>
@@ -22,11 +23,14 @@ const OPTIONAL = z
       .string()
       .transform((list) =>
         list
-          .toLowerCase()
           .split(/[\s,;]+/)
-          .filter(Boolean),
+          .filter(Boolean)
+          .map((typed) => emailField.safeParse(typed).data),
       )
-      .pipe(z.array(z.email(saying('must be e-mail addresses with commas between them')))),
+      .refine(
+        (emails) => emails.every(Boolean),
+        'must be e-mail addresses with commas between them',
+      ),
     CONTACT_EMAIL: address,
     TERMS_URL: webAddress('must be a web address'),
     PRIVACY_URL: webAddress('must be a web address'),

@@ -22,12 +22,14 @@ async function acquaintanceIdsOf({ db }, rider) {
   ];
 }
 
+async function tellThoseAround(tx, rider, event, payload) {
+  tx.live.tell(await acquaintanceIdsOf(tx, rider), event, payload);
+  for (const chatId of Object.keys(rider.rooms ?? {})) tx.live.tellRoom(chatId, [], event, payload);
+}
+
 /** What suspension and deletion share: the rider leaves everyone's view at once. */
 async function takeOutOfView(tx, rider) {
-  tx.live.tell(await acquaintanceIdsOf(tx, rider), 'rider:gone', { id: rider._id });
-  for (const chatId of Object.keys(rider.rooms ?? {})) {
-    tx.live.tellRoom(chatId, [], 'rider:gone', { id: rider._id });
-  }
+  await tellThoseAround(tx, rider, 'rider:gone', { id: rider._id });
   await endSessionsOf(tx, rider);
   await voidRequests(tx, rider._id);
   await tx.db.Notice.collection.deleteMany({ aboutId: rider._id, kind: 'alert' });
@@ -55,6 +57,7 @@ export async function reinstate(tx, rider) {
   await thawChats(tx, { memberIds: rider._id }, `suspension:${rider._id}`);
   await tx.db.Message.updateMany(roomMessagesBy(rider), { $pull: { hiddenBy: 'suspension' } });
   await resetPin(tx, rider, { ...rider, status });
+  await tellThoseAround(tx, rider, 'rider:back', {});
   await relistEverywhere(tx, rider._id);
 }
 

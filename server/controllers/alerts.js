@@ -1,6 +1,14 @@
 import { format } from 'date-fns/format';
 
-import { dailyReset, fortnightOf, noonOf, usedOf, withOneMore } from '../../rules/index.js';
+import {
+  dailyReset,
+  fortnightOf,
+  noonOf,
+  slotLeftOf,
+  usedOf,
+  withOneMore,
+} from '../../rules/index.js';
+import { zoneOf } from '../services/zones.js';
 import { matcherFor } from './filters.js';
 import { postNotices } from './notices.js';
 import { saveTallies } from './tallies.js';
@@ -9,12 +17,14 @@ import { canSee } from './visibility.js';
 
 const notAlertedToday = (now) => ({ 'tallies.alerts.resetAt': { $not: { $gt: now } } });
 
-/** Each day on which a save made its rider free for a half-day that was not free before. */
-const newsIn = (saves, today) =>
+/** Each day on which a save made its rider free for a half-day that is new, and not yet over. */
+const newsIn = (saves, today, now) =>
   saves
-    .flatMap(({ rider, changes }) =>
+    .flatMap(({ rider, resort, changes }) =>
       changes.map(({ date, slot, was }) => {
-        const [after, before] = [slot, was].map((one) => fortnightOf([{ date, slot: one }], today));
+        const [after, before] = [slotLeftOf({ date, slot }, resort, now), was].map((one) =>
+          fortnightOf([{ date, slot: one }], today),
+        );
         return { rider, date, bits: after & ~before };
       }),
     )
@@ -22,12 +32,12 @@ const newsIn = (saves, today) =>
 
 async function alertAt(world, resort, saves) {
   const { table, today } = await world.rosters.current(resort);
-  const news = newsIn(saves, today);
+  const now = world.clock.now();
+  const news = newsIn(saves, today, now);
   const anyBits = news.reduce((all, { bits }) => all | bits, 0);
   const concerned = [...table.subscribers].filter(({ fortnight }) => fortnight & anyBits);
   if (concerned.length === 0) return;
 
-  const now = world.clock.now();
   const these = { _id: { $in: concerned.map(({ id }) => id) }, ...notAlertedToday(now) };
   const dueIds = new Set(await world.db.User.distinct('_id', these));
   const matches = new Map();
@@ -56,7 +66,11 @@ async function alertOnceEach(tx, resort, matches) {
     tx,
     alerts.map(({ to: { _id, tallies, timeZone } }) => ({
       _id,
-      alerts: withOneMore(tallies.alerts, now, dailyReset(tallies.alerts, timeZone, now)),
+      alerts: withOneMore(
+        tallies.alerts,
+        now,
+        dailyReset(tallies.alerts, zoneOf({ timeZone }), now),
+      ),
     })),
   );
   await postNotices(

@@ -1,4 +1,11 @@
-import { mayMarkAt, Refusal, supersedes, todayIn, windowFrom } from '../../rules/index.js';
+import {
+  mayMarkAt,
+  Refusal,
+  supersedes,
+  timeOfEdit,
+  todayIn,
+  windowFrom,
+} from '../../rules/index.js';
 import { markIdOf } from '../models/calendar.js';
 import { relist } from '../models/rosterLog.js';
 import { loadCalendars } from './calendars.js';
@@ -20,7 +27,7 @@ function windowView(me, resortId, today, marks, now) {
 
 export async function showAvailability(world, me, { resortId = me.homeResortId }) {
   const now = world.clock.now();
-  const today = todayIn((await requireResort(world, resortId)).timeZone, now);
+  const today = todayIn(await requireResort(world, resortId), now);
   return windowView(me, resortId, today, await loadMarks(world, me._id, resortId, today), now);
 }
 
@@ -32,20 +39,14 @@ export async function showOwnCalendar(world, me) {
   return {
     calendar: days,
     trips: trips.map(({ resortId, startDate, endDate }) => ({ resortId, startDate, endDate })),
-    resorts: ids.map((id) => resortView(resorts.get(id))),
+    resorts: ids.map((id) => resortView(resorts.get(id), world.clock.now())),
   };
-}
-
-/** An edit without a time was made after whatever is stored, and none was made in the future. */
-function timeOf({ editedAt }, stored, now) {
-  const justNow = new Date(Math.max(now, +(stored?.editedAt ?? 0) + 1));
-  return editedAt && new Date(editedAt) <= now ? new Date(editedAt) : justNow;
 }
 
 async function applyEdits(tx, me, resort, edits) {
   const now = tx.clock.now();
   const resortId = resort.id;
-  const today = todayIn(resort.timeZone, now);
+  const today = todayIn(resort, now);
   const inWindow = ({ date }) => windowFrom(today).includes(date);
   // Clearing is allowed anywhere, so a rider can always take back what others might see.
   if (edits.some(({ slot }) => slot) && !mayMarkAt(me, resortId, now)) {
@@ -54,8 +55,8 @@ async function applyEdits(tx, me, resort, edits) {
 
   const before = await loadMarks(tx, me._id, resortId, today);
   const marks = new Map(before);
-  for (const { date, slot, ...edit } of edits.filter(inWindow)) {
-    const mark = { date, slot, editedAt: timeOf(edit, marks.get(date), now) };
+  for (const { date, slot, editedAt } of edits.filter(inWindow)) {
+    const mark = { date, slot, editedAt: timeOfEdit(editedAt, marks.get(date)?.editedAt, now) };
     if (supersedes(mark, marks.get(date))) marks.set(date, mark);
   }
   const written = [...marks.values()].filter((mark) => mark !== before.get(mark.date));
@@ -98,7 +99,7 @@ export async function moveMarksHome(world, { _id }, { fromResortId }) {
   return actingAs(world, [_id], async (tx, me) => {
     const now = tx.clock.now();
     const home = await requireResort(world, me.homeResortId);
-    const marksAt = ({ id, timeZone }) => loadMarks(tx, _id, id, todayIn(timeZone, now));
+    const marksAt = (resort) => loadMarks(tx, _id, resort.id, todayIn(resort, now));
     const atHome = await marksAt(home);
     const moving = from.id === home.id ? [] : [...(await marksAt(from)).values()];
     const marked = moving.filter(({ slot }) => slot).map(({ date, slot }) => ({ date, slot }));

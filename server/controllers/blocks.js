@@ -51,6 +51,7 @@ export const unblockRider = (world, { _id: blockerId }, { riderId: blockedId }) 
     await thawChats(tx, { pair: pairOf(blockerId, blockedId) }, `block:${blockerId}`);
     if (await tx.db.Block.exists({ blockerId: blockedId, blockedId: blockerId })) return;
     await changeHiddenIds(tx, '$pull', blockerId, blockedId);
+    tx.live.tell([blockerId, blockedId], 'rider:back', {});
   });
 
 export async function listBlocks(world, me, input) {

@@ -1,4 +1,5 @@
-import { freeDaysOf, mayMarkAt, shiftDay, todayIn } from '../../rules/index.js';
+import { freeDaysOf, mayMarkAt, todayIn } from '../../rules/index.js';
+import { zoneNamed } from '../services/zones.js';
 
 const byDate = (one, other) => (one.date > other.date) - (one.date < other.date);
 const inBoth = (mine, theirs) => [...new Set(mine)].filter((value) => theirs.includes(value));
@@ -12,14 +13,14 @@ function resortIdsIn(schedules) {
 }
 
 /** A rider's free days at one resort. Marks that the tier hides are left out. */
-export function freeDaysAt({ id, timeZone }, rider, { marks, trips }, now) {
-  const isHere = (row) => row.resortId === id;
-  const shownMarks = mayMarkAt(rider, id, now) ? marks.filter(isHere) : [];
-  return freeDaysOf({ marks: shownMarks, trips: trips.filter(isHere) }, todayIn(timeZone, now));
+export function freeDaysAt(resort, rider, { marks, trips }, now) {
+  const isHere = (row) => row.resortId === resort.id;
+  const shownMarks = mayMarkAt(rider, resort.id, now) ? marks.filter(isHere) : [];
+  return freeDaysOf({ marks: shownMarks, trips: trips.filter(isHere) }, todayIn(resort, now));
 }
 
 /** No resort's today is earlier than this. */
-export const earliestToday = (now) => shiftDay(todayIn('UTC', now), -1);
+export const earliestToday = (now) => todayIn(zoneNamed('-12:00'), now);
 
 /**
  * Riders' calendars at all their resorts, by rider id: `days` as `{ date, slot, resortId }` in date
@@ -29,7 +30,7 @@ export async function loadCalendars(world, riders) {
   const now = world.clock.now();
   const schedules = await world.lookUpSchedules(riders, earliestToday(now));
   const resorts = await world.catalogue.including(resortIdsIn(schedules.values()));
-  const todayAt = (resortId) => todayIn(resorts.get(resortId).timeZone, now);
+  const todayAt = (resortId) => todayIn(resorts.get(resortId), now);
 
   function calendarOf(rider) {
     const schedule = schedules.get(rider._id);

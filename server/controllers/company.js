@@ -4,7 +4,7 @@ import { requireAllowedFilters, rosterSeenBy } from './filters.js';
 import { requireResort, resortView } from './resorts.js';
 import { cardOf } from './riderViews.js';
 
-const NEARBY = { metres: 100_000, searched: 8, shown: 3 };
+const NEARBY = { metres: 100_000, searchedAtOnce: 8, shown: 3 };
 
 function countDays({ table, hiddenRows, today }) {
   return table.countSlotsWithout(hiddenRows()).map(({ am, pm, all }, day) => ({
@@ -30,7 +30,12 @@ export async function showCompany(world, me, { resortId = me.homeResortId, ...fi
     .map((row) => roster.table.listings[row])
     .map(({ rider, fortnight }) => cardOf(rider, now, { fortnight }));
 
-  return { resort: resortView(resort), today: roster.today, days: countDays(roster), partners };
+  return {
+    resort: resortView(resort, now),
+    today: roster.today,
+    days: countDays(roster),
+    partners,
+  };
 }
 
 /** The closest other resorts that have riders on a date. */
@@ -52,17 +57,20 @@ export async function findNearbyResorts(
   const usedIds = await world.db.RosterLog.distinct('resortId', {
     resortId: { $in: [...metresTo.keys()] },
   });
-  const closest = usedIds
-    .sort((a, b) => metresTo.get(a) - metresTo.get(b))
-    .slice(0, NEARBY.searched);
+  const unsearched = usedIds.sort((a, b) => metresTo.get(a) - metresTo.get(b));
 
-  const counted = closest.map(async (id) => {
+  async function countAt(id) {
     const resort = resorts.get(id);
     const roster = rosterSeenBy(me, await world.rosters.current(resort), filters, now);
     const day = countDays(roster).find((counts) => counts.date === (date ?? roster.today));
     const km = Math.round(metresTo.get(id) / 1000);
-    return { resort: resortView(resort), km, riders: day?.riders ?? 0 };
-  });
-  const items = (await Promise.all(counted)).filter(({ riders }) => riders > 0);
+    return { resort: resortView(resort, now), km, riders: day?.riders ?? 0 };
+  }
+
+  const items = [];
+  while (items.length < NEARBY.shown && unsearched.length > 0) {
+    const counted = await Promise.all(unsearched.splice(0, NEARBY.searchedAtOnce).map(countAt));
+    items.push(...counted.filter(({ riders }) => riders > 0));
+  }
   return { items: items.slice(0, NEARBY.shown), nextCursor: null };
 }

@@ -40,7 +40,7 @@ export async function viewEvents(world, me, events) {
       id: event._id,
       title: event.title,
       resortId: event.resortId,
-      resort: resortView(resorts.get(event.resortId)),
+      resort: resortView(resorts.get(event.resortId), now),
       startsAt: event.startsAt,
       capacity: event.capacity,
       womenOnly: event.womenOnly,
@@ -69,11 +69,11 @@ async function pageOfEvents(world, me, filter, page) {
 
 /** A resort's events on one of its dates, or without a date all that are not past. */
 export async function listEvents(world, me, { resortId = me.homeResortId, date, ...page }) {
-  const { timeZone } = await requireResort(world, resortId);
+  const resort = await requireResort(world, resortId);
   const onDate = date && {
     startsAt: {
-      $gte: startOfDayIn(timeZone, date),
-      $lt: startOfDayIn(timeZone, shiftDay(date, 1)),
+      $gte: startOfDayIn(resort, date),
+      $lt: startOfDayIn(resort, shiftDay(date, 1)),
     },
   };
   return pageOfEvents(world, me, { resortId, ...onDate }, page);

@@ -1,13 +1,6 @@
-import {
-  DAY,
-  LIMITS,
-  perksOf,
-  Refusal,
-  usedOf,
-  weeklyReset,
-  withOneMore,
-} from '../../rules/index.js';
+import { DAY, hostAgainAt, LIMITS, Refusal, weeklyReset, withOneMore } from '../../rules/index.js';
 import { createOnce, insertRecord } from '../models/creation.js';
+import { zoneOf } from '../services/zones.js';
 import { callOff, giveUpSeat, isOn, noticeToGuests, saveEvent } from './eventSeats.js';
 import { mayAttend, requireEvent, viewEvent } from './eventViews.js';
 import { requireResort } from './resorts.js';
@@ -29,9 +22,10 @@ async function checkDetails(tx, host, { resortId, startsAt, womenOnly }) {
 async function countHosting(tx, me) {
   const now = tx.clock.now();
   const tally = me.tallies.events;
-  if (usedOf(tally, now) >= perksOf(me, now).eventsPerWeek) throw new Refusal('limit_events');
-  const events = withOneMore(tally, now, weeklyReset(tally, me.timeZone, now));
+  if (hostAgainAt(me, now)) throw new Refusal('limit_events');
+  const events = withOneMore(tally, now, weeklyReset(tally, zoneOf(me), now));
   await saveTallies(tx, [{ _id: me._id, events }]);
+  tx.live.tell([me._id], 'me:update', {});
 }
 
 export async function hostEvent(world, caller, { clientId, ...input }) {

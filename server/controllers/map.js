@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
-import { EARTH_RADIUS_METRES, metresBetween, perksOf, snapToCell } from '../../rules/index.js';
+import {
+  EARTH_RADIUS_METRES,
+  metresBetween,
+  perksOf,
+  Refusal,
+  snapToCell,
+} from '../../rules/index.js';
 import { cutPage, mapPage, pageOfList, positionOf } from '../models/pages.js';
+import { inBatches } from '../services/batches.js';
+import { clusterIdOf, clustersOf } from './mapClusters.js';
 import { shownAt } from './pins.js';
 import { findResort } from './resorts.js';
 import { cardTextOf } from './riderViews.js';
@@ -14,6 +22,8 @@ const START = [0, '', ''];
 const SLACK_METRES = 1;
 // Pins that give no rider: the viewer's own, the last page's last, and one that shows the cut is clean.
 const SPARE_PINS = 3;
+// Other calls get their turn between two such parts of a scan.
+const PINS_AT_ONCE = 2000;
 
 const compare = (one, other) => (one > other) - (one < other);
 const byPosition = (one, other) =>
@@ -77,19 +87,50 @@ async function nearestRiders(world, me, origin, after = START, count) {
   }
 }
 
-async function pageOfRiders(world, me, origin, page) {
+/** Reads every pin that shows, once for all the calls that come together. */
+export const createPinScan = ({ db, clock }) =>
+  inBatches(async (callers) => {
+    const options = { projection: { lat: 1, lng: 1, riderIds: 1 }, batchSize: PINS_AT_ONCE };
+    const pins = await db.Location.collection.find(shownAt(clock.now()), options).toArray();
+    return callers.map(() => pins);
+  });
+
+async function ridersInClusters(world, me, origin, clusters, after = START) {
+  const wanted = new Set(clusters.split(',').map(Number));
+  const unlisted = unlistedFor(me);
+  const pins = (await world.scanPins()).filter((pin) => wanted.has(clusterIdOf(origin, pin)));
+  return ridersAt(pins, origin)
+    .filter(({ id, position }) => byPosition(position, after) > 0 && !unlisted.includes(id))
+    .sort((one, other) => byPosition(one.position, other.position));
+}
+
+function requireWholeMap(me, now) {
+  if (perksOf(me, now).mapRiders < Infinity) throw new Refusal('limit_map');
+}
+
+/** Every rider on the map, as counts. */
+export async function listMapClusters(world, me, asked) {
+  requireWholeMap(me, world.clock.now());
+  const origin = await originOf(world, me, asked);
+  return { origin, clusters: clustersOf(await world.scanPins(), origin, new Set(unlistedFor(me))) };
+}
+
+async function pageOfRiders(world, me, origin, { clusters, ...page }) {
+  if (clusters) requireWholeMap(me, world.clock.now());
   const { mapRiders } = perksOf(me, world.clock.now());
   if (mapRiders < Infinity) {
     return pageOfList(await nearestRiders(world, me, origin, undefined, mapRiders), page);
   }
   const after = positionOf(page.cursor, POSITION);
-  const riders = await nearestRiders(world, me, origin, after, page.limit + 1);
+  const riders = clusters
+    ? await ridersInClusters(world, me, origin, clusters, after)
+    : await nearestRiders(world, me, origin, after, page.limit + 1);
   return cutPage(riders, page.limit, (last) => last.position);
 }
 
-export async function listMap(world, me, { limit, cursor, ...asked }) {
+export async function listMap(world, me, asked) {
   const origin = await originOf(world, me, asked);
-  const page = await pageOfRiders(world, me, origin, { limit, cursor });
+  const page = await pageOfRiders(world, me, origin, asked);
   const items = await withVisibleRiders(world, me, page.items, ({ id }) => id);
   const now = world.clock.now();
 

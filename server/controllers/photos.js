@@ -3,21 +3,35 @@ import { createOnce, insertRecord } from '../models/creation.js';
 import { renderPhoto } from '../services/photoFiles.js';
 import { photoView, shownPhotoIds } from './riderViews.js';
 
+const looseOf = (authId) => ({ authId, discardAt: { $ne: null } });
+
+/** Removes uploads that are not on the profile. They fall due first, so none joins it meanwhile. */
+async function discardLoose(world, authId, filter) {
+  const due = { discardAt: new Date(0) };
+  await world.db.Photo.updateMany({ ...looseOf(authId), ...filter }, due);
+  await removePhotos(world, { authId, ...due });
+}
+
+async function keepNewestUploads(world, authId) {
+  const surplus = await world.db.Photo.find(looseOf(authId), '_id')
+    .sort({ discardAt: -1 })
+    .skip(LIMITS.loosePhotos);
+  if (surplus.length > 0)
+    await discardLoose(world, authId, { _id: { $in: surplus.map(({ _id }) => _id) } });
+}
+
 export function uploadPhoto(world, { authId }, { photo, clientId }) {
   const { db, clock } = world;
 
   async function store(clientKey) {
-    const loose = await db.Photo.countDocuments({ authId, discardAt: { $gt: clock.now() } });
-    if (loose >= LIMITS.loosePhotos) {
-      const message = `You have ${LIMITS.loosePhotos} uploads that are not on your profile. Use those, or try again tomorrow.`;
-      throw Refusal.ofField('photo', message);
-    }
     const rendered = await renderPhoto(photo);
     // The record comes first, so that the files of an upload that breaks off are swept as well.
-    const record = await insertRecord(db.Photo, { authId, discardAt: clock.now() });
-    await world.photoFiles.write(record._id, rendered);
+    // Its key comes last, so that a retry never gets a photo without files.
     const discardAt = new Date(+clock.now() + LIFETIMES.loosePhoto);
-    await db.Photo.updateOne({ _id: record._id }, { discardAt, clientKey });
+    const record = await insertRecord(db.Photo, { authId, discardAt });
+    await world.photoFiles.write(record._id, rendered);
+    await db.Photo.updateOne({ _id: record._id }, { clientKey });
+    await keepNewestUploads(world, authId);
     return record;
   }
 
@@ -48,7 +62,13 @@ export async function keepOnlyPhotos({ db, clock }, authId, photoIds) {
   const chosen = { _id: { $in: photoIds }, authId, ...stillKept(now) };
   const { matchedCount } = await db.Photo.updateMany(chosen, { discardAt: null });
   if (matchedCount < photoIds.length) {
-    throw Refusal.ofField('photoIds', 'One of those photos is no longer there. Add it again.');
+    const keptIds = await db.Photo.distinct('_id', chosen);
+    const message = 'A photo waited too long and is no longer there. Add it again.';
+    throw new Refusal('invalid', {
+      message,
+      fields: { photoIds: message },
+      missingPhotoIds: photoIds.filter((id) => !keptIds.includes(id)),
+    });
   }
   await db.Photo.updateMany(
     { _id: { $nin: photoIds }, authId, discardAt: null },
@@ -61,6 +81,8 @@ export async function removePhotos({ db, photoFiles }, filter) {
   await photoFiles.remove(photoIds);
   await db.Photo.deleteMany({ _id: { $in: photoIds } });
 }
+
+export const discardUploads = (world, { authId }) => discardLoose(world, authId);
 
 export const removeDiscardedPhotos = (world) =>
   removePhotos(world, { discardAt: { $lte: world.clock.now() } });

@@ -4,16 +4,19 @@ import {
   LIMITS,
   perksOf,
   Refusal,
+  timeOfEdit,
   todayIn,
   tooSoon,
+  UNKNOWN_ZONE,
   usesPaidFilters,
 } from '../../rules/index.js';
 import { roomIdOf } from '../models/chat.js';
 import { insertRecord } from '../models/creation.js';
 import { clientKeyOf, newId } from '../models/record.js';
+import { zoneNamed, zoneOf } from '../services/zones.js';
 import { inheritBlocks } from './blocks.js';
 import { leaveEvents } from './eventSeats.js';
-import { keepOnlyPhotos, removeDiscardedPhotos, removePhotos } from './photos.js';
+import { discardUploads, keepOnlyPhotos, removeDiscardedPhotos } from './photos.js';
 import { resetPin } from './pins.js';
 import { findResort, PASSES, requirePlace, requireResort, resortView } from './resorts.js';
 import { ageOf, ownRecordOf } from './riderViews.js';
@@ -27,7 +30,7 @@ export const isRemembered = ({ deletedAt }, now) =>
 
 export const showMe = async (world, me) => ({
   ...ownRecordOf(me, world.clock.now()),
-  homeResort: resortView(await findResort(world, me.homeResortId)),
+  homeResort: resortView(await findResort(world, me.homeResortId), world.clock.now()),
 });
 
 async function checkReferences(world, { homeResortId, passIds = [] }) {
@@ -36,21 +39,29 @@ async function checkReferences(world, { homeResortId, passIds = [] }) {
   if (unknown) throw Refusal.ofField('passIds', `We do not know the pass "${unknown}".`);
 }
 
+/** The zone to store. A phone that cannot tell its own gets the home resort's. */
+async function chooseZone(world, { timeZone, homeResortId }) {
+  if (timeZone === UNKNOWN_ZONE) return (await findResort(world, homeResortId)).timeZone;
+  if (zoneNamed(timeZone)) return timeZone;
+  throw Refusal.ofField('timeZone', 'This must be an IANA time zone, such as Europe/Zurich.');
+}
+
 async function checkAge(world, authId, profile) {
   const now = world.clock.now();
   const age = ageOf(profile, now);
-  if (age > LIMITS.maxAge || profile.birthDate > todayIn(profile.timeZone, now)) {
+  if (age > LIMITS.maxAge || profile.birthDate > todayIn(zoneOf(profile), now)) {
     throw Refusal.ofField('birthDate', 'Check the year of your birth date.');
   }
   if (age < LIMITS.minAge) {
-    await removePhotos(world, { authId, discardAt: { $ne: null } });
+    await discardUploads(world, { authId });
     throw new Refusal('under_age');
   }
 }
 
-export async function createProfile(world, { authId, email }, { clientId, ...profile }) {
+export async function createProfile(world, { authId, email }, { clientId, ...asked }) {
+  await checkReferences(world, asked);
+  const profile = { ...asked, timeZone: await chooseZone(world, asked) };
   await checkAge(world, authId, profile);
-  await checkReferences(world, profile);
   const clientKey = clientKeyOf(authId, clientId);
 
   async function create(tx) {
@@ -96,6 +107,13 @@ function genderChange(me, gender, now) {
   return { genderChangedAt: now, ...(losesWomenOnly && { whoCanAsk: 'nobody' }) };
 }
 
+/** A choice that waited for signal never undoes one that was made later, on another device. */
+function visibilityChange(me, { visibilityChosenAt: claimedAt, ...choice }, now) {
+  if (Object.keys(choice).length === 0) return {};
+  const visibilityChosenAt = timeOfEdit(claimedAt, me.visibilityChosenAt, now);
+  return visibilityChosenAt < me.visibilityChosenAt ? {} : { ...choice, visibilityChosenAt };
+}
+
 function checkSettings(before, after, change, now) {
   if (after.whoCanAsk === 'women' && after.gender !== 'woman') {
     throw Refusal.ofField('whoCanAsk', 'Requests from women only is a choice for women.');
@@ -124,16 +142,24 @@ async function followThrough(tx, before, after) {
   tx.live.tell([after._id], 'me:update', {});
 }
 
-export async function changeProfile(world, { _id }, { fixedPlaceId, ...asked }) {
+export async function changeProfile(world, caller, input) {
+  const { _id } = caller;
+  const { visibility, fixedPlaceId, visibilityChosenAt, ...asked } = input;
   await checkReferences(world, asked);
+  if ('timeZone' in asked) asked.timeZone = await chooseZone(world, { ...caller, ...asked });
+  const onMap = { visibilityChosenAt, ...(visibility && { visibility }) };
   if (fixedPlaceId !== undefined) {
-    asked.fixedPlace = fixedPlaceId && (await requirePlace(world, fixedPlaceId));
+    onMap.fixedPlace = fixedPlaceId && (await requirePlace(world, fixedPlaceId));
   }
 
   const changed = await actingAs(world, [_id], async (tx, me) => {
     const now = tx.clock.now();
     const changesGender = asked.gender && asked.gender !== me.gender;
-    const change = { ...(changesGender && genderChange(me, asked.gender, now)), ...asked };
+    const change = {
+      ...(changesGender && genderChange(me, asked.gender, now)),
+      ...visibilityChange(me, onMap, now),
+      ...asked,
+    };
     const after = { ...me, ...change };
     checkSettings(me, after, change, now);
 

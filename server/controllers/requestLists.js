@@ -1,12 +1,13 @@
 import { dailyReset, perksOf, usedOf } from '../../rules/index.js';
 import { pageByDate } from '../models/pages.js';
+import { zoneOf } from '../services/zones.js';
 import { commonGroundOf, loadCalendars } from './calendars.js';
 import { expiryOf, otherRiderIn, overdue, stateSeenBy, stillPending } from './requestStates.js';
 import { resortView } from './resorts.js';
 import { cardOf } from './riderViews.js';
 import { withVisibleRiders } from './visibility.js';
 
-const ROW_FIELDS = { pair: 0, livePair: 0, clientKey: 0 };
+const ROW_FIELDS = { livePair: 0, clientKey: 0 };
 
 const BOXES = {
   incoming: (riderId, now) => ({ toId: riderId, ...stillPending(now) }),
@@ -27,7 +28,7 @@ export function requestAllowanceOf(me, now) {
   const { requestsPerDay } = perksOf(me, now);
   return {
     leftToday: requestsPerDay === Infinity ? null : Math.max(0, requestsPerDay - used),
-    resetsAt: used ? tally.resetAt : dailyReset(tally, me.timeZone, now),
+    resetsAt: used ? tally.resetAt : dailyReset(tally, zoneOf(me), now),
   };
 }
 
@@ -45,11 +46,22 @@ export async function viewRequests(world, me, entries) {
     rider: cardOf(rider, now),
     note: request.noteHidden ? null : request.note,
     ride: request.ride,
-    resort: request.ride && resortView(resorts.get(request.ride.resortId)),
+    resort: request.ride && resortView(resorts.get(request.ride.resortId), now),
     commonGround: commonGroundOf(me, rider, calendars),
     createdAt: request.createdAt,
     expiresAt: expiryOf(request),
   }));
+}
+
+/** "Not accepted" is no longer true of a pair that has had a request since. */
+async function withoutOvertaken({ db }, requests) {
+  const ofPairs = await db.Request.collection
+    .find({ pair: { $in: requests.map(({ pair }) => pair) } })
+    .toArray();
+  return requests.filter(
+    ({ pair, createdAt }) =>
+      !ofPairs.some((other) => other.pair === pair && other.createdAt > createdAt),
+  );
 }
 
 export async function listRequests(world, me, { box, ...page }) {
@@ -62,7 +74,8 @@ export async function listRequests(world, me, { box, ...page }) {
     page,
     ROW_FIELDS,
   );
-  const entries = await withVisibleRiders(world, me, items, (row) => otherRiderIn(row, me));
+  const rows = box === 'closed' ? await withoutOvertaken(world, items) : items;
+  const entries = await withVisibleRiders(world, me, rows, (row) => otherRiderIn(row, me));
 
   return {
     items: await viewRequests(world, me, entries),

@@ -1,6 +1,6 @@
 import { perksOf, Refusal, sharedHalfDays, spendRate, withOneMore } from '../../rules/index.js';
 import { createOnce, insertRecord } from '../models/creation.js';
-import { pairOf } from '../models/record.js';
+import { clientKeyOf, pairOf } from '../models/record.js';
 import { loadCalendars } from './calendars.js';
 import { openDirectChat } from './connections.js';
 import { mailIfAway } from './mails.js';
@@ -129,6 +129,13 @@ const closingBy =
 
 export const declineRequest = closingBy(MOVES.decline);
 export const withdrawRequest = closingBy(MOVES.withdraw);
+
+/** Withdraws by `clientId`, for a sender who never heard whether their request arrived. */
+export async function recallRequest(world, caller, { clientId }) {
+  const sent = await world.db.Request.findOne({ clientKey: clientKeyOf(caller._id, clientId) });
+  if (!sent) throw new Refusal('not_found');
+  if (sent.state !== 'withdrawn') await withdrawRequest(world, caller, { id: sent._id });
+}
 
 export async function expireRequests(world) {
   for (const request of await world.db.Request.find(overdue(world.clock.now()), '_id')) {

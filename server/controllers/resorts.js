@@ -3,6 +3,7 @@ import { mapPage, pageOfList } from '../models/pages.js';
 import { readPasses } from '../services/bundledData.js';
 import { createPlaceSearch, placeOf } from '../services/placeSearch.js';
 import { createResortSearch } from '../services/resortSearch.js';
+import { offsetsAround } from '../services/zones.js';
 
 export const PASSES = readPasses();
 
@@ -28,8 +29,12 @@ function fromLatestResorts(build) {
 const resortSearchOf = fromLatestResorts(createResortSearch);
 const placeSearchOf = fromLatestResorts(createPlaceSearch);
 
-export const resortView = (resort) =>
-  Object.assign(placeOf(resort), { timeZone: resort.timeZone, passIds: resort.passIds });
+export const resortView = (resort, now) =>
+  Object.assign(placeOf(resort), {
+    timeZone: resort.timeZone,
+    utcOffsets: offsetsAround(resort, now),
+    passIds: resort.passIds,
+  });
 
 export const findResort = async ({ catalogue }, id) => (await catalogue.including([id])).get(id);
 
@@ -50,12 +55,12 @@ export async function requirePlace(world, id) {
 export async function showResort(world, _session, { id }) {
   const resort = await findResort(world, id);
   if (!resort) throw new Refusal('not_found');
-  return resortView(resort);
+  return resortView(resort, world.clock.now());
 }
 
 export async function searchResorts(world, _session, { q, ...page }) {
   const search = await resortSearchOf(world);
-  return mapPage(pageOfList(search(q), page), resortView);
+  return mapPage(pageOfList(search(q), page), (resort) => resortView(resort, world.clock.now()));
 }
 
 export async function searchPlaces(world, me, { q, ...page }) {

@@ -1,14 +1,25 @@
-import { Refusal, sharedSlot, todayIn, WINDOW_DAYS, windowFrom } from '../../rules/index.js';
+import {
+  Refusal,
+  sharedSlot,
+  slotLeftOf,
+  todayIn,
+  WINDOW_DAYS,
+  windowFrom,
+} from '../../rules/index.js';
 import { markIdOf } from '../models/calendar.js';
 import { announceChat, isOpen, openChatsOf, requireDirectChat } from './chatAccess.js';
 import { findResort, requireResort, resortView } from './resorts.js';
 import { actingAs } from './transactions.js';
 
-export async function checkRide(world, { resortId, date }, fieldPrefix = '') {
+export async function checkRide(world, { resortId, date, slot }, fieldPrefix = '') {
+  const now = world.clock.now();
   const resort = await requireResort(world, resortId, `${fieldPrefix}resortId`);
-  if (!windowFrom(todayIn(resort.timeZone, world.clock.now())).includes(date)) {
+  if (!windowFrom(todayIn(resort, now)).includes(date)) {
     const message = `The ride must be within the next ${WINDOW_DAYS} days.`;
     throw Refusal.ofField(`${fieldPrefix}date`, message);
+  }
+  if (!slotLeftOf({ date, slot }, resort, now)) {
+    throw Refusal.ofField(`${fieldPrefix}slot`, `That half-day is already over at ${resort.name}.`);
   }
 }
 
@@ -40,9 +51,9 @@ async function whoDroppedOut({ db }, { memberIds, plan: { resortId, date, slot }
 export async function viewPlan(world, chat) {
   if (!chat.plan) return null;
   const resort = await findResort(world, chat.plan.resortId);
-  const past = chat.plan.date < todayIn(resort.timeZone, world.clock.now());
+  const past = chat.plan.date < todayIn(resort, world.clock.now());
   const notFreeIds = past ? [] : await whoDroppedOut(world, chat);
-  return { ...chat.plan, resort: resortView(resort), past, notFreeIds };
+  return { ...chat.plan, resort: resortView(resort, world.clock.now()), past, notFreeIds };
 }
 
 async function replacePlan(world, caller, chatId, nextPlan) {

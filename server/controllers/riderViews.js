@@ -1,5 +1,13 @@
-import { ageOn, DELETED_RIDER_NAME, MINUTE, tierOf, todayIn } from '../../rules/index.js';
+import {
+  ageOn,
+  DELETED_RIDER_NAME,
+  hostAgainAt,
+  MINUTE,
+  tierOf,
+  todayIn,
+} from '../../rules/index.js';
 import { closedWith, openingOf } from '../services/jsonText.js';
+import { zoneOf } from '../services/zones.js';
 
 // Which fields of a rider leave the server. Others get a name, a card or a profile, never more.
 
@@ -17,7 +25,7 @@ function photosOf(rider) {
   return photoViews.get(rider);
 }
 
-export const ageOf = ({ birthDate, timeZone }, now) => ageOn(birthDate, todayIn(timeZone, now));
+export const ageOf = (rider, now) => ageOn(rider.birthDate, todayIn(zoneOf(rider), now));
 
 export const nameOf = (rider) => rider?.displayName ?? DELETED_RIDER_NAME;
 
@@ -82,6 +90,7 @@ export const ownRecordOf = (me, now) => ({
   tier: tierOf(me, now),
   proUntil: me.proUntil,
   trialUsed: me.trialUsed,
+  hostAgainAt: hostAgainAt(me, now),
   sample: Boolean(me.sample),
   createdAt: me.createdAt,
 });

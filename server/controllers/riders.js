@@ -28,12 +28,12 @@ export async function showRider(world, me, { id }) {
 
   return {
     ...profileOf(rider, now),
-    today: todayIn(resorts.get(rider.homeResortId).timeZone, now),
+    today: todayIn(resorts.get(rider.homeResortId), now),
     calendar: theirs,
     myCalendar: mine,
     sharedHalfDays: sharedHalfDays(mine, theirs),
     commonGround,
-    resorts: resortIds.map((resortId) => resortView(resorts.get(resortId))),
+    resorts: resortIds.map((resortId) => resortView(resorts.get(resortId), now)),
     standing: standingOf(
       me,
       requests.find((request) => request.livePair),

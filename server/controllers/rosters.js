@@ -61,7 +61,7 @@ const earliestLapse = (listings, soFar = Infinity) =>
 
 async function refreshed(world, resort, held) {
   const now = world.clock.now();
-  const today = todayIn(resort.timeZone, now);
+  const today = todayIn(resort, now);
   const { seen, changedIds } = await readChanges(world.db, resort.id, held?.seen);
 
   if (held?.today !== today || !changedIds) {
@@ -110,7 +110,7 @@ export function createRosters(world) {
   /** Today's roster without a check. It is good for a head start, and never for an answer. */
   function unchecked(resort) {
     const held = rosters.get(resort.id);
-    return held?.today === todayIn(resort.timeZone, world.clock.now()) ? held : current(resort);
+    return held?.today === todayIn(resort, world.clock.now()) ? held : current(resort);
   }
 
   return { current, unchecked };

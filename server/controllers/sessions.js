@@ -2,6 +2,7 @@ import { hash, randomBytes, randomInt } from 'node:crypto';
 
 import { drawPinOffset, HOUR, LIFETIMES, Refusal } from '../../rules/index.js';
 import { inBatches } from '../services/batches.js';
+import { discardUploads } from './photos.js';
 
 const RANDOM_STEPS = 2 ** 47;
 
@@ -69,7 +70,10 @@ export async function requireModerator(world, token) {
   return session;
 }
 
-export async function signOut({ db, live }, { _id, role, rider }) {
+export async function signOut(world, { _id, authId, role, rider }) {
+  const { db, live } = world;
+  // Whoever leaves without a profile leaves no photos behind.
+  if (!rider && role === 'rider') await discardUploads(world, { authId });
   await db.Session.deleteOne({ _id });
   if (rider && role === 'rider') await db.Location.deleteOne({ _id: rider._id, live: true });
   live.dropSession(_id);

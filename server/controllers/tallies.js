@@ -24,3 +24,18 @@ export function throttle(world, key, rate) {
 }
 
 export const releaseThrottle = ({ db }, key) => db.Throttle.collection.deleteOne({ _id: key });
+
+/** Gives back one use, for something that was counted and then did not happen. */
+export const refundThrottle = ({ db }, key) =>
+  db.Throttle.collection.updateOne({ _id: key, count: { $gt: 0 } }, { $inc: { count: -1 } });
+
+/** Runs `work` within a rate, and counts it only if it succeeds. */
+export async function withinRate(world, key, rate, work) {
+  await throttle(world, key, rate);
+  try {
+    return await work();
+  } catch (error) {
+    await refundThrottle(world, key);
+    throw error;
+  }
+}

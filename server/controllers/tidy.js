@@ -1,4 +1,5 @@
-import { DAY, DELETED_RIDER_NAME, LIFETIMES, shiftDay, todayIn } from '../../rules/index.js';
+import { DAY, DELETED_RIDER_NAME, LIFETIMES, todayIn } from '../../rules/index.js';
+import { zoneNamed } from '../services/zones.js';
 import { staleBefore } from './pins.js';
 import { involving } from './requestStates.js';
 
@@ -12,11 +13,11 @@ export async function dropStalePositions({ db, clock }) {
 
 export async function dropPastMarks({ db, clock, catalogue }) {
   const now = clock.now();
-  const latestToday = shiftDay(todayIn('UTC', now), 1);
+  const latestToday = todayIn(zoneNamed('+14:00'), now);
   const resortIds = await db.Availability.distinct('resortId', { date: { $lt: latestToday } });
   const resorts = await catalogue.including(resortIds);
   for (const resortId of resortIds) {
-    const today = todayIn(resorts.get(resortId).timeZone, now);
+    const today = todayIn(resorts.get(resortId), now);
     await db.Availability.deleteMany({ resortId, date: { $lt: today } });
   }
 }

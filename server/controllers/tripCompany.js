@@ -1,10 +1,23 @@
 import { z } from 'zod';
 
-import { Refusal } from '../../rules/index.js';
+import { Refusal, shiftDay } from '../../rules/index.js';
 import { cutPage, positionOf } from '../models/pages.js';
 import { standingsWith } from './requestStates.js';
 import { cardTextOf } from './riderViews.js';
 import { unlistedFor, withVisibleRiders } from './visibility.js';
+
+/** The runs of days that a trip shares with these others, which come in order of their start. */
+function overlapsWith(trip, others) {
+  const overlaps = [];
+  for (const other of others) {
+    const startDate = other.startDate > trip.startDate ? other.startDate : trip.startDate;
+    const endDate = other.endDate < trip.endDate ? other.endDate : trip.endDate;
+    const last = overlaps.at(-1);
+    if (!last || startDate > shiftDay(last.endDate, 1)) overlaps.push({ startDate, endDate });
+    else if (endDate > last.endDate) last.endDate = endDate;
+  }
+  return overlaps;
+}
 
 /** The riders whose own trips to the resort overlap this one, with the dates in common. */
 export async function listTripCompany(world, me, { id, limit, cursor }) {
@@ -22,7 +35,12 @@ export async function listTripCompany(world, me, { id, limit, cursor }) {
         },
       },
       { $sort: { startDate: 1 } },
-      { $group: { _id: '$userId', from: { $first: '$startDate' }, to: { $first: '$endDate' } } },
+      {
+        $group: {
+          _id: '$userId',
+          trips: { $push: { startDate: '$startDate', endDate: '$endDate' } },
+        },
+      },
       { $sort: { _id: 1 } },
       { $limit: limit + 1 },
     ])
@@ -40,12 +58,13 @@ export async function listTripCompany(world, me, { id, limit, cursor }) {
   const now = world.clock.now();
   return {
     nextCursor,
-    items: visible.map(({ row, rider }) =>
-      cardTextOf(rider, now, {
-        startDate: row.from > trip.startDate ? row.from : trip.startDate,
-        endDate: row.to < trip.endDate ? row.to : trip.endDate,
+    items: visible.map(({ row, rider }) => {
+      const overlaps = overlapsWith(trip, row.trips);
+      return cardTextOf(rider, now, {
+        ...overlaps[0],
+        overlaps,
         standing: standingWith(rider._id),
-      }),
-    ),
+      });
+    }),
   };
 }

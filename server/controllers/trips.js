@@ -19,8 +19,8 @@ async function viewTrips(world, me, unsorted) {
   const records = unsorted.toSorted((one, other) => (sortKeyOf(one) < sortKeyOf(other) ? -1 : 1));
   const resorts = await world.catalogue.including(records.map((trip) => trip.resortId));
   const trips = records.map(({ _id, resortId, startDate, endDate }) => {
-    const resort = resortView(resorts.get(resortId));
-    const status = statusOf({ startDate, endDate }, todayIn(resort.timeZone, now));
+    const resort = resortView(resorts.get(resortId), now);
+    const status = statusOf({ startDate, endDate }, todayIn(resort, now));
     return { id: _id, resortId, resort, startDate, endDate, status, readOnly: false };
   });
 
@@ -39,7 +39,7 @@ function pickTrip(trips, id) {
 }
 
 async function checkDates(world, { resortId, startDate, endDate }) {
-  const today = todayIn((await requireResort(world, resortId)).timeZone, world.clock.now());
+  const today = todayIn(await requireResort(world, resortId), world.clock.now());
   if (endDate < today) throw Refusal.ofField('endDate', 'That trip is already over.');
   if (daysBetween(today, startDate) > LIMITS.daysAhead) {
     throw Refusal.ofField('startDate', 'A trip must start within two years.');

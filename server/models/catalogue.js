@@ -1,5 +1,6 @@
 import { inBatches } from '../services/batches.js';
 import { bundledResortsDigest, readBundledResorts } from '../services/bundledData.js';
+import { zoneOf } from '../services/zones.js';
 
 const LIST_ID = 'resorts';
 
@@ -44,7 +45,9 @@ export function createCatalogue(db) {
     const { version, hasImports } = await db.ResortList.findById(LIST_ID);
     if (version !== edition.version) {
       const records = await db.Resort.find().select('-sources').sort({ rank: 1 });
-      const resorts = new Map(records.map(({ _id: id, ...resort }) => [id, { id, ...resort }]));
+      const resorts = new Map(
+        records.map(({ _id: id, ...resort }) => [id, { id, ...resort, ...zoneOf(resort) }]),
+      );
       edition = { version, hasImports, resorts };
     }
     return callers.map(() => edition);

@@ -29,6 +29,7 @@ export const User = recordSchema(
     whoCanAsk: enumOf(WHO_CAN_ASK, 'everyone'),
     visibility: enumOf(VISIBILITIES, 'hidden'),
     fixedPlace: orNull(Object),
+    visibilityChosenAt: Date,
     alertsOn: { type: Boolean, default: false },
     alertFilters: { type: Object, default: () => ({}) },
     mailsOn: { type: Boolean, default: true },

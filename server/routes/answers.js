@@ -28,7 +28,13 @@ export const listOf = (item, beside) =>
 
 export const place = shape({ id, name: text, country: text, region: text.nullish(), ...point });
 
-export const resort = place.extend({ timeZone: text, passIds: z.array(id) });
+export const resort = place.extend({
+  timeZone: text,
+  utcOffsets: z
+    .array(shape({ minutes: z.int(), until: instant.nullable() }))
+    .describe('How far its clocks are ahead of UTC up to each instant, for the next two years'),
+  passIds: z.array(id),
+});
 
 export const photo = shape({ id, url: text });
 
@@ -68,6 +74,7 @@ export const user = profile.extend({
   tier: z.enum(['free', 'pro']),
   proUntil: instant.nullable(),
   trialUsed: flag,
+  hostAgainAt: instant.nullable().describe('Set while this week’s free event is used'),
   sample: flag,
   createdAt: instant,
 });

@@ -1,7 +1,9 @@
-import { mapQuery, positionSchema } from '../../rules/index.js';
-import { listMap } from '../controllers/map.js';
+import { z } from 'zod';
+
+import { mapQuery, originQuery, positionSchema } from '../../rules/index.js';
+import { listMap, listMapClusters } from '../controllers/map.js';
 import { shareLocation } from '../controllers/pins.js';
-import { card, flag, listOf, point, shape } from './answers.js';
+import { card, count, flag, id, listOf, point, shape } from './answers.js';
 
 export const mapRoutes = {
   'PUT /me/location': {
@@ -11,10 +13,19 @@ export const mapRoutes = {
     run: shareLocation,
   },
   'GET /map': {
-    summary: 'Riders by the distance of their pin from `origin`',
+    summary: 'Riders by the distance of their pin from `origin`, all or those of some `clusters`',
     input: mapQuery,
     answer: listOf(card.extend({ ...point, live: flag }), { origin: shape(point) }),
     itemsAreText: true,
     run: listMap,
+  },
+  'GET /map/clusters': {
+    summary: 'Every rider on the map, counted in clusters. An id holds for this origin only',
+    input: originQuery,
+    answer: shape({
+      origin: shape(point),
+      clusters: z.array(shape({ id: count, ...point, riders: count, riderId: id })),
+    }),
+    run: listMapClusters,
   },
 };

@@ -60,6 +60,7 @@ export function mountRoutes(app, world) {
 
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
+      response.setHeader('Server-Time', world.clock.now().getTime());
       const caller = await guard(world, tokenOf(request), request);
       const input = { ...(await readInput(request, response)), ...request.params };
       send(response, await route.run(world, caller, input));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { repeatable } from '../../rules/index.js';
-import { readPhoto, uploadPhoto } from '../controllers/photos.js';
+import { discardUploads, readPhoto, uploadPhoto } from '../controllers/photos.js';
 import { photoUpload } from '../middleware/photoUpload.js';
 import { photo } from './answers.js';
 
@@ -26,6 +26,11 @@ export const photoRoutes = {
     answer: photo,
     creates: true,
     run: uploadPhoto,
+  },
+  'DELETE /photos': {
+    summary: 'Discard my uploads that are not on my profile',
+    access: 'account',
+    run: discardUploads,
   },
   'GET /photos/:id': {
     summary: 'A photo, as JPEG',

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { requestBoxQuery, requestSchema } from '../../rules/index.js';
+import { recallSchema, requestBoxQuery, requestSchema } from '../../rules/index.js';
 import { listRequests } from '../controllers/requestLists.js';
 import {
   acceptRequest,
   declineRequest,
+  recallRequest,
   sendRequest,
   withdrawRequest,
 } from '../controllers/requests.js';
@@ -54,4 +55,9 @@ export const requestRoutes = {
   },
   'POST /requests/:id/decline': { summary: 'Decline', run: declineRequest },
   'POST /requests/:id/withdraw': { summary: 'Withdraw my request', run: withdrawRequest },
+  'POST /requests/recall': {
+    summary: 'Withdraw the request that I sent with this `clientId`. 404 if it never arrived',
+    input: recallSchema,
+    run: recallRequest,
+  },
 };

@@ -34,9 +34,9 @@ export const tripRoutes = {
   },
   'DELETE /trips/:id': { summary: 'Delete a trip', run: deleteTrip },
   'GET /trips/:id/riders': {
-    summary: 'The riders whose trips overlap this one, with the dates in common',
+    summary: 'The riders whose trips overlap this one, with the first and all runs of shared days',
     input: pageQuery,
-    answer: listOf(card.extend({ ...dates, standing })),
+    answer: listOf(card.extend({ ...dates, overlaps: z.array(shape(dates)), standing })),
     itemsAreText: true,
     run: listTripCompany,
   },

@@ -76,7 +76,7 @@ export async function seedSamples(world, onProgress) {
   const done = (await progress.findOne()) ?? {};
   const record = (fields) => progress.updateOne({}, { $set: fields }, { upsert: true });
   const resorts = await Promise.all(RESORT_IDS.map((id) => findResort(world, id)));
-  const todayAt = (resort) => todayIn(resort.timeZone, world.clock.now());
+  const todayAt = (resort) => todayIn(resort, world.clock.now());
 
   if (!done.riders) {
     onProgress(`Adding ${SAMPLE_RIDERS.length} sample riders`);

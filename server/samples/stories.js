@@ -106,7 +106,7 @@ export async function addEvents(world, resort, locals, today) {
       ...details,
       resortId: resort.id,
       meetPoint: 'Ticket office at the main gondola',
-      startsAt: instantIn(resort.timeZone, { date, time }),
+      startsAt: instantIn(resort, { date, time }),
       capacity: 8,
       clientId: `sample-${date}`,
     });

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from 'jose';
 
-import { Refusal } from '../../rules/index.js';
+import { emailField, Refusal } from '../../rules/index.js';
 
 const ISSUER = 'https://appleid.apple.com';
 const PATIENCE_MS = 5000;
@@ -53,7 +53,10 @@ export function createApple({ clientId, teamId, keyId, privateKey, origin = ISSU
 
       // Apple sends this as a boolean or as a string.
       const verified = String(payload.email_verified) === 'true';
-      return { sub: payload.sub, email: (verified && payload.email?.toLowerCase()) || null };
+      return {
+        sub: payload.sub,
+        email: (verified && emailField.safeParse(payload.email).data) || null,
+      };
     },
 
     async refreshTokenFor(code) {

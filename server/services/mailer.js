@@ -4,6 +4,10 @@ const PATIENCE_MS = 10_000;
 
 // A mailer is `{ send({ to, subject, text, headers }) }`. Mails are plain text only.
 
+/** Whether the mail server has refused the recipient for good, so that trying again is no use. */
+export const isAddressRejected = ({ command, responseCode }) =>
+  command === 'RCPT TO' && responseCode >= 500;
+
 export function createSmtpMailer({ smtpUrl, from }) {
   const transport = nodemailer.createTransport(
     {

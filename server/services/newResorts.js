@@ -3,9 +3,10 @@ import { createHash } from 'node:crypto';
 import { getCountryCode } from 'countries-list';
 import { find as zonesAt } from 'geo-tz/all';
 
-import { isTimeZone, metresBetween } from '../../rules/index.js';
+import { metresBetween } from '../../rules/index.js';
 import { nameKey, wordsWithoutFiller } from './searchText.js';
 import { readTowns } from './towns.js';
+import { zoneNamed } from './zones.js';
 
 // A bundled resort is placed to about a kilometre, often at its village; an export gives the
 // middle of the slopes. The more alike two names are, the further apart the points may lie.
@@ -68,8 +69,8 @@ function toResort({ countryName: _countryName, lifts, ...area }, country, neighb
     ...area,
     id: `osm-${createHash('sha256').update(origin).digest('hex').slice(0, 12)}`,
     country,
-    // A zone can be newer than this Node's list of them.
-    timeZone: zonesAt(area.lat, area.lng).find(isTimeZone) ?? nearestTo(area, neighbours).timeZone,
+    // A zone can be newer than our zone data.
+    timeZone: zonesAt(area.lat, area.lng).find(zoneNamed) ?? nearestTo(area, neighbours).timeZone,
     passIds: [],
     rank: IMPORTED_RANK - lifts,
   };

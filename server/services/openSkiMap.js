@@ -8,7 +8,18 @@ const COLUMNS = ['name', 'country', 'status', 'has_downhill', 'lat', 'lng', 'sou
 const HEADER_LINE = /^.*has[_ ]downhill.*$/im;
 const ANSWERS = { yes: true, true: true, no: false, false: false, '': false };
 
-const columnName = (title) => title.trim().toLowerCase().replace(' ', '_');
+// Since November 2025 these columns are plural, and list every place that an area reaches.
+const SINGULARS = new Map([
+  ['countries', 'country'],
+  ['regions', 'region'],
+]);
+
+function columnName(title) {
+  const name = title.trim().toLowerCase().replace(' ', '_');
+  return SINGULARS.get(name) ?? name;
+}
+
+const firstOf = (places = '') => places.split(';')[0].trim();
 const tidy = (cell = '') => cell.normalize().replace(/\s+/g, ' ').trim();
 
 async function readText(file) {
@@ -82,8 +93,8 @@ function toArea(row) {
   return {
     name,
     aliases: names.filter((it) => it !== name),
-    countryName: row.country,
-    region: row.region ?? '',
+    countryName: firstOf(row.country),
+    region: firstOf(row.region),
     lat: degreesIn(row, 'lat', 90),
     lng: degreesIn(row, 'lng', 180),
     lifts: Number.parseInt(row.lift_count, 10) || 0,

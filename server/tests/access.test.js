@@ -52,6 +52,9 @@ const WALK = {
   'GET /find/nearby': both(200, { query: { ...DAY_AT, resortId: 'saas-fee' } }),
   'GET /riders/:id': hiddenByBlock(200, onOwner),
   'GET /map': listsOwner(),
+  'GET /map/clusters': both(403),
+  'DELETE /photos': both(204),
+  'POST /requests/recall': both(404, { body: { clientId: 'unknown' } }),
   'PUT /me/location': both(204, { body: { lat: 46, lng: 7.7 } }),
 
   'GET /me/availability': both(200),

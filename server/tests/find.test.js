@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
-import { windowFrom } from '../../rules/index.js';
+import { metresBetween, windowFrom } from '../../rules/index.js';
+import { readBundledResorts } from '../services/bundledData.js';
 import { refused } from './support/client.js';
 import { allPages, connectRiders, markDays } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
@@ -177,4 +178,24 @@ test('a profile holds the half-days we share, and common resorts, passes, dates 
     dates: [DATES[1], DATES[2]],
     interests: ['trees'],
   });
+});
+
+test('British Columbia keeps UTC−7 in winter, whatever Node’s zone data says', async () => {
+  const rider = await server.newRider();
+  const [whistler] = (await rider.get('/resorts?q=whistler')).items;
+  server.clock.set('2027-01-20T07:30:00Z');
+
+  assert.equal((await rider.get(`/find?resortId=${whistler.id}`)).today, '2027-01-20');
+});
+
+test('nearby resorts are found beyond any number of closer ones that are empty that day', async () => {
+  const viewer = await server.newRider({ homeResortId: 'kitzbuhel' });
+  const other = await server.newRider({ pro: true });
+  const metresTo = (resort) => metresBetween(viewer.user.homeResort, resort);
+  const [, ...closest] = readBundledResorts().sort((one, next) => metresTo(one) - metresTo(next));
+  for (const { id } of closest.slice(0, 10)) await markDays(other, { 1: 'all' }, id);
+  await markDays(other, { 2: 'all' }, closest[10].id);
+
+  const { items } = await viewer.get(`/find/nearby?date=${DATES[2]}`);
+  assert.equal(items[0].resort.id, closest[10].id);
 });

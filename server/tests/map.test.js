@@ -164,3 +164,24 @@ test('a suspended rider leaves their fixed spot, and is there once again after t
   await moderator.delete(suspension);
   assert.deepEqual(idsOf(await allPages(viewer, '/map')), [rider.id]);
 });
+
+test('clusters count every rider that the list has, and each lists its own', async () => {
+  const viewer = await server.newRider({ pro: true });
+  const [blocked, ...others] = crowd;
+  await Promise.all(
+    crowd.map((rider, n) => (n < 5 ? fixAt(rider, 'vail') : goLive(rider, kilometresNorth(n * n)))),
+  );
+  await viewer.put(`/blocks/${blocked.id}`);
+
+  const { clusters } = await viewer.get('/map/clusters');
+  const listed = [];
+  for (const { id, riders, riderId } of clusters) {
+    const ids = idsOf(await allPages(viewer, `/map?limit=3&clusters=${id}`));
+    assert.deepEqual([ids.length, ids.includes(riderId)], [riders, true]);
+    listed.push(...ids);
+  }
+  assert.ok(clusters.length < others.length / 2);
+  assert.deepEqual(listed.sort(), idsOf(others).sort());
+  await refused(blocked.get('/map/clusters'), 'limit_map');
+  await refused(blocked.get(`/map?clusters=${clusters[0].id}`), 'limit_map');
+});

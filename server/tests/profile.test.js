@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
-import { DAY } from '../../rules/index.js';
+import { DAY, MINUTE } from '../../rules/index.js';
 import { ROUTES } from '../routes/index.js';
 import { refused } from './support/client.js';
 import { photoForm, PROFILE } from './support/riders.js';
@@ -61,6 +61,7 @@ test('before onboarding, a session can do only what onboarding needs', async () 
     if (status !== 403) open.push(name);
   }
   assert.deepEqual(open.sort(), [
+    'DELETE /photos',
     'GET /passes',
     'GET /resorts',
     'GET /resorts/:id',
@@ -150,4 +151,26 @@ test('others get a name as it was written and an age, and nothing private', asyn
   for (const secret of [email, birthDate, proUntil, timeZone, rider.accountId]) {
     assert.ok(!JSON.stringify(seen).includes(secret), secret);
   }
+});
+
+test('a phone that reports an offset, or no zone that it knows, finishes onboarding', async () => {
+  const resetIn = async (timeZone) => {
+    const rider = await server.newRider({ timeZone, homeResortId: 'vail' });
+    return [rider.user.timeZone, (await rider.get('/requests')).resetsAt];
+  };
+  assert.deepEqual(await resetIn('+01:00'), ['+01:00', '2027-02-10T23:00:00.000Z']);
+  assert.deepEqual(await resetIn('GMT-03:30'), ['GMT-03:30', '2027-02-11T03:30:00.000Z']);
+  assert.deepEqual(await resetIn('Etc/Unknown'), ['America/Denver', '2027-02-11T07:00:00.000Z']);
+});
+
+test('a choice of visibility that waited for signal does not undo a later one', async () => {
+  const rider = await server.newRider();
+  const visibilityChosenAt = clock.now();
+  clock.advance(MINUTE);
+  await rider.patch('/me', { visibility: 'hidden' });
+
+  const late = await rider.patch('/me', { visibility: 'live', visibilityChosenAt });
+  assert.equal(late.visibility, 'hidden');
+  const fresh = await rider.patch('/me', { visibility: 'live', visibilityChosenAt: clock.now() });
+  assert.equal(fresh.visibility, 'live');
 });

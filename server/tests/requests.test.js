@@ -260,3 +260,34 @@ test('after an ended connection the other rider waits 14 days, and a new yes reo
   assert.equal(await connectRiders(ana, ben), chatId);
   assert.equal((await ana.get(`/chats/${chatId}`)).open, true);
 });
+
+test('a half-day that is over at its resort cannot be proposed', async () => {
+  const [ana, ben] = await server.newRiders(2);
+  const ride = { resortId: 'zermatt', date: '2027-02-10', slot: 'am' };
+  server.clock.advance(2 * HOUR);
+
+  const { fields } = await refused(ask(ana, ben, { ride }), 'invalid');
+  assert.match(fields['ride.slot'], /already over/);
+  assert.equal((await ask(ana, ben, { ride: { ...ride, slot: 'pm' } })).state, 'pending');
+});
+
+test('a sender who never heard the answer recalls the request by its clientId', async () => {
+  const [ana, ben] = await server.newRiders(2);
+  const recall = (rider) => rider.post('/requests/recall', { clientId: 'unanswered' });
+  await refused(recall(ana), 'not_found');
+  await ask(ana, ben, { clientId: 'unanswered' });
+  await refused(recall(ben), 'not_found');
+
+  await recall(ana);
+  await recall(ana);
+  assert.deepEqual(await box(ben, 'incoming'), []);
+});
+
+test('"not accepted" goes once the pair has a later request', async () => {
+  const [ana, ben] = await server.newRiders(2);
+  await ben.post(`/requests/${(await ask(ana, ben)).id}/decline`);
+  assert.equal((await box(ana, 'closed')).length, 1);
+
+  await connectRiders(ben, ana);
+  assert.deepEqual(await box(ana, 'closed'), []);
+});

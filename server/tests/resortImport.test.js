@@ -75,6 +75,7 @@ test('an import adds new areas to a running server, once, and brings its credit'
     lat: 39.5051,
     lng: 140.3072,
     timeZone: 'Asia/Tokyo',
+    utcOffsets: [{ minutes: 540, until: null }],
     passIds: [],
   });
   assert.equal((await search('gamsbodeli'))[0].country, 'CH', 'the nearest town gives the country');
@@ -132,3 +133,14 @@ for (const [fault, contents, message] of [
     await assert.rejects(readOpenSkiMap(await saved(contents)), { message });
   });
 }
+
+test('the header with plural places reads like the older one, by the first of each', async () => {
+  const plurals = { country: 'countries', region: 'regions', locality: 'localities' };
+  const rows = ROWS.map((row) =>
+    row.map((cell, column) => (cell && HEADER[column] in plurals ? `${cell};Elsewhere` : cell)),
+  );
+  const current = Papa.unparse([HEADER.map((title) => plurals[title] ?? title), ...rows]);
+
+  const read = async (contents) => readOpenSkiMap(await saved(contents));
+  assert.deepEqual(await read(current), await read(EXPORT));
+});

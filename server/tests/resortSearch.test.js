@@ -3,9 +3,10 @@ import { after, before, describe, test } from 'node:test';
 
 import { countries } from 'countries-list';
 
-import { isTimeZone, metresBetween } from '../../rules/index.js';
+import { metresBetween } from '../../rules/index.js';
 import { readBundledResorts, readPasses } from '../services/bundledData.js';
 import { createResortSearch } from '../services/resortSearch.js';
+import { zoneNamed } from '../services/zones.js';
 import { refused } from './support/client.js';
 import { allPages } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
@@ -146,7 +147,7 @@ describe('the bundled list', () => {
       resort.region &&
       Math.abs(resort.lat) < 90 &&
       Math.abs(resort.lng) < 180 &&
-      isTimeZone(resort.timeZone) &&
+      zoneNamed(resort.timeZone) &&
       resort.passIds.every((id) => passIds.includes(id));
 
     assert.deepEqual(

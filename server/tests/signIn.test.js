@@ -164,3 +164,44 @@ test('a made-up token is signed out', async () => {
     await refused(stranger.connect(), 'signed_out');
   }
 });
+
+test('mails that fail spoil neither the code in the inbox nor the network’s allowance', async () => {
+  const { email, code } = await newCode();
+  clock.advance(MINUTE);
+  await inbox.stop();
+  for (let tries = 0; tries < 61; tries += 1) assert.equal((await askForCode(email)).status, 503);
+  await inbox.restart();
+
+  assert.ok((await verify(email, code)).token);
+  assert.equal((await askForCode(newEmail())).status, 204);
+});
+
+test('a refusal says whether the code is wrong, tried too often or too old', async () => {
+  const sent = await newCode();
+  const withRightCode = () => refused(verify(sent.email, sent.code), 'wrong_code');
+  assert.match((await guessWrong(sent, 4)).message, /is wrong/);
+  assert.match((await guessWrong(sent, 1)).message, /5 wrong tries/);
+  assert.match((await withRightCode()).message, /5 wrong tries/);
+  clock.advance(HOUR);
+  assert.match((await withRightCode()).message, /has expired/);
+});
+
+test('an address that the mail server rejects is the rider’s to correct', async () => {
+  const { status, body } = await askForCode('rider@nowhere.invalid');
+  assert.equal(status, 400);
+  assert.match(body.error.fields.email, /Check its spelling/);
+});
+
+for (const [typed, clean, delivered = clean] of [
+  ['rider@Müller.example', 'rider@xn--mller-kva.example', 'rider@müller.example'],
+  ['o’neil@example.com', "o'neil@example.com"],
+  ['pasted@example.com\u200b', 'pasted@example.com'],
+]) {
+  test(`${typed} gets its code, and is one account with ${clean}`, async () => {
+    async function accountIdOf(email) {
+      await visitor.post('/auth/code', { email });
+      return (await verify(email, inbox.codeFor(delivered))).accountId;
+    }
+    assert.equal(await accountIdOf(typed), await accountIdOf(clean));
+  });
+}

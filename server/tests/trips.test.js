@@ -141,3 +141,16 @@ test('a trip’s company is each visible rider who overlaps, once, with the date
     ['2028-01-12', '2028-01-13', twice.id],
   ]);
 });
+
+test('a rider with several trips is listed with every run of days that we share', async () => {
+  const [ana, ben] = await server.newRiders(2, { pro: true });
+  const { id } = await plan(ana, '2027-03-01', '2027-03-20', 'laax');
+  await plan(ben, '2027-03-15', '2027-03-25', 'laax');
+  await plan(ben, '2027-02-27', '2027-03-02', 'laax');
+  await plan(ben, '2027-03-03', '2027-03-04', 'laax');
+
+  assert.deepEqual((await ana.get(`/trips/${id}/riders`)).items[0].overlaps, [
+    { startDate: '2027-03-01', endDate: '2027-03-04' },
+    { startDate: '2027-03-15', endDate: '2027-03-20' },
+  ]);
+});

@@ -18,10 +18,14 @@ export const accountStorage = {
   removeItem: async (name) => ownerId && AsyncStorage.removeItem(keyOf(name)),
 };
 
-/** A zustand store that survives a restart and belongs to the signed-in account. */
-export function createAccountStore(name, initial) {
+/**
+ * A zustand store that survives a restart and belongs to the signed-in account. One whose shape
+ * has changed has a `version`, and a `migrate` that brings older state up to it.
+ */
+export function createAccountStore(name, initial, versioning) {
   const store = create(
     persist(() => initial, {
+      ...versioning,
       name,
       storage: createJSONStorage(() => accountStorage),
       merge: (saved) => ({ ...initial, ...saved }),

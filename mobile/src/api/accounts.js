@@ -1,3 +1,5 @@
+import { UNKNOWN_ZONE } from '@ski-buddy/rules';
+
 import { http } from './http';
 import { invalidate, queryClient } from './queryClient';
 import { onServerEvent } from './socket';
@@ -30,11 +32,14 @@ export const verifyApple = (body) => http.post('/auth/apple', body);
 
 export const revokeToken = (token) => http.post('/auth/sign-out', undefined, { token });
 
-export const createProfile = (profile) => http.post('/me', profile);
+/** A zone that the server does not know must not keep anyone from signing up. */
+export const createProfile = (profile) =>
+  http.post('/me', profile).catch((failure) => {
+    if (!failure.fields?.timeZone) throw failure;
+    return http.post('/me', { ...profile, timeZone: UNKNOWN_ZONE });
+  });
 
 export const changeProfile = (change) => http.patch('/me', change);
-
-export const deleteAccount = () => http.delete('/me');
 
 onServerEvent('me:update', () => queryClient.invalidateQueries());
 

@@ -1,6 +1,10 @@
+import { badgesQuery } from './accounts';
 import { cachedRows, reviseRows } from './cachedLists';
+import { isOnline } from './connectivity';
 import { http } from './http';
+import { defineOutbox } from './outbox';
 import { invalidate, queryClient } from './queryClient';
+import { reportFailure } from './reportFailure';
 import { onServerEvent } from './socket';
 
 export const chatList = { queryKey: ['chats', 'list'], path: '/chats' };
@@ -63,9 +67,29 @@ export function noteLastMessage(message, { mine }) {
 const notePosition = ({ chatId, seq, unread }) =>
   reviseChat(chatId, (chat) => ({ ...chat, readSeq: seq, unread }));
 
-/** The new position comes back as `chat:read`, to every device. A lost call is repeated on reconnect. */
-export const markRead = (chatId, seq) =>
-  http.post(`/chats/${chatId}/read`, { seq }).catch(() => {});
+const readOutbox = defineOutbox('read', {
+  laneOf: ({ chatId }) => chatId,
+  merge: (waiting, added) => ({ ...waiting, seq: Math.max(waiting.seq, added.seq) }),
+  send: ({ chatId, seq }) => http.post(`/chats/${chatId}/read`, { seq }),
+  expendable: true,
+  // The socket brings the new position too, but it may not be back yet.
+  onSent({ chatId, seq }) {
+    if (!(cachedChat(chatId)?.readSeq >= seq)) invalidate(['chats'], badgesQuery.queryKey);
+  },
+});
+
+/** Without signal, a chat that is read to its end shows as read on this phone meanwhile. */
+export function markRead(chatId, seq) {
+  readOutbox.add({ chatId, seq }).catch(reportFailure);
+  const { type, unread, lastMessage } = cachedChat(chatId) ?? {};
+  if (isOnline() || !(seq >= lastMessage?.seq)) return;
+  reviseChat(chatId, (chat) => ({ ...chat, unread: 0 }));
+  if (type !== 'direct') return;
+  queryClient.setQueryData(
+    badgesQuery.queryKey,
+    (badges) => badges && { ...badges, chats: Math.max(0, badges.chats - unread) },
+  );
+}
 
 export const refreshChat = (id) => invalidate(chatList.queryKey, chatQuery(id).queryKey);
 

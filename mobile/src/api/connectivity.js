@@ -1,11 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
 import { SECOND } from '@ski-buddy/rules';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { create } from 'axios';
 import { AppState } from 'react-native';
 
 import { SERVER_URL } from '../config/serverUrl';
 
-// "Online" means that our server answers. Signal bars alone say little on a mountain.
+// "Online" means that our server answers. Signal bars alone say little on a mountain, and
+// NetInfo's verdict is Android's own, which is about reaching Google.
+
+const CHECK_AGAIN_AFTER = 3 * SECOND;
+
+const health = create({ baseURL: SERVER_URL, timeout: 6 * SECOND });
+let check = null;
+let nextCheck;
 
 export const isOnline = () => onlineManager.isOnline();
 
@@ -14,30 +22,44 @@ export const onOnlineChange = (listener) => onlineManager.subscribe(listener);
 export const isForeground = () => focusManager.isFocused();
 export const onForegroundChange = (listener) => focusManager.subscribe(listener);
 
-export const noteAnswer = () => onlineManager.setOnline(true);
+function stopChecking() {
+  clearTimeout(nextCheck);
+  check?.abort();
+  check = null;
+}
+
+export function noteAnswer() {
+  stopChecking();
+  onlineManager.setOnline(true);
+}
+
+/** Asks the server whether it is there, and goes on asking until it is. */
+async function checkServer() {
+  stopChecking();
+  check = new AbortController();
+  const { signal } = check;
+  const answer = await health.get('/health', { signal }).catch(() => null);
+  if (signal.aborted) return;
+  // A captive portal answers 200 too.
+  if (answer?.data?.status === 'ok') return noteAnswer();
+  onlineManager.setOnline(false);
+  nextCheck = setTimeout(checkServer, CHECK_AGAIN_AFTER);
+}
 
 /** One lost call may be bad luck, so the health check has the last word. */
 export function noteSilence() {
-  if (isOnline()) NetInfo.refresh();
+  if (!check) checkServer();
 }
 
 export function watchConnectivity() {
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityTest: async (response) => response.ok,
-    reachabilityShortTimeout: 3 * SECOND,
-    reachabilityRequestTimeout: 6 * SECOND,
-    useNativeReachability: false,
-  });
-  const stopNetInfo = NetInfo.addEventListener(({ isInternetReachable }) => {
-    // It has no value while a check is under way.
-    if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
-  });
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopNetInfo = NetInfo.addEventListener(checkServer);
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
   return () => {
     stopNetInfo();
+    stopChecking();
     appState.remove();
   };
 }

@@ -15,10 +15,19 @@ export const eventListAt = (params) => ({ queryKey: [...LISTS, params], path: '/
 export const eventQuery = (id) => listedRecordQuery('events', id);
 
 /** `date` and `time` are what clocks at the resort will show. */
-export async function saveEvent({ id, date, time, ...details }) {
-  const { timeZone } = await queryClient.ensureQueryData(resortQuery(details.resortId));
-  const event = { ...details, startsAt: instantIn(timeZone, { date, time }).toISOString() };
-  return id ? http.patch(`/events/${id}`, event) : http.post('/events', event);
+async function startsAtOf({ resortId, date, time }) {
+  const resort = await queryClient.ensureQueryData(resortQuery(resortId));
+  return instantIn(resort, { date, time }).toISOString();
+}
+
+export async function createEvent(values) {
+  const { date, time, ...details } = values;
+  return http.post('/events', { ...details, startsAt: await startsAtOf(values) });
+}
+
+export async function changeEvent(id, { date, time, ...change }, values) {
+  const startsAt = date || time || change.resortId ? await startsAtOf(values) : undefined;
+  return http.patch(`/events/${id}`, { ...change, startsAt });
 }
 
 /** `step` is 'join', 'leave' or 'cancel'. */

@@ -5,11 +5,12 @@ const NO_ROOM = 'That could not be saved on this device. Free some space and try
 
 /** Why a call failed, whether it went over HTTP or the socket. `message` is fit to show. */
 export class Failure extends Error {
-  constructor({ code, message, fields, retryAfter, retryable }) {
+  constructor({ code, message, fields, retryAfter, retryable, ...details }) {
     const [status, usualMessage] = ERRORS[code] ?? [];
     super(message ?? usualMessage);
     this.code = code;
     this.fields = fields;
+    this.details = details;
     this.retryAfter = retryAfter;
     this.retryable = retryable ?? (status === 429 || status >= 500);
   }

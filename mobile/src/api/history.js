@@ -152,3 +152,13 @@ onRiderGone(() => {
     queryClient.setQueryData(key, { ...recent, items: chat ? recent.items : [], visit: null });
   }
 });
+
+// Their messages lie among those already read, where no catch-up looks.
+onServerEvent('rider:back', () => {
+  queryClient.setQueriesData(
+    { queryKey: ['messages', 'recent'] },
+    (recent) => recent && { ...recent, visit: null },
+  );
+  queryClient.resetQueries({ queryKey: ['messages', 'older'] });
+  queryClient.invalidateQueries();
+});

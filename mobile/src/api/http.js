@@ -2,6 +2,7 @@ import { SECOND } from '@ski-buddy/rules';
 import { create, isCancel } from 'axios';
 
 import { SERVER_URL } from '../config/serverUrl';
+import { noteServerTime } from './clock';
 import { noteAnswer, noteSilence } from './connectivity';
 import { Failure, unreachable } from './failure';
 import { currentSession, expireToken } from './session';
@@ -19,12 +20,13 @@ export const http = create({
 function signCall(config) {
   const token = config.token ?? currentSession()?.token;
   if (token) config.headers.Authorization = `Bearer ${token}`;
-  return Object.assign(config, { token });
+  return Object.assign(config, { token, sentAt: Date.now() });
 }
 
-function bodyOf(response) {
+function bodyOf({ data, headers, config }) {
   noteAnswer();
-  return response.data;
+  if (headers['server-time']) noteServerTime(Number(headers['server-time']), config.sentAt);
+  return data;
 }
 
 function throwFailure(error) {

@@ -1,8 +1,10 @@
 import './listeners';
 
-import { eraseOtherAccounts, switchStorageTo } from './accountStorage';
-import { meQuery, revokeToken } from './accounts';
+import { forgetLanding } from '../services/landing';
+import { meQuery } from './accounts';
+import { createAccountStore, eraseOtherAccounts, switchStorageTo } from './accountStorage';
 import { onForegroundChange, onOnlineChange, watchConnectivity } from './connectivity';
+import { finishDeletion, forgetDeletion, isDeletionUnanswered } from './deletion';
 import { dispatchAll, markAllFailed, startCourier, stopCourier } from './outbox/courier';
 import { queryClient } from './queryClient';
 import {
@@ -12,8 +14,24 @@ import {
   storeSession,
   useSessionStore,
 } from './session';
+import { queueSignOut, sendSignOuts, stopSendingSignOuts } from './signOuts';
 import { closeSocket, onSocketConnect, reconnectNow } from './socket';
 import { eraseStoredCache, keepCacheStored, restoreCache, storeCacheNow } from './storedCache';
+
+// An address keeps its account id through a deletion, so what is stored also names its rider.
+const useOwner = createAccountStore('owner', { riderId: null });
+
+export const noteOwner = (riderId) => void useOwner.setState({ riderId });
+
+/** Opens what this phone has stored for the account, unless a rider who is now deleted left it. */
+async function openStorage(accountId, user) {
+  await switchStorageTo(accountId);
+  const { riderId } = useOwner.getState();
+  const isSameRider = user && (riderId ?? user.id) === user.id;
+  if (!isSameRider) await switchStorageTo(null);
+  await eraseOtherAccounts();
+  await switchStorageTo(accountId);
+}
 
 function enter(session) {
   useSessionStore.setState({ session });
@@ -22,11 +40,13 @@ function enter(session) {
 
 /** However a session ends, its cache goes. The outbox stays on disk, for that account alone. */
 function leave() {
+  const wasDeleted = isDeletionUnanswered();
   closeSocket();
   stopCourier();
   eraseStoredCache();
   switchStorageTo(null);
   queryClient.clear();
+  if (wasDeleted) finishDeletion();
 }
 
 async function resumeStoredSession() {
@@ -38,6 +58,7 @@ async function resumeStoredSession() {
 }
 
 function catchUp() {
+  sendSignOuts();
   reconnectNow();
   dispatchAll();
 }
@@ -47,6 +68,7 @@ export function launch() {
   const stops = [
     watchConnectivity(),
     stopCourier,
+    stopSendingSignOuts,
     useSessionStore.subscribe(({ session }, before) => !session && before.session && leave()),
     onOnlineChange((online) => (online ? catchUp() : markAllFailed())),
     onForegroundChange((foreground) => (foreground ? catchUp() : storeCacheNow())),
@@ -55,6 +77,7 @@ export function launch() {
       dispatchAll();
     }),
   ];
+  sendSignOuts();
   // Storing starts only now, or the still empty cache could overwrite the stored one.
   resumeStoredSession().then(() => stops.push(keepCacheStored()));
   return () => stops.forEach((stop) => stop());
@@ -63,17 +86,18 @@ export function launch() {
 /** Takes the server's answer to a sign-in. */
 export async function signIn({ token, accountId, user }) {
   const session = { token, accountId };
-  await switchStorageTo(accountId);
-  await eraseOtherAccounts();
+  await openStorage(accountId, user);
   queryClient.setQueryData(meQuery.queryKey, user);
   await Promise.all([storeSession(session), storeCacheNow()]);
   enter(session);
 }
 
-/** Works offline too: the token is forgotten here, and lapses on the server once it is unused. */
+/** Works offline too: the server is told when it can be reached. */
 export async function signOut() {
   const session = currentSession();
-  if (session) revokeToken(session.token).catch(() => {});
+  if (session) await queueSignOut(session.token);
+  forgetDeletion();
+  forgetLanding();
   await endSession();
   await eraseOtherAccounts();
 }

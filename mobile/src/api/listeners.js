@@ -1,8 +1,11 @@
-// These modules listen to the socket or define an outbox, so they load at launch and not with the
-// first screen that uses them.
+// These modules listen to the socket or define an outbox or a store, so they load at launch and not
+// with the first screen that uses them.
 
 // Accounts
 import './accounts';
+import './photos';
+import './preferences';
+import './profileDraft';
 import './purge';
 
 // Calendar and Find

@@ -3,6 +3,8 @@ import { skipToken } from '@tanstack/react-query';
 
 import { readCell, readLocationPermission } from '../services/location';
 import { changeProfile, meQuery } from './accounts';
+import { createAccountStore } from './accountStorage';
+import { serverNow } from './clock';
 import { http } from './http';
 import { defineOutbox } from './outbox';
 import { queryClient } from './queryClient';
@@ -47,6 +49,22 @@ export const pinsQuery = ({ lat, lng }) => ({
   meta: NEVER_ON_DISK,
 });
 
+export const clustersQuery = ({ lat, lng }) => ({
+  queryKey: ['map', 'clusters', { lat, lng }],
+  queryFn: ({ signal }) => http.get('/map/clusters', { params: { lat, lng }, signal }),
+  refetchInterval: BEAT,
+  gcTime: BEAT,
+  meta: NEVER_ON_DISK,
+});
+
+export const ridersInClusters = ({ lat, lng }, clusterIds) => ({
+  queryKey: ['map', 'in', { lat, lng }, clusterIds],
+  path: '/map',
+  params: { lat, lng, clusters: clusterIds.join() },
+  gcTime: 0,
+  meta: NEVER_ON_DISK,
+});
+
 export const placeSearchQuery = (q) => ({
   queryKey: ['places', q],
   queryFn: ({ signal }) => http.get('/places', { params: { q }, signal }),
@@ -54,13 +72,20 @@ export const placeSearchQuery = (q) => ({
   meta: NEVER_ON_DISK,
 });
 
+/** Whether this device has ever `shared` my live pin, and whether its last reading `hadPosition`. */
+export const useSharing = createAccountStore('sharing', { shared: false, hadPosition: null });
+
 /** Sends a fresh cell at every beat until it is stopped. A beat that fails is never made up for. */
 export function keepSharing() {
   const running = new AbortController();
-  const share = () =>
-    readCell()
-      .then((cell) => http.put('/me/location', cell, { signal: running.signal }))
-      .catch(() => {});
+  const { signal } = running;
+  useSharing.setState({ shared: true, hadPosition: null });
+
+  async function share() {
+    const cell = await readCell().catch(() => null);
+    if (cell) await http.put('/me/location', cell, { signal }).catch(() => {});
+    if (!signal.aborted) useSharing.setState({ hadPosition: Boolean(cell) });
+  }
 
   share();
   const timer = setInterval(share, BEAT);
@@ -70,10 +95,12 @@ export function keepSharing() {
   };
 }
 
-/** Hiding is queued, or a rider who hid without signal would be shared again when it came back. */
-export const hideOutbox = defineOutbox('hide', {
+/** Queued, or a rider who hid without signal would be shared again when it came back. */
+export const visibilityOutbox = defineOutbox('visibility', {
   laneOf: () => 'me',
-  send: () => changeProfile({ visibility: 'hidden' }),
+  merge: (_waiting, added) => added,
+  send: ({ visibility, fixedPlace, chosenAt }) =>
+    changeProfile({ visibility, fixedPlaceId: fixedPlace?.id, visibilityChosenAt: chosenAt }),
   onSent(me) {
     queryClient.setQueryData(meQuery.queryKey, me);
     // Or a restart could still find me live.
@@ -82,4 +109,8 @@ export const hideOutbox = defineOutbox('hide', {
   onRefused: (failure) => reportFailure(failure),
 });
 
-export const hideMe = () => hideOutbox.add({}).catch((failure) => reportFailure(failure));
+/** A choice is `{ visibility, fixedPlace? }`. */
+export const chooseVisibility = (choice) =>
+  visibilityOutbox
+    .add({ ...choice, chosenAt: new Date(serverNow()).toISOString() })
+    .catch(reportFailure);

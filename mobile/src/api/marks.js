@@ -1,4 +1,7 @@
+import { supersedes } from '@ski-buddy/rules';
+
 import { createAccountStore } from './accountStorage';
+import { serverNow } from './clock';
 import { http } from './http';
 import { defineOutbox } from './outbox';
 import { invalidate, queryClient } from './queryClient';
@@ -34,28 +37,38 @@ function keepSaved({ resortId, days }) {
   storeCacheNow();
 }
 
+const noteLost = (lost) => useLostEdits.setState(({ edits }) => ({ edits: [...edits, ...lost] }));
+
+/** Without Pro a day away from home can still be cleared, so the clears go again on their own. */
+function noteRefusedEdits({ code }, { resortId, days }) {
+  if (code !== 'limit_resort') return noteLost(days.map(({ date }) => ({ date, why: 'refused' })));
+  noteLost(days.filter(({ slot }) => slot).map(({ date }) => ({ date, why: 'needsPro' })));
+  const clears = days.filter(({ slot }) => !slot);
+  if (clears.length > 0) markOutbox.add({ resortId, days: clears }).catch(reportFailure);
+}
+
 function noteLostEdits(answer, sent) {
   const lost = sent.days.flatMap(({ date, slot }) => {
     if (onDate(answer.rejected, date)) return [{ date, why: 'slipped' }];
     return onDate(answer.days, date).slot === slot ? [] : [{ date, why: 'overruled' }];
   });
-  if (lost.length > 0) useLostEdits.setState(({ edits }) => ({ edits: [...edits, ...lost] }));
+  if (lost.length > 0) noteLost(lost);
 }
+
+const latestEdits = (days) =>
+  days.filter((day) => !days.some((other) => other.date === day.date && supersedes(other, day)));
 
 export const markOutbox = defineOutbox('marks', {
   laneOf: ({ resortId }) => resortId,
   wait: BURST_MS,
-  merge: (waiting, added) => ({
-    ...waiting,
-    days: [...waiting.days.filter(({ date }) => !onDate(added.days, date)), ...added.days],
-  }),
+  merge: (waiting, added) => ({ ...waiting, days: latestEdits([...waiting.days, ...added.days]) }),
   send: ({ resortId, days }) => http.put('/me/availability', { resortId, days }),
   onSent(answer, sent) {
     keepSaved(answer);
     noteLostEdits(answer, sent);
     refetchMarks();
   },
-  onRefused: (failure) => reportFailure(failure),
+  onRefused: noteRefusedEdits,
 });
 
 let lastEditAt = 0;
@@ -63,14 +76,23 @@ let lastEditAt = 0;
 /** Sets `{ date, slot }` days at a resort, and clears those whose slot is null. Works offline. */
 export function queueMarks(resortId, days) {
   // The later edit wins, so two from this phone must never tie or swap.
-  lastEditAt = Math.max(Date.now(), lastEditAt + 1);
+  lastEditAt = Math.max(serverNow(), lastEditAt + 1);
   const editedAt = new Date(lastEditAt).toISOString();
   markOutbox
     .add({ resortId, days: days.map(({ date, slot }) => ({ date, slot, editedAt })) })
     .catch((failure) => reportFailure(failure));
 }
 
-export const moveMarks = (fromResortId) => http.post('/me/availability/move', { fromResortId });
+const moveOutbox = defineOutbox('move', {
+  laneOf: ({ fromResortId }) => fromResortId,
+  sharesLanesWith: 'marks',
+  send: ({ fromResortId }) => http.post('/me/availability/move', { fromResortId }),
+  onSent: refetchMarks,
+  onRefused: (failure) => reportFailure(failure),
+});
+
+/** Moves my marks from a resort to my home. Resolves to `sent` or `queued`. */
+export const moveMarks = (fromResortId) => moveOutbox.addAndWait({ fromResortId });
 
 /** The latest unsent edit to a day, among one resort's outbox items. */
 export const unsentEditOn = (items, date) =>

@@ -3,6 +3,7 @@ import { MINUTE } from '@ski-buddy/rules';
 import { photoFileOf } from '../services/photoFile';
 import { Failure } from './failure';
 import { http } from './http';
+import { defineOutbox } from './outbox';
 
 const UPLOAD_TIMEOUT = 2 * MINUTE;
 const UNREADABLE = 'That picture could not be read. Choose another, such as a JPEG or a PNG.';
@@ -16,3 +17,11 @@ export async function uploadPhoto(asset) {
   form.append('photo', file);
   return http.postForm('/photos', form, { timeout: UPLOAD_TIMEOUT });
 }
+
+const discardOutbox = defineOutbox('discard-uploads', {
+  laneOf: () => 'me',
+  send: () => http.delete('/photos'),
+});
+
+/** Has the server erase my uploads that are not on a profile, as soon as it can be reached. */
+export const discardUploads = () => discardOutbox.add({});

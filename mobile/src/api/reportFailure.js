@@ -1,12 +1,12 @@
-import { ERRORS, opensPaywall } from '@ski-buddy/rules';
-import Toast from 'react-native-toast-message';
+import { ERRORS, opensPaywall, SECOND } from '@ski-buddy/rules';
 
+import { showToast } from '../services/toasts';
 import { openPaywall } from '../utils/paywall';
 import { Failure } from './failure';
 
 const [, UNEXPECTED] = ERRORS.server_fault;
 
-/** Puts the failure's messages beside the fields that the form has. Says whether there were any. */
+/** Puts the failure's messages beside the fields that the form has. */
 function showOnFields({ fields = {} }, form) {
   const known = Object.entries(fields)
     .map(([path, message]) => [path.split('.')[0], message])
@@ -14,14 +14,18 @@ function showOnFields({ fields = {} }, form) {
   known.forEach(([name, message], index) =>
     form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
   );
-  return known.length > 0;
 }
 
-/** The one reaction to a failed write: the Paywall, errors beside a form's fields, or a toast. */
+/**
+ * The one reaction to a failed write: the Paywall, or a toast. A `form` shows it beside the field
+ * too, which may be scrolled out of sight.
+ */
 export function reportFailure(failure, form) {
   if (opensPaywall(failure.code)) {
     openPaywall(failure.code);
-  } else if (!(form && showOnFields(failure, form))) {
-    Toast.show({ type: 'error', text1: failure instanceof Failure ? failure.message : UNEXPECTED });
+  } else {
+    if (form) showOnFields(failure, form);
+    const message = failure instanceof Failure ? failure.message : UNEXPECTED;
+    showToast({ message, tone: 'alarm', duration: 6 * SECOND });
   }
 }

@@ -1,22 +1,10 @@
-import { SECOND } from '@ski-buddy/rules';
-
 import { raiseLocally } from '../services/push';
 import { reviseRows } from './cachedLists';
-import { isOnline } from './connectivity';
 import { http } from './http';
 import { defineOutbox } from './outbox';
 import { onRiderGone } from './purge';
 import { refreshRequests, requestBox } from './requests';
 import { noteStanding } from './standings';
-
-const PATIENCE = 5 * SECOND;
-
-// The composers that are still waiting for an answer, by the id of the rider they asked.
-const waiting = new Map();
-
-export function discardRequestTo(riderId) {
-  for (const { id } of requestOutbox.items(riderId)) requestOutbox.discard(id);
-}
 
 function showAsSent(request) {
   if (request.state !== 'pending') return;
@@ -29,17 +17,14 @@ export const requestOutbox = defineOutbox('request', {
   laneOf: ({ toId }) => toId,
   send: ({ toId, note, ride, clientId }) => http.post('/requests', { toId, note, ride, clientId }),
   keepsRefused: true,
-  onSent(request, { toId }) {
+  onSent(request) {
     showAsSent(request);
     refreshRequests();
-    waiting.get(toId)?.resolve('sent');
   },
   onRefused(failure, { toId, rider }) {
     refreshRequests();
-    const composer = waiting.get(toId);
     const gone = failure.code === 'not_found';
-    if (composer || gone) discardRequestTo(toId);
-    if (composer) return composer.reject(failure);
+    if (gone) requestOutbox.discardLane(toId);
     raiseLocally({
       title: `Your request to ${rider.displayName} was not sent`,
       body: gone ? 'That rider is no longer available.' : failure.message,
@@ -48,16 +33,34 @@ export const requestOutbox = defineOutbox('request', {
   },
 });
 
-/** Resolves to `sent`, or to `queued` if no answer comes soon. Rejects if it is refused by then. */
-export async function sendRequest(request) {
-  const { toId } = request;
-  discardRequestTo(toId);
-  await requestOutbox.add(request);
-  if (!isOnline()) return 'queued';
-  return new Promise((resolve, reject) => {
-    waiting.set(toId, { resolve, reject });
-    setTimeout(resolve, PATIENCE, 'queued');
-  }).finally(() => waiting.delete(toId));
+// An unsent request may have arrived all the same, with only its answer lost.
+const recallOutbox = defineOutbox('recall', {
+  laneOf: ({ toId }) => toId,
+  sharesLanesWith: 'request',
+  send: ({ clientId }) => http.post('/requests/recall', { clientId }),
+  onSent: refreshRequests,
+  onRefused({ code }, { rider }) {
+    if (code !== 'not_pending') return;
+    raiseLocally({
+      title: `Your request to ${rider.displayName} was not withdrawn`,
+      body: 'It had reached them, and is no longer open.',
+      href: `/riders/${rider.id}`,
+    });
+  },
+});
+
+/** Takes the place of any refused request to that rider. */
+export function sendRequest(request) {
+  requestOutbox.discardLane(request.toId);
+  return requestOutbox.addAndWait(request);
 }
 
-onRiderGone(discardRequestTo);
+/** Takes back a request that is still in the outbox. */
+export async function recallRequestTo(riderId) {
+  for (const { id, state, payload } of requestOutbox.items(riderId)) {
+    if (state !== 'refused') await recallOutbox.add(payload);
+    requestOutbox.discard(id);
+  }
+}
+
+onRiderGone(requestOutbox.discardLane);

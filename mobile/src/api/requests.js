@@ -73,3 +73,4 @@ export function undoDecline(requestId) {
 }
 
 onServerEvent('request:update', refreshRequests);
+onServerEvent('chat:update', refreshStandings);

@@ -1,34 +1,26 @@
-import { SECOND } from '@ski-buddy/rules';
-
+import { raiseLocally } from '../services/push';
 import { http } from './http';
 import { defineOutbox } from './outbox';
 import { purgeRider } from './purge';
 
-const PATIENCE = 4 * SECOND;
-
-const putBlock = (riderId, config) => http.put(`/blocks/${riderId}`, undefined, config);
-
 const blockOutbox = defineOutbox('block', {
   laneOf: ({ riderId }) => riderId,
-  send: ({ riderId }) => putBlock(riderId),
+  send: ({ riderId }) => http.put(`/blocks/${riderId}`),
   onSent: (_answer, { riderId }) => purgeRider(riderId),
 });
 
 /** Hides the rider on this phone even without signal. Resolves to `sent` or `queued`. */
 export async function blockRider(riderId) {
-  let outcome = 'sent';
-  try {
-    await putBlock(riderId, { timeout: PATIENCE });
-  } catch (failure) {
-    if (!failure.retryable) throw failure;
-    await blockOutbox.add({ riderId });
-    outcome = 'queued';
-  }
+  const outcome = await blockOutbox.addAndWait({ riderId });
   await purgeRider(riderId);
   return outcome;
 }
 
-export const unblockRider = ({ id }) => http.delete(`/blocks/${id}`);
+export function unblockRider({ id }) {
+  // A block whose answer was lost would be sent again, after this.
+  blockOutbox.discardLane(id);
+  return http.delete(`/blocks/${id}`);
+}
 
 const KEPT_THROUGH_A_BLOCK = { showsBlockedRiders: true };
 export const blockedList = { queryKey: ['blocks'], path: '/blocks', meta: KEPT_THROUGH_A_BLOCK };
@@ -38,4 +30,10 @@ export const contactList = {
   meta: KEPT_THROUGH_A_BLOCK,
 };
 
-export const fileReport = (report) => http.post('/reports', report);
+const reportOutbox = defineOutbox('report', {
+  laneOf: ({ targetId }) => targetId,
+  send: (report) => http.post('/reports', report),
+  onRefused: ({ message }) => raiseLocally({ title: 'Your report was not sent', body: message }),
+});
+
+export const fileReport = reportOutbox.addAndWait;

@@ -10,7 +10,8 @@ export const tripCompanyList = (id) => ({
   path: `/trips/${id}/riders`,
 });
 
-export const saveTrip = ({ id, ...trip }) =>
-  id ? http.patch(`/trips/${id}`, trip) : http.post('/trips', trip);
+export const createTrip = (trip) => http.post('/trips', trip);
+
+export const changeTrip = (id, change) => http.patch(`/trips/${id}`, change);
 
 export const deleteTrip = (id) => http.delete(`/trips/${id}`);

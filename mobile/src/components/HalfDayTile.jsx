@@ -61,7 +61,7 @@ function ViewerHalf({ half, shared, size }) {
  * Draws a slot. `over` is the viewer's own slot, laid over another rider's. It is a picture only:
  * the cell or row around it gives the words.
  */
-export function HalfDayTile({ slot, over, tone = 'mine', size = 'medium', style }) {
+export function HalfDayTile({ slot, over, tone = 'mine', size = 'medium', word, style }) {
   const { colors } = useTheme();
   const { width, height, corner } = SIZES[size];
   const fill = FILLS[tone];
@@ -82,7 +82,7 @@ export function HalfDayTile({ slot, over, tone = 'mine', size = 'medium', style 
           fill={fill}
           size={size}
           icon={fill.icon ?? SLOT_ICONS[ownSlot]}
-          word={fill.word ?? SHORT_LABELS[ownSlot]}
+          word={word ?? fill.word ?? SHORT_LABELS[ownSlot]}
         />
       )}
       {viewerHalves.map((half) => (

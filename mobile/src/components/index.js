@@ -35,7 +35,6 @@ export { ActionMenu, MenuButton } from './overlays/ActionMenu';
 export { confirm } from './overlays/confirm';
 export { SearchSheet } from './overlays/PickerSheet';
 export { Sheet } from './overlays/Sheet';
-export { hideToast, showToast } from './overlays/toast';
 export { PagedList } from './PagedList';
 export { ResortSheet, whereIs } from './ResortSheet';
 export { RiderIdentity } from './RiderIdentity';

@@ -3,7 +3,7 @@ import { useCalendars } from 'expo-localization';
 import { createContext, use, useEffect } from 'react';
 
 import { cachedMe, changeProfile, meQuery } from '../api/accounts';
-import { signIn, signOut } from '../api/lifecycle';
+import { noteOwner, signIn, signOut } from '../api/lifecycle';
 import { useSessionStore } from '../api/session';
 import { closeSocket, openSocket } from '../api/socket';
 import { useOnline } from './online';
@@ -43,6 +43,10 @@ export function AccountProvider({ children }) {
 
   useSocket(ready ? session.token : null);
   useTimeZoneInStep(ready);
+  const riderId = ready ? data.id : null;
+  useEffect(() => {
+    if (riderId) noteOwner(riderId);
+  }, [riderId]);
 
   const failure = status === 'loading' ? error : null;
   const account = { status, me: ready ? data : null, failure, retry: refetch, signIn, signOut };

@@ -2,7 +2,7 @@ import { SECOND } from '@ski-buddy/rules';
 import { useEffect, useState } from 'react';
 
 import { companyQuery } from '../api/find';
-import { markOutbox, ownCalendarQuery, unsentEditOn } from '../api/marks';
+import { markOutbox, ownCalendarQuery, unsentEditOn, useLostEdits } from '../api/marks';
 import { useOnline } from '../context/online';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -42,13 +42,14 @@ export function useUnmarkedDates(resortId, days) {
   );
 }
 
-/** `saved`, `saving` or `waiting`, over all resorts. */
+/** `saved`, `saving`, `waiting` or `lost`, over all resorts. */
 export function useSaveState() {
   const lastEditAt = markOutbox.useItems(
     undefined,
     (items) => items.at(-1)?.payload.days.at(-1).editedAt,
   );
   const waiting = useIsWaiting(lastEditAt);
-  if (!lastEditAt) return 'saved';
+  const anyLost = useLostEdits(({ edits }) => edits.length > 0);
+  if (!lastEditAt) return anyLost ? 'lost' : 'saved';
   return waiting ? 'waiting' : 'saving';
 }

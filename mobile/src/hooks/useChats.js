@@ -45,7 +45,7 @@ export function useChatsAhead() {
 export function useChat(id) {
   const { data, error, refetch, isFetchedAfterMount } = useScreenQuery(chatQuery(id));
   const chat = data ?? (error?.code === 'not_found' ? undefined : cachedChat(id));
-  const today = useDateIn(chat?.plan?.resort.timeZone);
+  const today = useDateIn(chat?.plan?.resort);
   return {
     data: chat?.plan?.date < today ? { ...chat, plan: { ...chat.plan, past: true } } : chat,
     today,

@@ -1,7 +1,20 @@
-import { eventListAt, eventQuery, ownEventList, saveEvent, takeEventStep } from '../api/events';
+import { SECOND } from '@ski-buddy/rules';
+import { router } from 'expo-router';
+
+import { serverNow } from '../api/clock';
+import {
+  changeEvent,
+  createEvent,
+  eventListAt,
+  eventQuery,
+  ownEventList,
+  takeEventStep,
+} from '../api/events';
 import { queryClient } from '../api/queryClient';
 import { reportFailure } from '../api/reportFailure';
+import { openPaywall } from '../utils/paywall';
 import { useEditor } from './useEditor';
+import { useMe } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
@@ -13,13 +26,25 @@ const keep = (event) => queryClient.setQueryData(eventQuery(event.id).queryKey, 
 export const useEvents = ({ mine, resortId, date }, enabled) =>
   usePagedList({ ...(mine ? ownEventList : eventListAt({ resortId, date })), enabled });
 
-export const useEvent = (id) => useScreenQuery(eventQuery(id));
+// The socket tells only those who have a seat, so an onlooker's screen has to ask.
+export const useEvent = (id) => useScreenQuery({ ...eventQuery(id), refetchInterval: 10 * SECOND });
+
+/** Opens the editor for a new event, or the Paywall if this week's free one is used. */
+export function useHostEvent() {
+  const { hostAgainAt } = useMe();
+  return (params) =>
+    serverNow() < Date.parse(hostAgainAt)
+      ? openPaywall('limit_events')
+      : router.push({ pathname: '/events/new', params });
+}
 
 export const useEventStep = (id) =>
   useWrite((step) => takeEventStep(id, step), { invalidates, onSuccess: keep });
 
 export const useEventEditor = ({ form, id }) =>
-  useEditor(saveEvent, {
+  useEditor({
+    create: createEvent,
+    change: changeEvent,
     form,
     id,
     path: '/events',

@@ -1,13 +1,11 @@
 import { FREE_FILTERS, usesPaidFilters } from '@ski-buddy/rules';
 import { useEffect } from 'react';
 
-import { createAccountStore } from '../api/accountStorage';
 import { nearbyResortsQuery, ridersFreeList } from '../api/find';
+import { useSavedFilters } from '../api/preferences';
 import { invalidate } from '../api/queryClient';
 import { usePerks } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
-
-const useSavedFilters = createAccountStore('find-filters', { filters: {} });
 
 const freeOnes = (filters) =>
   Object.fromEntries(Object.entries(filters).filter(([name]) => FREE_FILTERS.includes(name)));
@@ -43,3 +41,21 @@ export function useRidersFree(search) {
 /** The closest other resorts that have riders for this search. */
 export const useNearbyResorts = (search) =>
   useScreenQuery(nearbyResortsQuery(search)).data?.items ?? [];
+
+/**
+ * The days' counts, agreeing with the list of the `search`. They are fetched again with each other
+ * day's list, and a list that is here in full is its own count.
+ */
+export function useCountsBeside(riders, search, { data: counts, refetch }) {
+  const { date } = search;
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [date, refetch]);
+
+  if (!counts || riders.data?.pages.at(-1).nextCursor !== null) return counts;
+  const listed = { riders: riders.items.length };
+  return {
+    ...counts,
+    days: counts.days.map((day) => (day.date === date ? { ...day, ...listed } : day)),
+  };
+}

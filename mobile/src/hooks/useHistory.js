@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
 import { noteVisit, olderQuery, recentQuery } from '../api/history';
 import { messageOutbox } from '../api/messages';
+import { randomId } from '../utils/ids';
 import { useScreenQuery } from './useScreenQuery';
 
 /** A chat's messages, oldest first, and the outbox items that are `unsent`. */
 export function useHistory(chatId) {
-  const [visit] = useState(randomUUID);
+  const [visit] = useState(randomId);
   const focused = useIsFocused();
   // Ahead of the query, which fetches as soon as it is subscribed.
   useEffect(() => {

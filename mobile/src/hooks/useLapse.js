@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@ski-buddy/rules';
 import { useEffect } from 'react';
 
 import { cachedMe, meQuery } from '../api/accounts';
+import { serverNow } from '../api/clock';
 import { queryClient } from '../api/queryClient';
 import { useMe } from './useMe';
 
@@ -9,7 +10,7 @@ import { useMe } from './useMe';
 const LONGEST_STEP = MINUTE;
 const SECOND_LOOK = 5 * SECOND;
 
-/** The server has the last word, since a phone's clock can be wrong. Without it, Pro just ends. */
+/** The server has the last word, since Pro may have been renewed. Without it, Pro just ends. */
 async function askWhetherLapsed() {
   await queryClient.fetchQuery({ ...meQuery, retry: false }).catch(() => {
     if (cachedMe()) queryClient.setQueryData(meQuery.queryKey, { ...cachedMe(), tier: 'free' });
@@ -26,7 +27,7 @@ export function useLapse() {
     let timer;
 
     function look(pause = SECOND_LOOK) {
-      const left = new Date(proUntil) - Date.now();
+      const left = new Date(proUntil) - serverNow();
       if (left <= 0) askWhetherLapsed();
       const wait = Math.min(left > 0 ? left : pause, LONGEST_STEP);
       timer = setTimeout(() => look(left > 0 ? pause : 2 * wait), wait);

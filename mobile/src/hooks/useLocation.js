@@ -1,11 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { hideMe, hideOutbox, keepSharing, permissionQuery } from '../api/map';
+import {
+  chooseVisibility,
+  keepSharing,
+  permissionQuery,
+  useSharing,
+  visibilityOutbox,
+} from '../api/map';
 import { invalidate } from '../api/queryClient';
 import { useForeground, useOnline } from '../context/online';
 import { askForLocation } from '../services/location';
-import { useChangeMe, useMe } from './useMe';
+import { useMe } from './useMe';
 
 /** 'granted', 'denied' or 'undetermined', and undefined until the phone has said which. */
 export function useLocationPermission() {
@@ -20,24 +26,22 @@ export async function allowLocation() {
   return granted;
 }
 
-/** My visibility as I last chose it. While `hiding`, the server has not confirmed it yet. */
+/** My visibility as I last chose it. While it is `unsent`, the server has not confirmed it yet. */
 export function useVisibility() {
-  const { visibility } = useMe();
-  const hiding = hideOutbox.useItems().length > 0;
-  const change = useChangeMe();
-
-  return {
-    visibility: hiding ? 'hidden' : visibility,
-    hiding,
-    saving: change.isPending,
-    hide: hideMe,
-    show: change.mutate,
-  };
+  const me = useMe();
+  const queued = visibilityOutbox.useItems().at(-1)?.payload;
+  const { visibility, fixedPlace } = { ...me, ...queued };
+  return { visibility, fixedPlace, unsent: Boolean(queued) };
 }
 
-/** Shares a live rider's cell while the app is open and online. Without permission, hides them. */
+/**
+ * Shares a live rider's cell while the app is open and online. Taking the permission away from a
+ * device that has shared it hides the rider. Any other device leaves the choice alone.
+ */
 export function useLocationSharing() {
-  const isLive = useVisibility().visibility === 'live';
+  const { visibility, unsent } = useVisibility();
+  const isLive = visibility === 'live' && !unsent;
+  const shared = useSharing((state) => state.shared);
   const permission = useLocationPermission();
   const online = useOnline();
   const foreground = useForeground();
@@ -48,6 +52,8 @@ export function useLocationSharing() {
   }, [sharing]);
 
   useEffect(() => {
-    if (isLive && permission === 'denied') hideMe();
-  }, [isLive, permission]);
+    if (!shared || permission !== 'denied') return;
+    if (isLive) chooseVisibility({ visibility: 'hidden' });
+    useSharing.setState({ shared: false });
+  }, [isLive, shared, permission]);
 }

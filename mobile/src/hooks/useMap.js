@@ -4,9 +4,11 @@ import { useState, useSyncExternalStore } from 'react';
 
 import {
   cellQuery,
+  clustersQuery,
   fixedPinsQuery,
   pinsQuery,
   placeSearchQuery,
+  ridersInClusters,
   withoutLivePins,
 } from '../api/map';
 import { useDebounced } from './useDebounced';
@@ -34,7 +36,19 @@ function useOrigin(permission, enabled) {
   return visibility === 'fixed' && permission !== 'denied' ? fixedPlace : homeResort;
 }
 
-/** The riders on the map as a paged list, with the `origin` that they are ordered from. */
+/** A marker stands for a number of `riders`. It has the `pin` of one of them, if that is known. */
+const markerOfPin = (pin) => ({ id: pin.id, lat: pin.lat, lng: pin.lng, riders: 1, pin });
+
+const markerOfCluster = (cluster, pins) => ({
+  ...cluster,
+  isCluster: true,
+  pin: pins.find(({ id }) => id === cluster.riderId),
+});
+
+/**
+ * The riders on the map as a paged list, with the `origin` that they are ordered from. The `markers`
+ * cover all of them: where there are more than a page, the server counts them in clusters.
+ */
 export function useMap(enabled) {
   const permission = useLocationPermission();
   const origin = useOrigin(permission, enabled);
@@ -42,13 +56,28 @@ export function useMap(enabled) {
   const stored = useQuery(fixedPinsQuery).data;
   const fresh = useIsBefore(list.firstPage?.fetchedAt + LIVE_PINS_LAST);
   const pins = list.data ? list.items : (stored?.items ?? []);
+  const items = fresh ? pins : withoutLivePins(pins);
+  const isCrowded = enabled && fresh && Boolean(list.firstPage.nextCursor);
+  const crowd = useScreenQuery({ ...clustersQuery(origin), enabled: isCrowded }).data;
 
   return {
     ...list,
     data: list.data ?? stored,
-    items: fresh ? pins : withoutLivePins(pins),
+    items,
+    markers:
+      isCrowded && crowd
+        ? crowd.clusters.map((cluster) => markerOfCluster(cluster, items))
+        : items.map(markerOfPin),
     origin,
   };
+}
+
+/** The riders that some markers stand for, as a paged list. */
+export function useRidersAt(markers, origin) {
+  const clusterIds = markers.filter(({ isCluster }) => isCluster).map(({ id }) => id);
+  const enabled = clusterIds.length > 0;
+  const list = usePagedList({ ...ridersInClusters(origin, clusterIds), enabled });
+  return enabled ? list : { data: markers.map(({ pin }) => pin) };
 }
 
 /** What the picker of a fixed spot needs: the typed text, and the places that match it. */

@@ -1,6 +1,6 @@
 import { nextSlot } from '@ski-buddy/rules';
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { markOn, queueMarks } from '../api/marks';
@@ -85,8 +85,7 @@ function createMarkEditor(resortId) {
   };
 }
 
-/** Key the component by its resort: an editor keeps the one that it started with. */
-export const useMarkEditor = (resortId) => useState(() => createMarkEditor(resortId))[0];
+export const useMarkEditor = (resortId) => useMemo(() => createMarkEditor(resortId), [resortId]);
 
 export const useBrush = (editor) => useStore(editor.store, ({ brush }) => brush);
 

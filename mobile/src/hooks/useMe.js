@@ -2,8 +2,8 @@ import { TIERS } from '@ski-buddy/rules';
 import { useQuery } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 
-import { badgesQuery, changeProfile, createProfile, deleteAccount, meQuery } from '../api/accounts';
-import { uploadPhoto } from '../api/photos';
+import { badgesQuery, changeProfile, createProfile, meQuery } from '../api/accounts';
+import { deleteAccount } from '../api/deletion';
 import { queryClient } from '../api/queryClient';
 import { useAccount } from '../context/account';
 import { useWrite } from './useWrite';
@@ -36,10 +36,4 @@ export const useCreateMe = (options) => useProfileWrite(createInThisZone, option
 
 export const useChangeMe = (options) => useProfileWrite(changeProfile, options);
 
-export function useDeleteMe(options) {
-  const { signOut } = useAccount();
-  // The server ends the session before it answers, so this cannot wait for `onSuccess`.
-  return useWrite(() => deleteAccount().then(signOut), options);
-}
-
-export const usePhotoUpload = (options) => useWrite(uploadPhoto, options);
+export const useDeleteMe = () => useWrite(deleteAccount);

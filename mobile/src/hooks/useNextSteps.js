@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 
-import { discardRequestTo, requestOutbox } from '../api/requestOutbox';
+import { reportFailure } from '../api/reportFailure';
+import { recallRequestTo, requestOutbox } from '../api/requestOutbox';
 import { acceptRequest, refreshRequests, undoDecline, withdrawRequest } from '../api/requests';
-import { confirm, showToast } from '../components';
+import { confirm } from '../components';
+import { showToast } from '../services/toasts';
+import { useMinute } from './useToday';
 import { useWrite } from './useWrite';
 
 const ridersOfLive = (items) =>
@@ -14,6 +17,8 @@ const onSettled = () => void refreshRequests();
 
 /** Everything that moves me on with a rider. Call it once for a screen, and give it to each NextStep. */
 export function useNextSteps() {
+  const now = useMinute();
+  const mustWait = ({ askAgainAt }) => now < Date.parse(askAgainAt);
   const queuedIds = requestOutbox.useItems(undefined, ridersOfLive);
   const acceptance = useWrite(acceptRequest, { onSuccess: openChat, onSettled });
   const withdrawal = useWrite(withdrawRequest, {
@@ -50,12 +55,13 @@ export function useNextSteps() {
     busyIds: [acceptance, withdrawal].flatMap(({ isPending, variables }) =>
       isPending ? variables.rider.id : [],
     ),
-    mayAsk: ({ id, standing, askAgainAt }) =>
-      standing.state === 'none' && !askAgainAt && !queuedIds.includes(id),
+    mustWait,
+    mayAsk: (rider) =>
+      rider.standing.state === 'none' && !mustWait(rider) && !queuedIds.includes(rider.id),
     ask,
     accept,
     withdraw,
-    unqueue: discardRequestTo,
+    unqueue: (riderId) => recallRequestTo(riderId).catch(reportFailure),
     openChat,
   };
 }

@@ -2,8 +2,8 @@ import { SECOND } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { hideToast, showToast } from '../components';
 import { push } from '../services/push';
+import { hideToast, showToast } from '../services/toasts';
 
 const LOOK = { icon: 'bell-outline', tone: 'warm', duration: 6 * SECOND };
 

@@ -16,17 +16,17 @@ export function useReading({ chat, chatIsFresh, history, atEnd }) {
   const [onArrival, setOnArrival] = useState(undefined);
   const [seen, setSeen] = useState(0);
 
-  const { id: chatId, readSeq, unread, lastMessage } = chat;
+  const { id: chatId, readSeq = 0, unread, lastMessage } = chat;
   if (onArrival === undefined && chatIsFresh) {
     setOnArrival(unread > 0 ? { after: readSeq, upTo: lastMessage.seq } : null);
   }
 
   // Opening a chat reads what was waiting, however soon the rider scrolls away from it.
   const inSight = atEnd ? history.messages?.at(-1)?.seq : onArrival?.upTo;
-  const ready = history.isFresh && onArrival !== undefined;
+  const ready = !online || (history.isFresh && onArrival !== undefined);
   if (focused && foreground && ready && inSight > seen) setSeen(inSight);
 
-  const toReport = useDebounced(online && unread > 0 && seen > readSeq ? seen : 0);
+  const toReport = useDebounced(unread > 0 && seen > readSeq ? seen : 0);
   useEffect(() => {
     if (toReport) markRead(chatId, toReport);
   }, [chatId, toReport]);

@@ -1,17 +1,19 @@
-import { isPast } from 'date-fns/isPast';
+import { useEffect } from 'react';
 
+import { reportFailure } from '../api/reportFailure';
 import { requestOutbox, sendRequest } from '../api/requestOutbox';
 import {
   allowanceQuery,
   declineOutbox,
   declineRequest,
+  refreshRequests,
   requestBox,
   undoDecline,
 } from '../api/requests';
-import { reportFailure } from '../api/reportFailure';
-import { showToast } from '../components';
+import { showToast } from '../services/toasts';
 import { usePerks } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
+import { useMinute } from './useToday';
 import { useWrite } from './useWrite';
 
 const countLive = (items) => items.filter(({ state }) => state !== 'refused').length;
@@ -38,14 +40,25 @@ export function useDeclines() {
 export function useAllowance() {
   const { requestsPerDay } = usePerks();
   const queued = requestOutbox.useItems(undefined, countLive);
-  const { data, error, isFetching } = useScreenQuery(allowanceQuery);
-  if (requestsPerDay === Infinity || typeof data?.leftToday !== 'number') return null;
+  const { data, isFetching, refetch } = useScreenQuery(allowanceQuery);
+  const isYesterdays = useMinute() >= Date.parse(data?.resetsAt);
 
+  useEffect(() => {
+    if (isYesterdays) refetch({ cancelRefetch: false });
+  }, [isYesterdays, refetch]);
+
+  if (requestsPerDay === Infinity || typeof data?.leftToday !== 'number' || isYesterdays)
+    return null;
   const { leftToday, resetsAt } = data;
-  // A stored count may be yesterday's.
-  if ((error || isFetching) && isPast(resetsAt)) return null;
   const left = Math.max(0, leftToday - queued);
   return { left, of: requestsPerDay, resetsAt, isSettled: !isFetching };
 }
 
-export const useSendRequest = (options) => useWrite(sendRequest, options);
+export const useSendRequest = (options) =>
+  useWrite(sendRequest, {
+    ...options,
+    onError(failure) {
+      refreshRequests();
+      reportFailure(failure);
+    },
+  });

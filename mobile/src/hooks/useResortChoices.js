@@ -1,4 +1,8 @@
-import { createAccountStore } from '../api/accountStorage';
+import { useQueries } from '@tanstack/react-query';
+
+import { useRecentResorts } from '../api/preferences';
+import { queryClient } from '../api/queryClient';
+import { resortQuery } from '../api/resorts';
 import { useOwnCalendar } from './useCalendar';
 import { useMe } from './useMe';
 import { useResortFinder } from './useResortFinder';
@@ -6,22 +10,24 @@ import { useResort } from './useResorts';
 
 const MOST_RECENT = 4;
 
-const useRecent = createAccountStore('recent-resorts', { resorts: [] });
-
 function remember(resort) {
-  useRecent.setState(({ resorts }) => ({
-    resorts: [resort, ...resorts.filter(({ id }) => id !== resort.id)].slice(0, MOST_RECENT),
+  queryClient.setQueryData(resortQuery(resort.id).queryKey, resort);
+  useRecentResorts.setState(({ ids }) => ({
+    ids: [...new Set([resort.id, ...ids])].slice(0, MOST_RECENT),
   }));
 }
 
+const loadedOnes = (queries) => queries.flatMap(({ data }) => data ?? []);
+
 /**
  * What a resort picker offers first (home, trips, marked and recent resorts), and the `resort`
- * with this id, or else the home resort. Those on offer are stored whole, so they can be picked offline.
+ * with this id, or else the home resort. Those on offer are cached, so they can be picked offline.
  */
 export function useResortChoices(resortId) {
   const { homeResort } = useMe();
   const { resorts = [], trips = [] } = useOwnCalendar().data ?? {};
-  const recent = useRecent((state) => state.resorts);
+  const recentIds = useRecentResorts((state) => state.ids);
+  const recent = useQueries({ queries: recentIds.map(resortQuery), combine: loadedOnes });
 
   const hasTrip = ({ id }) => trips.some((trip) => trip.resortId === id);
   const offer = (list, why, icon) => list.map((resort) => ({ resort, why, icon }));
@@ -31,8 +37,7 @@ export function useResortChoices(resortId) {
     ...offer(resorts, 'Marked', 'calendar-check-outline'),
     ...offer(recent, 'Recent', 'history'),
   ];
-  const known = suggested.find(({ resort }) => resort.id === resortId)?.resort;
-  const fetched = useResort(known ? undefined : resortId);
+  const resort = useResort(resortId) ?? homeResort;
 
-  return { resort: known ?? fetched ?? homeResort, suggested, finder: useResortFinder(), remember };
+  return { resort, suggested, finder: useResortFinder(), remember };
 }

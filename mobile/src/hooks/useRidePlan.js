@@ -1,7 +1,7 @@
 import { cancelPlan, confirmPlan, proposePlan } from '../api/chats';
-import { showToast } from '../components';
 import { wordsForFriend } from '../components/chat/planWords';
 import { shareText } from '../services/share';
+import { showToast } from '../services/toasts';
 import { useWrite } from './useWrite';
 
 const usePlanWrite = (write, chatId, options) =>
@@ -12,7 +12,7 @@ export const useConfirmPlan = (chatId, options) => usePlanWrite(confirmPlan, cha
 export const useCancelPlan = (chatId, options) => usePlanWrite(cancelPlan, chatId, options);
 
 export function tellFriend(chat) {
-  shareText(wordsForFriend(chat)).then(
+  return shareText(wordsForFriend(chat)).then(
     ({ copied }) => copied && showToast({ message: 'Copied. Paste it to a friend.', tone: 'good' }),
     () => showToast({ message: 'Sharing is not available on this device.', tone: 'alarm' }),
   );

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import { blockedList, blockRider, contactList, fileReport, unblockRider } from '../api/safety';
-import { confirm, showToast } from '../components';
+import { confirm } from '../components';
+import { showToast } from '../services/toasts';
 import { usePagedList } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
@@ -39,11 +40,11 @@ export function useSafety({ onBlocked } = {}) {
   return { block, report };
 }
 
-/** Sends a report, and then blocks the rider named by `blockId`, if any. */
+/** Files a report, and blocks the rider named by `blockId`, if any. Gives `sent` or `queued`. */
 export function useReport(options) {
   return useWrite(async ({ blockId, ...report }) => {
-    await fileReport(report);
-    if (blockId) await blockRider(blockId);
+    const outcomes = await Promise.all([fileReport(report), blockId && blockRider(blockId)]);
+    return outcomes.includes('queued') ? 'queued' : 'sent';
   }, options);
 }
 

@@ -1,6 +1,7 @@
-import { MINUTE, todayIn } from '@ski-buddy/rules';
+import { dayOf, MINUTE, todayIn } from '@ski-buddy/rules';
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { onClockChange, serverNow } from '../api/clock';
 import { onForegroundChange } from '../api/connectivity';
 import { queryClient } from '../api/queryClient';
 
@@ -11,29 +12,31 @@ function onEachMinute(listener) {
   let timer;
   function tick() {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    timer = setTimeout(tick, MINUTE - (serverNow() % MINUTE));
     listener();
   }
   tick();
-  const stopWatching = onForegroundChange(tick);
+  const stops = [onForegroundChange(tick), onClockChange(tick)];
   return () => {
     clearTimeout(timer);
-    stopWatching();
+    stops.forEach((stop) => stop());
   };
 }
 
-/** The time to the minute, for asking about several zones at once. */
+/** The server's time, to the minute. */
 export const useMinute = () =>
-  useSyncExternalStore(onEachMinute, () => Date.now() - (Date.now() % MINUTE));
+  useSyncExternalStore(onEachMinute, () => Math.floor(serverNow() / MINUTE) * MINUTE);
 
-/** The date in a time zone, or on this phone without one. It changes at midnight there. */
-export const useDateIn = (timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone) =>
-  useSyncExternalStore(onEachMinute, () => todayIn(timeZone, Date.now()));
+/** The date at a resort, or where this phone is without one. It changes at midnight there. */
+export const useDateIn = (resort) =>
+  useSyncExternalStore(onEachMinute, () =>
+    resort ? todayIn(resort, serverNow()) : dayOf(serverNow()),
+  );
 
-/** A resort's today. `serverToday` comes from its last answer, and corrects a phone that is behind. */
-export function useToday(resort, serverToday) {
-  const byPhone = useDateIn(resort.timeZone);
-  const rolledOver = byPhone > serverToday;
+/** A resort's today. Once that is later than `answeredOn`, the dated answers are fetched again. */
+export function useToday(resort, answeredOn) {
+  const today = useDateIn(resort);
+  const rolledOver = today > answeredOn;
 
   useEffect(() => {
     if (!rolledOver) return;
@@ -41,7 +44,7 @@ export function useToday(resort, serverToday) {
       { predicate: ({ queryKey }) => DATED_QUERIES.includes(queryKey[0]) },
       { cancelRefetch: false },
     );
-  }, [rolledOver, byPhone]);
+  }, [rolledOver, today]);
 
-  return serverToday > byPhone ? serverToday : byPhone;
+  return today;
 }

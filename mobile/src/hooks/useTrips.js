@@ -1,6 +1,17 @@
+import { router } from 'expo-router';
+
 import { queryClient } from '../api/queryClient';
-import { deleteTrip, saveTrip, tripCompanyList, tripList, tripQuery } from '../api/trips';
+import {
+  changeTrip,
+  createTrip,
+  deleteTrip,
+  tripCompanyList,
+  tripList,
+  tripQuery,
+} from '../api/trips';
+import { openPaywall } from '../utils/paywall';
 import { useEditor } from './useEditor';
+import { usePerks } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 import { useWrite } from './useWrite';
 
@@ -12,8 +23,18 @@ export const useTrip = (id) => useScreenQuery(tripQuery(id));
 
 export const useTripCompany = (id) => usePagedList(tripCompanyList(id));
 
+/** Opens the editor for a new trip, or the Paywall if my tier has no room for one. */
+export function usePlanTrip() {
+  const current = useTrips().items.filter(({ status }) => status !== 'past');
+  const atLimit = current.length >= usePerks().trips;
+  return (params) =>
+    atLimit ? openPaywall('limit_trips') : router.push({ pathname: '/trips/new', params });
+}
+
 export const useTripEditor = ({ form, id, onSaved }) =>
-  useEditor(saveTrip, {
+  useEditor({
+    create: createTrip,
+    change: changeTrip,
     form,
     id,
     path: '/trips',

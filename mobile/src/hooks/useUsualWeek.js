@@ -1,10 +1,7 @@
 import { useEffect } from 'react';
 
-import { createAccountStore } from '../api/accountStorage';
+import { useOfferedThrough } from '../api/preferences';
 import { useChangeMe, useMe } from './useMe';
-
-// By resort, the last date that the usual week was offered for. Later dates are new.
-const useOfferedThrough = createAccountStore('usual-week-offers', {});
 
 /** The rider's usual week, and which dates of a resort's window it has not been offered for. */
 export function useUsualWeek(resortId, dates) {

@@ -5,6 +5,7 @@ import {
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 const ROUGH_AND_QUIET = {
   accuracy: Accuracy.Balanced,
@@ -14,11 +15,22 @@ const ROUGH_AND_QUIET = {
   maximumAge: 0,
 };
 
+let wasRefused = false;
+
 /** Shows the system's question if it has not been answered yet. Resolves to whether it is allowed. */
-export const askForLocation = async () => (await requestForegroundPermissionsAsync()).granted;
+export async function askForLocation() {
+  const { granted } = await requestForegroundPermissionsAsync();
+  wasRefused = !granted;
+  return granted;
+}
 
 /** 'granted', 'denied' or 'undetermined'. It never asks. */
-export const readLocationPermission = async () => (await getForegroundPermissionsAsync()).status;
+export async function readLocationPermission() {
+  const { status } = await getForegroundPermissionsAsync();
+  // Android reports an expired "Only this time" as denied. Only asking tells it from a refusal.
+  const isUnproved = Platform.OS === 'android' && status === 'denied' && !wasRefused;
+  return isUnproved ? 'undetermined' : status;
+}
 
 /** The centre of the grid cell that the phone is in. The true position goes no further than this. */
 export async function readCell() {

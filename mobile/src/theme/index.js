@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import palette from './palette.json';
@@ -37,8 +38,10 @@ export const type = Object.fromEntries(
   Object.keys(TEXT_STYLES).map((variant) => [variant, lettering(variant)]),
 );
 
+export const useTextScale = () => useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;
+
 /** Whether the rider's text is so large that rows should become columns. */
-export const useLargeText = () => useWindowDimensions().fontScale * BROWSER_TEXT_SCALE >= 1.4;
+export const useLargeText = () => useTextScale() >= 1.4;
 
 /** A ground and the ink that reads on it, by colour name. */
 export const tones = {
@@ -65,7 +68,14 @@ export const useNarrow = () => useWindowDimensions().width < 375;
 
 export const useGutter = () => (useNarrow() ? space.lg : space.xxl);
 
-export const useTheme = () => THEMES[useColorScheme()] ?? THEMES.light;
+// react-native-web's useColorScheme subscribes anew at each render, and so can miss a change.
+function onSchemeChange(listener) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+export const useTheme = () =>
+  THEMES[useSyncExternalStore(onSchemeChange, Appearance.getColorScheme)] ?? THEMES.light;
 
 /** Makes a hook that gives a style sheet for the current scheme. Each sheet is built once. */
 export function createStyles(stylesFor) {

@@ -1,17 +1,19 @@
-import { dayOf, daysBetween, noonOf } from '@ski-buddy/rules';
-import { getCalendars, getLocales } from 'expo-localization';
+import { dayOf, daysBetween } from '@ski-buddy/rules';
 
-// Days are 'YYYY-MM-DD' and times 'HH:mm'. Order and wording follow the phone's locale.
+import { LOCALE, USES_24_HOURS } from './locale';
 
-const [{ languageTag }] = getLocales();
-const [{ uses24hourClock }] = getCalendars();
+// Days are 'YYYY-MM-DD' and times 'HH:mm'. Formatters and pickers get them as Dates in UTC, because
+// Hermes and the system can disagree about the phone's own zone.
+
+export const dayInUtc = (day) => new Date(`${day}T12:00:00Z`);
+export const timeInUtc = (time) => new Date(`2000-01-01T${time}:00Z`);
 
 function formatter(options, toDate) {
-  const format = new Intl.DateTimeFormat(languageTag, options);
+  const format = new Intl.DateTimeFormat(LOCALE, options);
   return (value) => format.format(toDate(value));
 }
 
-const dayFormatter = (options) => formatter(options, noonOf);
+const dayFormatter = (options) => formatter({ ...options, timeZone: 'UTC' }, dayInUtc);
 
 export { FIRST_WEEKDAY } from './firstWeekday';
 
@@ -27,7 +29,10 @@ export const longWeekday = dayFormatter({ weekday: 'long' });
 export const shortWeekday = dayFormatter({ weekday: 'short' });
 export const longMonth = dayFormatter({ month: 'long' });
 export const shortMonth = dayFormatter({ month: 'short' });
-export const dayNumber = (day) => String(noonOf(day).getDate());
+export const dayNumber = (day) => String(Number(day.slice(8)));
+
+/** A day's year, or nothing if it is this one. */
+export const otherYear = (day, today) => !day.startsWith(today.slice(0, 4)) && day.slice(0, 4);
 
 export const dayRange = (first, last) =>
   first === last ? dayAndMonth(first) : `${dayAndMonth(first)} – ${dayAndMonth(last)}`;
@@ -38,17 +43,14 @@ const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 export const relativeDay = (day, today, format = shortDay) =>
   NEAR_DAYS[daysBetween(today, day)] ?? format(day);
 
-/** A Date that shows this time on the phone, for pickers and formatters. */
-export const dateAtTime = (time) => new Date(`2000-01-01T${time}:00`);
-
 const CLOCK = {
   hour: 'numeric',
   minute: '2-digit',
-  ...(uses24hourClock && { hourCycle: 'h23' }),
+  ...(USES_24_HOURS && { hourCycle: 'h23' }),
 };
 
 /** 9:30 or 9:30 AM, from 'HH:mm'. */
-export const clockTime = formatter(CLOCK, dateAtTime);
+export const clockTime = formatter({ ...CLOCK, timeZone: 'UTC' }, timeInUtc);
 /** The same from an instant, on the phone's clock. */
 export const timeOfInstant = formatter(CLOCK, (instant) => new Date(instant));
 /** 14 February 2027, from an instant, on the phone's calendar. */

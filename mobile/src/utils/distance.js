@@ -1,5 +1,7 @@
 import { getLocales } from 'expo-localization';
 
+import { LOCALE } from './locale';
+
 const UNIT =
   getLocales()[0].measurementSystem === 'us'
     ? { metres: 1609.344, symbol: 'mi' }
@@ -11,4 +13,4 @@ export const UNIT_METRES = UNIT.metres;
 export const roughDistance = (metres) =>
   metres < UNIT.metres
     ? `Under 1 ${UNIT.symbol}`
-    : `${Math.round(metres / UNIT.metres).toLocaleString()} ${UNIT.symbol}`;
+    : `${Math.round(metres / UNIT.metres).toLocaleString(LOCALE)} ${UNIT.symbol}`;

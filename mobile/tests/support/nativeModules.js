@@ -30,6 +30,7 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
+  getRandomValues: require('node:crypto').randomFillSync,
 }));
 
 jest.mock('expo-secure-store', () => {

@@ -8,11 +8,14 @@ const LONGEST_WAIT = 30 * SECOND;
 
 export const kinds = new Map();
 
+/** The `{ resolve, reject }` of each screen that is waiting for an item's answer, by item id. */
+export const waiters = new Map();
+
 // A lane sends one item at a time, in order, and never waits for another lane.
 // This is null while nobody is signed in.
 let lanes = null;
 
-const laneKey = ({ kind, lane }) => `${kind}:${lane}`;
+const laneKey = ({ kind, lane }) => `${kinds.get(kind).sharesLanesWith ?? kind}:${lane}`;
 const isLive = (item) => item.state !== 'refused';
 const liveIn = (key) => (item) => isLive(item) && laneKey(item) === key;
 
@@ -41,9 +44,12 @@ function settleFailure(lane, item, error) {
     return backoff(lane.failures++);
   }
   const { keepsRefused, onRefused } = kinds.get(item.kind);
-  if (keepsRefused) patchItems(({ id }) => id === item.id, { state: 'refused', failure });
+  const waiter = waiters.get(item.id);
+  if (keepsRefused && !waiter)
+    patchItems(({ id }) => id === item.id, { state: 'refused', failure });
   else removeItem(item.id);
-  onRefused?.(error, item.payload);
+  if (waiter) waiter.reject(error);
+  else onRefused?.(error, item.payload);
   return 0;
 }
 
@@ -51,6 +57,7 @@ function settleSuccess(lane, item, answer) {
   lane.failures = 0;
   kinds.get(item.kind).onSent?.(answer, item.payload);
   removeItem(item.id);
+  waiters.get(item.id)?.resolve('sent');
   return 0;
 }
 

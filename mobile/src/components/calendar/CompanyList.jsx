@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import { Avatar, Card, Column, Icon, Row, Tappable, Words } from '..';
-import { createStyles, useLargeText } from '../../theme';
+import { createStyles, useLargeText, useTextScale } from '../../theme';
 import { dayAndMonth, relativeDay, shortWeekday } from '../../utils/dates';
 import { ridersFree, slotWords } from './dayWords';
 import { partnersOn, someOf } from './describeDays';
 
 const FACES = 3;
+const DATE_WIDTH = 76;
 
 function HalfDayBar({ half, riders, most }) {
   const styles = useStyles();
@@ -33,13 +34,14 @@ function HalfDayBar({ half, riders, most }) {
 function CompanyDay({ counts, partners, most, today, onPress }) {
   const styles = useStyles();
   const largeText = useLargeText();
+  const width = DATE_WIDTH * useTextScale();
   const { date, am, pm } = counts;
   const who = someOf(partners.map(({ displayName, slot }) => `${displayName}: ${slotWords(slot)}`));
 
   return (
     <Tappable role="link" onPress={onPress} style={[styles.day, date !== today && styles.ruled]}>
       <Row gap="md" style={largeText && styles.stacked}>
-        <Column style={!largeText && styles.date}>
+        <Column style={!largeText && { width }}>
           <Words variant="label">{relativeDay(date, today, shortWeekday)}</Words>
           <Words variant="small" color="inkSoft">
             {dayAndMonth(date)}
@@ -92,7 +94,6 @@ const useStyles = createStyles(({ colors, corners, space }) => ({
   day: { gap: space.sm, paddingVertical: space.md },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  date: { width: 76 },
   bars: { flexGrow: 1, flexShrink: 1 },
   count: { gap: 2 },
   track: { height: 6, borderRadius: corners.pill, backgroundColor: colors.well },

@@ -8,7 +8,7 @@ import { createStyles } from '../../theme';
 import { longDay } from '../../utils/dates';
 import { DayButton } from './DayButton';
 import { DayNumber } from './DayNumber';
-import { dayDetails, SLOT_CHOICES, slotWords, spoken } from './dayWords';
+import { dayDetails, ownSlotWords, SLOT_CHOICES, spoken } from './dayWords';
 
 const SLOTS_BY_KEY = { 1: 'am', 2: 'pm', 3: 'all', 0: null, Backspace: null, Delete: null };
 
@@ -17,7 +17,9 @@ const READER_ACTIONS = SLOT_CHOICES.map(({ label }) => ({ name: label, label }))
 /** My mark here comes first, then a trip, then a mark at another resort. */
 function tileFor(slot, { tripTo, slotElsewhere }) {
   if (slot) return { slot };
-  return tripTo ? { slot: 'all', tone: 'trip' } : { slot: slotElsewhere, tone: 'theirs' };
+  return tripTo
+    ? { slot: 'all', tone: 'trip', word: tripTo }
+    : { slot: slotElsewhere, tone: 'theirs' };
 }
 
 function cornerIconFor(slot, waiting, { tripTo, markedAt }) {
@@ -46,9 +48,10 @@ export const DayCell = memo(function DayCell({ editor, ...day }) {
 
   return (
     <DayButton
+      repeatable
       label={spoken(
         longDay(date),
-        slotWords(slot),
+        ownSlotWords(slot, day),
         ...dayDetails(day),
         mark.waiting && 'waiting to be saved',
       )}

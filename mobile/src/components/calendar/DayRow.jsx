@@ -1,9 +1,10 @@
 import { memo } from 'react';
 
 import { Badge, ChipGroup, Column, Row, Words } from '..';
+import { optionsOf, SLOT_LABELS } from '../../config/labels';
 import { useMark } from '../../hooks/useCalendar';
 import { longDay } from '../../utils/dates';
-import { dayDetails, SLOT_CHOICES, spoken } from './dayWords';
+import { dayDetails, spoken, unmarkedLabel } from './dayWords';
 
 /** One day where the grid does not fit. Each slot is a choice of its own. */
 export const DayRow = memo(function DayRow({ editor, ...day }) {
@@ -21,7 +22,7 @@ export const DayRow = memo(function DayRow({ editor, ...day }) {
       </Words>
       <ChipGroup
         label={longDay(date)}
-        options={SLOT_CHOICES}
+        options={[...optionsOf(SLOT_LABELS), { value: null, label: unmarkedLabel(day) }]}
         value={slot}
         onChange={(choice) => editor.set(date, choice)}
       />

@@ -8,6 +8,7 @@ import { dayRange } from '../../utils/dates';
 const STATES = {
   blank: { icon: 'gesture-tap', color: 'actionInk', words: 'Tap the days you can ride' },
   saved: { icon: 'check-circle-outline', color: 'goodInk', words: 'Saved' },
+  lost: { icon: 'calendar-alert', color: 'cautionInk', words: 'Some days were not saved' },
   saving: { icon: 'cloud-upload-outline', color: 'inkSoft', words: 'Saving…' },
   waiting: { icon: 'clock-outline', color: 'cautionInk', words: 'Waiting for signal' },
 };
@@ -34,6 +35,7 @@ export function EditorHeader({ editor, days }) {
       </Column>
       <Button
         compact
+        repeatable
         variant="soft"
         icon="undo"
         label="Undo"

@@ -5,6 +5,8 @@ import { shortDay } from '../../utils/dates';
 const REASONS = {
   slipped: 'no longer among the 14 days when your change got through.',
   overruled: 'changed later on another device, so that change stands.',
+  needsPro: 'away from your home resort, which needs Pro.',
+  refused: 'could not be saved. Please mark again.',
 };
 
 /** Says which edits the server did not keep, until the rider has read it. */

@@ -5,7 +5,7 @@ import { longDay } from '../../utils/dates';
 /** Says so when a resort's today is not this phone's. */
 export function ResortDayNote({ resort, color = 'onBandSoft' }) {
   const here = useDateIn();
-  const there = useDateIn(resort.timeZone);
+  const there = useDateIn(resort);
   if (here === there) return null;
   return (
     <Words variant="small" color={color}>

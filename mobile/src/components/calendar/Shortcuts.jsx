@@ -1,8 +1,9 @@
 import { shiftDay } from '@ski-buddy/rules';
 import { StyleSheet } from 'react-native';
 
-import { announce, Chip, Row, showToast } from '..';
+import { announce, Chip, Row } from '..';
 import { useBrush } from '../../hooks/useMarkEditor';
+import { showToast } from '../../services/toasts';
 import { space } from '../../theme';
 import { isWeekend, setTo, usualDaysIn, WEEK } from '../../utils/fortnight';
 import { counted } from '../../utils/words';
@@ -18,8 +19,17 @@ export function Shortcuts({ editor, days, usualWeek, onSetUpUsualWeek }) {
   const dates = days.map(({ date }) => date);
   const open = days.filter(({ away }) => !away).map(({ date }) => date);
   const weekdays = open.filter((date) => !isWeekend(date));
-  const weekTwo = open.filter((date) => date >= dates[WEEK]);
-  const asWeekOne = (date) => ({ date, slot: editor.markOf(shiftDay(date, -WEEK)) });
+  const onTrip = (date) => days[dates.indexOf(date)].tripTo;
+
+  // A trip's unmarked day is no blank: it is neither copied as one, nor given one.
+  const copyOfWeekOne = () =>
+    open
+      .filter((date) => date >= dates[WEEK])
+      .flatMap((date) => {
+        const source = shiftDay(date, -WEEK);
+        const mark = editor.markOf(source);
+        return !mark && (onTrip(source) || onTrip(date)) ? [] : { date, slot: mark };
+      });
 
   function handleUsualWeek() {
     if (!usualWeek.slots) return onSetUpUsualWeek();
@@ -36,7 +46,7 @@ export function Shortcuts({ editor, days, usualWeek, onSetUpUsualWeek }) {
       {chip('Weekends', () => setTo(open.filter(isWeekend), slot))}
       {chip('Weekdays', () => setTo(weekdays, slot))}
       <Chip label="Usual week" style={styles.chip} onPress={handleUsualWeek} />
-      {chip('Copy week 1 to week 2', () => weekTwo.map(asWeekOne))}
+      {chip('Copy week 1 to week 2', copyOfWeekOne)}
       {chip('Clear', () => setTo(dates, null))}
     </Row>
   );

@@ -15,6 +15,7 @@ function WeekdayTile({ date, slot, onChange }) {
   return (
     <View style={styles.weekday}>
       <DayButton
+        repeatable
         label={spoken(longWeekday(date), slotWords(slot))}
         onPress={() => onChange(nextSlot(slot))}
         style={styles.tile}

@@ -13,6 +13,12 @@ export const SLOT_CHOICES = [
 export const slotWords = (slot) =>
   SLOT_CHOICES.find(({ value }) => value === (slot ?? null)).label.toLowerCase();
 
+/** What one of my days means without a mark. On a trip, riders there see me as free. */
+export const unmarkedLabel = ({ tripTo }) => (tripTo ? `All day at ${tripTo}` : 'Not free');
+
+export const ownSlotWords = (slot, { tripTo }) =>
+  !slot && tripTo ? 'free as a visitor' : slotWords(slot);
+
 /** Nothing while the count is unknown. */
 export const ridersFree = (riders) =>
   riders === undefined ? undefined : `${counted(riders, 'rider')} free`;

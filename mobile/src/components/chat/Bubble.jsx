@@ -1,17 +1,37 @@
-import { View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { Icon, Row, Words } from '..';
+import { openOutside } from '../../services/openOutside';
 import { createStyles } from '../../theme';
+import { splitAtLinks } from '../../utils/links';
+
+// A browser follows `href` by itself.
+const opening = (url) =>
+  Platform.select({
+    web: { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
+    default: { onPress: () => openOutside(url) },
+  });
+
+const withLinks = (message) =>
+  splitAtLinks(message).map(({ text, url }, index) =>
+    url ? (
+      <Text key={index} role="link" style={{ textDecorationLine: 'underline' }} {...opening(url)}>
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
 
 /** `status` is the small line after the text: a time, or how sending is going. */
-export function Bubble({ text, mine, pointed, status, statusIcon, statusLabel }) {
+export function Bubble({ text, linked, mine, pointed, status, statusIcon, statusLabel }) {
   const styles = useStyles();
   const soft = mine ? 'onBandSoft' : 'inkSoft';
   const point = mine ? styles.myPoint : styles.theirPoint;
   return (
     <View style={[styles.bubble, mine ? styles.mine : styles.theirs, pointed && point]}>
-      <Words selectable color={mine ? 'onBand' : 'ink'} style={styles.text}>
-        {text}
+      <Words authored color={mine ? 'onBand' : 'ink'}>
+        {linked ? withLinks(text) : text}
       </Words>
       <Row gap="xs" style={styles.status}>
         <Words variant="small" color={soft}>
@@ -48,6 +68,5 @@ const useStyles = createStyles(({ colors, space }) => ({
   theirs: { borderColor: colors.hairline, backgroundColor: colors.well },
   myPoint: { borderTopRightRadius: 8 },
   theirPoint: { borderTopLeftRadius: 8 },
-  text: { maxWidth: '100%' },
   status: { marginLeft: 'auto' },
 }));

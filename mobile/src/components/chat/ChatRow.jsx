@@ -23,8 +23,8 @@ function whenOf({ createdAt }, today) {
 }
 
 function flagOf({ open, planAwaitsMe }, unsent) {
-  if (unsent) return { label: 'Message not sent yet', icon: 'cloud-off-outline', tone: 'caution' };
   if (!open) return { label: 'Closed', icon: 'lock-outline' };
+  if (unsent) return { label: 'Message not sent yet', icon: 'cloud-off-outline', tone: 'caution' };
   return planAwaitsMe && { label: 'Plan to confirm', icon: 'calendar-check', tone: 'warm' };
 }
 

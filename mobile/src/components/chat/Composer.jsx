@@ -1,7 +1,7 @@
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Problem, RoundButton, Row, TextBox } from '..';
-import { sizes, space, useGutter } from '../../theme';
+import { sizes, space, type, useGutter, useTextScale } from '../../theme';
 
 const QUICK_REPLIES = [
   'At the lift',
@@ -14,6 +14,8 @@ const QUICK_REPLIES = [
 ];
 
 const ON_WEB = Platform.OS === 'web';
+// Safari ends a composition before the Enter that confirms it, and tells only by this key code.
+const INPUT_METHOD_KEY = 229;
 
 /** One tap sends. They are full-size buttons, for gloves. */
 export function QuickReplies({ onSay }) {
@@ -36,10 +38,14 @@ export function QuickReplies({ onSay }) {
 }
 
 export function Composer({ draft, problem, canSend, onChange, onSend }) {
+  // iOS does not measure the box again when code empties it, so an empty one is given its height.
+  const oneLine = { height: type.input.lineHeight * useTextScale() + 2 * space.lg };
+
   // In a browser Enter sends, and Shift with it breaks the line. A phone's Enter only breaks it.
   function handleKeyPress(event) {
-    const { key, shiftKey, isComposing } = event.nativeEvent;
-    if (!ON_WEB || key !== 'Enter' || shiftKey || isComposing) return;
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+    if (!ON_WEB || key !== 'Enter' || shiftKey || isComposing || keyCode === INPUT_METHOD_KEY)
+      return;
     event.preventDefault();
     if (canSend) onSend();
   }
@@ -58,7 +64,7 @@ export function Composer({ draft, problem, canSend, onChange, onSend }) {
           onChangeText={onChange}
           onKeyPress={handleKeyPress}
           frameStyle={styles.box}
-          style={styles.input}
+          style={[styles.input, Platform.OS === 'ios' && !draft && oneLine]}
         />
         <RoundButton
           variant="primary"

@@ -31,7 +31,7 @@ function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inR
   const styles = useStyles();
   const { text, sender, createdAt } = message;
   const divider = dotted(startsUnread && 'New messages', day && relativeDay(day, today, longDay));
-  const bubble = { text, pointed: startsRun, status: timeOfInstant(createdAt) };
+  const bubble = { text, linked: !inRoom, pointed: startsRun, status: timeOfInstant(createdAt) };
   return (
     <Column gap="xs" testID="message" style={startsRun ? styles.run : styles.inRun}>
       {divider ? <Divider label={divider} loud={startsUnread} /> : null}

@@ -1,4 +1,5 @@
 import { Badge, Row } from '..';
+import { useMinute } from '../../hooks/useToday';
 import { isOn } from './eventFacts';
 
 const STATES = {
@@ -9,9 +10,11 @@ const STATES = {
 };
 
 export function EventBadges({ event, myId }) {
+  const hasStarted = useMinute() >= Date.parse(event.startsAt) && isOn(event);
   return (
     <Row wrap>
       <Badge {...STATES[event.state]} />
+      {hasStarted && <Badge label="Already started" icon="clock-alert-outline" tone="caution" />}
       {event.womenOnly && <Badge label="Women only" icon="gender-female" tone="pro" />}
       {event.joined && isOn(event) && (
         <Badge label={event.hostId === myId ? 'Hosting' : 'Going'} icon="check" tone="good" />

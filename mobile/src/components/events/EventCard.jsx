@@ -1,18 +1,27 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { createStyles, useLargeText } from '../../theme';
-import { clockTime, dayNumber, longWeekday, shortDay, shortMonth } from '../../utils/dates';
-import { dotted } from '../../utils/words';
 import { Card, Column, Tappable, Words } from '..';
+import { useDateIn } from '../../hooks/useToday';
+import { createStyles, useLargeText } from '../../theme';
+import {
+  clockTime,
+  dayNumber,
+  longWeekday,
+  otherYear,
+  shortDay,
+  shortMonth,
+} from '../../utils/dates';
+import { dotted } from '../../utils/words';
 import { EventBadges } from './EventBadges';
-import { EventSafetyButton } from './EventSafetyButton';
 import { seatsOf, startOf } from './eventFacts';
+import { EventSafetyButton } from './EventSafetyButton';
 
 export function EventCard({ event, myId, safety }) {
   const styles = useStyles();
   const largeText = useLargeText();
   const { date, time } = startOf(event);
+  const year = otherYear(date, useDateIn(event.resort));
   return (
     <Card variant="snug" style={styles.card}>
       <Tappable style={styles.summary} onPress={() => router.push(`/events/${event.id}`)}>
@@ -29,7 +38,7 @@ export function EventCard({ event, myId, safety }) {
         <Column grow gap="xs">
           <Words variant="subheading">{event.title}</Words>
           <Words variant="small" color="inkSoft">
-            {dotted(largeText ? shortDay(date) : longWeekday(date), clockTime(time))}
+            {dotted(largeText || year ? shortDay(date) : longWeekday(date), year, clockTime(time))}
             {'\n'}
             {dotted(event.resort.name, seatsOf(event))}
           </Words>

@@ -1,11 +1,14 @@
-import { clockTime, longDay } from '../../utils/dates';
 import { Callout, Card, Column, ListRow, Section, whereIs, Words } from '..';
+import { useDateIn } from '../../hooks/useToday';
+import { clockTime, longDay, otherYear } from '../../utils/dates';
+import { dotted } from '../../utils/words';
 import { EventBadges } from './EventBadges';
 import { isOn, seatsOf, startOf } from './eventFacts';
 
 /** All that comes above the list of who is going. */
 export function EventDetails({ event, myId }) {
   const { date, time } = startOf(event);
+  const year = otherYear(date, useDateIn(event.resort));
   return (
     <>
       <Card>
@@ -18,7 +21,7 @@ export function EventDetails({ event, myId }) {
         <Column>
           <ListRow
             icon="clock-outline"
-            title={longDay(date)}
+            title={dotted(longDay(date), year)}
             detail={`${clockTime(time)}, resort time`}
           />
           <ListRow

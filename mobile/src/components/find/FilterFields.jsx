@@ -32,7 +32,7 @@ function PaidFields({ control, passes }) {
     label: PAID_LABELS[name],
     multiple: true,
   });
-  const passOptions = passes.map(({ id, name }) => ({ value: id, label: name }));
+  const passOptions = (passes.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
       <Row gap="md" style={styles.ages}>
@@ -46,7 +46,7 @@ function PaidFields({ control, passes }) {
       <ChipsField {...anyOf('gender', optionsOf(STATED_GENDERS))} hint="As each rider states it." />
       <PickerField {...anyOf('language', optionsOf(LANGUAGE_NAMES))} placeholder="Any" />
       <ChipsField {...anyOf('interest', optionsOf(INTEREST_LABELS))} />
-      <PickerField {...anyOf('passId', passOptions)} placeholder="Any" />
+      <PickerField {...anyOf('passId', passOptions)} query={passes} placeholder="Any" />
       <PickerField {...anyOf('nationality', optionsOf(COUNTRY_NAMES))} placeholder="Any" />
       <TextField {...number} name="minExperience" label="Years on snow, at least" />
     </>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { PickerSheet } from '../overlays/PickerSheet';
 import { SelectBox } from './SelectBox';
 
-/** A box that shows the chosen options, and opens a searchable list of them all. */
-export function PickerBox({ label, options, value, onChange, multiple, ...box }) {
+/** A box that shows the chosen options, and opens a searchable list of them all. `query` loads them. */
+export function PickerBox({ label, options, query, value, onChange, multiple, ...box }) {
   const [open, setOpen] = useState(false);
   const text = [value ?? []]
     .flat()
@@ -17,6 +17,7 @@ export function PickerBox({ label, options, value, onChange, multiple, ...box })
         open={open}
         title={label}
         options={options}
+        query={query}
         value={value}
         multiple={multiple}
         onChange={(picked) => onChange(picked)}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { space } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Words } from '../Words';
@@ -9,6 +9,7 @@ import { useBoxStyles } from './boxStyles';
 /** Looks like a field, and opens a picker. */
 export function SelectBox({ label, text, placeholder = 'Choose', icon, invalid, ...props }) {
   const box = useBoxStyles();
+  const largeText = useLargeText();
   return (
     <Tappable
       aria-label={`${label}: ${text || placeholder}`}
@@ -16,7 +17,7 @@ export function SelectBox({ label, text, placeholder = 'Choose', icon, invalid, 
       style={[box.box, styles.select, invalid && box.invalid]}
       {...props}
     >
-      {icon && <Icon name={icon} size={22} />}
+      {icon && !largeText && <Icon name={icon} size={22} />}
       <Words variant="input" color={text ? 'ink' : 'inkSoft'} style={styles.text}>
         {text || placeholder}
       </Words>

@@ -16,9 +16,10 @@ function Counter({ text, limit }) {
   );
 }
 
+/** Anything but a whole number stays as it was typed, for the schema to say what is wrong. */
 function wholeNumberFrom(typed) {
-  const digits = typed.replace(/\D/g, '');
-  return digits ? Number(digits) : null;
+  const plain = typed.normalize('NFKC').trim();
+  return /^\d+$/.test(plain) ? Number(plain) : plain || null;
 }
 
 /** `limit` shows a counter. With `numeric` the value is a whole number, or null when empty. */

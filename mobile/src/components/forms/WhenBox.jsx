@@ -1,31 +1,55 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dayOf, noonOf } from '@ski-buddy/rules';
+import { dayOf } from '@ski-buddy/rules';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { clockTime, dateAtTime, dayWithYear } from '../../utils/dates';
+import { serverNow } from '../../api/clock';
+import { clockTime, dayInUtc, dayWithYear, timeInUtc } from '../../utils/dates';
 import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import { SelectBox } from './SelectBox';
 
 const MODES = {
-  date: { icon: 'calendar-blank-outline', toDate: noonOf, fromDate: dayOf, format: dayWithYear },
+  date: {
+    icon: 'calendar-blank-outline',
+    toDate: dayInUtc,
+    fromDate: (date) => date.toISOString().slice(0, 10),
+    format: dayWithYear,
+    usual: () => dayOf(serverNow()),
+    // Given only a maximum, Android's picker takes 1970 for the minimum.
+    earliest: '1900-01-01',
+  },
   time: {
     icon: 'clock-outline',
-    toDate: dateAtTime,
-    fromDate: (date) => date.toTimeString().slice(0, 5),
+    toDate: timeInUtc,
+    fromDate: (date) => date.toISOString().slice(11, 16),
     format: clockTime,
+    usual: () => '09:00',
   },
 };
 
-/** A day ('YYYY-MM-DD') or a time ('HH:mm') from the system's picker, which opens at `startAt`. */
-export function WhenBox({ mode, label, value, onChange, min, max, startAt = min, invalid }) {
-  const { icon, toDate, fromDate, format } = MODES[mode];
+/**
+ * A day ('YYYY-MM-DD') or a time ('HH:mm') from the system's picker, which opens at `startAt`.
+ * An `optional` one can be cleared.
+ */
+export function WhenBox({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  startAt = min,
+  optional,
+  invalid,
+}) {
+  const { icon, toDate, fromDate, format, usual, earliest } = MODES[mode];
   const [draft, setDraft] = useState(null);
-  const picker = { mode, minimumDate: min && toDate(min), maximumDate: max && toDate(max) };
+  const [minimumDate, maximumDate] = [min ?? earliest, max].map((bound) => bound && toDate(bound));
+  const picker = { mode, minimumDate, maximumDate, timeZoneName: 'UTC' };
 
   function handleOpen() {
-    const opening = value || startAt ? toDate(value || startAt) : new Date();
+    const opening = toDate(value || startAt || usual());
     if (Platform.OS !== 'android') return setDraft(opening);
     DateTimePickerAndroid.open({
       ...picker,
@@ -48,6 +72,14 @@ export function WhenBox({ mode, label, value, onChange, min, max, startAt = min,
         invalid={invalid}
         onPress={handleOpen}
       />
+      {optional && value && (
+        <Button
+          compact
+          variant="plain"
+          label={`Clear the ${mode}`}
+          onPress={() => onChange(null)}
+        />
+      )}
       {draft && (
         <Sheet
           open

@@ -2,8 +2,9 @@ import { useController } from 'react-hook-form';
 
 import { ChipGroup } from '../ChipGroup';
 import { ChoiceRows } from '../ChoiceRows';
+import { Column } from '../Column';
 import { SwitchRow } from '../SwitchRow';
-import { Field } from './Field';
+import { Field, Problem } from './Field';
 import { PickerBox } from './PickerBox';
 import { WhenBox } from './WhenBox';
 
@@ -30,6 +31,11 @@ export const DayField = (props) => <BoundField as={WhenBox} mode="date" {...prop
 export const TimeField = (props) => <BoundField as={WhenBox} mode="time" {...props} />;
 
 export function SwitchField({ control, name, ...row }) {
-  const { field } = useController({ control, name });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...row} />;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Column gap="xs">
+      <SwitchRow value={field.value} onChange={field.onChange} {...row} />
+      <Problem message={fieldState.error?.message} />
+    </Column>
+  );
 }

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../context/account';
-import { createStyles, sizes, space } from '../../theme';
+import { createStyles, sizes, space, useGutter } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Tappable } from '../Tappable';
 import { Band } from './Band';
@@ -19,9 +21,16 @@ function SettingsButton() {
   );
 }
 
-/** A tab: the band, with `band` inside it, over a body that ends clear of the tab bar. */
-export function TabScreen({ overline, title, actions, band, overlap, ...body }) {
+/**
+ * A tab: the band, with `band` inside it, over a body that ends clear of the tab bar. `notes` float
+ * above the tab bar, where they are seen at once and move nothing from under a thumb.
+ */
+export function TabScreen({ overline, title, actions, band, overlap, notes, ...body }) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const sides = useGutter();
+  const [notesHeight, setNotesHeight] = useState(0);
+  const aboveTabs = Math.max(bottom, space.md) + sizes.tabBar + space.sm;
   const buttons = (
     <>
       {actions}
@@ -36,13 +45,29 @@ export function TabScreen({ overline, title, actions, band, overlap, ...body }) 
             {band}
           </Band>
         }
-        bottomSpace={bottom + sizes.tabBar + space.xxxl}
+        bottomSpace={bottom + sizes.tabBar + space.xxxl + notesHeight}
         {...body}
       />
+      {notes && (
+        <ScrollView
+          style={[styles.notes, { bottom: aboveTabs, left: sides, right: sides }]}
+          contentContainerStyle={{ gap: space.xs }}
+          onLayout={({ nativeEvent }) => setNotesHeight(nativeEvent.layout.height)}
+        >
+          {notes}
+        </ScrollView>
+      )}
     </ScreenFrame>
   );
 }
 
-const useStyles = createStyles(({ colors, corners }) => ({
+const useStyles = createStyles(({ colors, corners, shadows }) => ({
+  notes: {
+    position: 'absolute',
+    maxHeight: '45%',
+    borderRadius: corners.lg,
+    backgroundColor: colors.panel,
+    ...shadows.floating,
+  },
   ring: { borderRadius: corners.pill, borderWidth: 2, borderColor: colors.bandOutline },
 }));

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { Avatar, CountDot, Icon, Tappable, Words } from '..';
 import { createStyles, sizes } from '../../theme';
 import { roughDistance } from '../../utils/distance';
 import { counted } from '../../utils/words';
-import { Avatar, CountDot, Icon, Tappable, Words } from '..';
-import { layOutPlot, WIDEST } from './plotLayout';
+import { layOutPlot, ridersAt, WIDEST } from './plotLayout';
 
 const RADIUS = 116;
 const SPOT = sizes.target;
@@ -24,26 +24,33 @@ function legendFor(rings, farCount, count) {
   return `Rings at ${ranges}${farCount > 0 ? ' or more' : ''}`;
 }
 
-function Spot({ x, y, pins, onPress }) {
+function Spot({ x, y, markers, onPress }) {
   const styles = useStyles();
-  const shared = pins.length > 1;
+  const riders = ridersAt(markers);
+  const face = markers.find(({ pin }) => pin)?.pin;
+  const opensRider = face && riders === 1;
   return (
     <Tappable
-      aria-label={`Pin of ${shared ? counted(pins.length, 'rider') : pins[0].displayName}`}
-      aria-haspopup={shared ? 'dialog' : undefined}
-      onPress={() => onPress(pins)}
+      aria-label={`Pin of ${opensRider ? face.displayName : counted(riders, 'rider')}`}
+      aria-haspopup={opensRider ? undefined : 'dialog'}
+      onPress={() => onPress(markers)}
       style={[around(x, y, SPOT), styles.spot]}
     >
-      <Avatar photo={pins[0].photos[0]} size={SPOT - 8} style={styles.photo} />
-      {shared && <CountDot count={pins.length} what="riders" style={styles.count} />}
+      <Avatar photo={face?.photos[0]} size={SPOT - 8} style={styles.photo} />
+      {riders > 1 && <CountDot count={riders} what="riders" style={styles.count} />}
     </Tappable>
   );
 }
 
 /** The pins by direction and distance from `origin`, for wherever no map can be drawn. */
-export function PinPlot({ origin, pins, onPick }) {
+export function PinPlot({ origin, markers, onPick }) {
   const styles = useStyles();
-  const { rings, spots, farCount } = layOutPlot({ origin, pins, radius: RADIUS, spotSize: SPOT });
+  const { rings, spots, farCount } = layOutPlot({
+    origin,
+    markers,
+    radius: RADIUS,
+    spotSize: SPOT,
+  });
   return (
     <View style={styles.plot}>
       <View style={styles.field}>
@@ -54,11 +61,11 @@ export function PinPlot({ origin, pins, onPick }) {
         ))}
         <View style={[around(0, 0, 14), styles.origin]} />
         {spots.map((spot) => (
-          <Spot key={spot.pins[0].id} {...spot} onPress={onPick} />
+          <Spot key={spot.markers[0].id} {...spot} onPress={onPick} />
         ))}
       </View>
       <Words variant="caption" color="inkSoft" centred>
-        {legendFor(rings, farCount, pins.length)}
+        {legendFor(rings, farCount, markers.length)}
       </Words>
       <View aria-hidden style={styles.north}>
         <Icon name="navigation" size={16} color="inkSoft" />

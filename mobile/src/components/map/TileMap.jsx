@@ -8,17 +8,22 @@ const OPENING_ZOOM = 11;
 // Any closer, and a blurred pin would seem to point at one house.
 const CLOSEST_ZOOM = 14;
 
-const featureOf = ({ id, lat, lng, displayName }) => ({
+const featureOf = ({ id, lat, lng, riders, pin }) => ({
   type: 'Feature',
   geometry: { type: 'Point', coordinates: [lng, lat] },
-  properties: { id, initial: [...displayName][0] },
+  properties: { id, riders, initial: pin ? [...pin.displayName][0] : '1' },
 });
 
-/** The pins on Mapbox's tiles. Only for builds in which `mapbox` has loaded. */
-export function TileMap({ origin, pins, onPick, onFail }) {
+const RIDERS = ['get', 'riders'];
+const LABEL = ['case', ['>', RIDERS, 1], ['to-string', RIDERS], ['get', 'initial']];
+const SUMMED = { riders: [['+', ['accumulated'], RIDERS], RIDERS] };
+
+/** The markers on Mapbox's tiles. Only for builds in which `mapbox` has loaded. */
+export function TileMap({ origin, markers, onPick, onFail }) {
   const { Camera, CircleLayer, MapView, ShapeSource, StyleURL, SymbolLayer } = mapbox;
   const { colors, dark } = useTheme();
   const source = useRef(null);
+  const hasStyle = useRef(false);
 
   async function handlePress({ features: [pressed] }) {
     const count = pressed.properties.point_count;
@@ -26,7 +31,7 @@ export function TileMap({ origin, pins, onPick, onFail }) {
       ? await source.current.getClusterLeaves(pressed, count, 0)
       : { features: [pressed] };
     const ids = new Set(features.map(({ properties }) => properties.id));
-    onPick(pins.filter((pin) => ids.has(pin.id)));
+    onPick(markers.filter(({ id }) => ids.has(id)));
   }
 
   return (
@@ -37,7 +42,9 @@ export function TileMap({ origin, pins, onPick, onFail }) {
       pitchEnabled={false}
       rotateEnabled={false}
       requestDisallowInterceptTouchEvent
-      onMapLoadingError={onFail}
+      onDidFinishLoadingStyle={() => (hasStyle.current = true)}
+      // A single tile that fails is reported too, and Mapbox tries that one again by itself.
+      onMapLoadingError={() => hasStyle.current || onFail()}
     >
       <Camera
         defaultSettings={{ centerCoordinate: [origin.lng, origin.lat], zoomLevel: OPENING_ZOOM }}
@@ -48,7 +55,8 @@ export function TileMap({ origin, pins, onPick, onFail }) {
       <ShapeSource
         id="riders"
         ref={source}
-        shape={{ type: 'FeatureCollection', features: pins.map(featureOf) }}
+        shape={{ type: 'FeatureCollection', features: markers.map(featureOf) }}
+        clusterProperties={SUMMED}
         cluster
         clusterRadius={sizes.target}
         clusterMaxZoomLevel={CLOSEST_ZOOM}
@@ -66,7 +74,7 @@ export function TileMap({ origin, pins, onPick, onFail }) {
         <SymbolLayer
           id="rider-labels"
           style={{
-            textField: ['to-string', ['coalesce', ['get', 'point_count'], ['get', 'initial']]],
+            textField: LABEL,
             textSize: 14,
             textColor: colors.onAction,
             textAllowOverlap: true,

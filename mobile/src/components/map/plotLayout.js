@@ -24,32 +24,34 @@ function bearing(from, to) {
   );
 }
 
-/** Pins that would touch become one spot, where the first of them is. */
+/** Markers that would touch become one spot, where the first of them is. */
 function gather(points, spotSize) {
   const spots = [];
-  for (const { x, y, pin } of points) {
+  for (const { x, y, marker } of points) {
     const touched = spots.find((spot) => Math.hypot(spot.x - x, spot.y - y) < spotSize);
-    if (touched) touched.pins.push(pin);
-    else spots.push({ x, y, pins: [pin] });
+    if (touched) touched.markers.push(marker);
+    else spots.push({ x, y, markers: [marker] });
   }
   return spots;
 }
 
 /** Range rings and spots around `origin`, in points from the centre, with north up. */
-export function layOutPlot({ origin, pins, radius, spotSize }) {
-  const measured = pins.map((pin) => ({ pin, metres: metresBetween(origin, pin) }));
+export function layOutPlot({ origin, markers, radius, spotSize }) {
+  const measured = markers.map((marker) => ({ marker, metres: metresBetween(origin, marker) }));
   const near = measured.filter(({ metres }) => metres <= WIDEST);
   const ranges = RINGS.find(([, rim]) => near.every(({ metres }) => metres <= rim));
   // The square root gives the crowded middle more room.
   const reach = (metres) => radius * Math.sqrt(Math.min(metres / ranges.at(-1), 1));
 
-  const points = measured.map(({ pin, metres }) => {
-    const angle = bearing(origin, pin);
-    return { pin, x: reach(metres) * Math.sin(angle), y: -reach(metres) * Math.cos(angle) };
+  const points = measured.map(({ marker, metres }) => {
+    const angle = bearing(origin, marker);
+    return { marker, x: reach(metres) * Math.sin(angle), y: -reach(metres) * Math.cos(angle) };
   });
   return {
     rings: ranges.map((metres) => ({ metres, radius: reach(metres) })),
-    farCount: pins.length - near.length,
+    farCount: markers.length - near.length,
     spots: gather(points, spotSize),
   };
 }
+
+export const ridersAt = (markers) => markers.reduce((sum, { riders }) => sum + riders, 0);

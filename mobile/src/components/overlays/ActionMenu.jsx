@@ -5,9 +5,13 @@ import { ListRow } from '../ListRow';
 import { RoundButton } from '../RoundButton';
 import { Sheet } from './Sheet';
 
-/** An action is `{ label, icon, onPress, detail?, danger? }`. Falsy entries are left out. */
+/**
+ * An action is `{ label, icon, onPress, detail?, danger? }`. Falsy entries are left out. iOS closes
+ * a system sheet with the modal under it, so the menu stays open for one that `opensSystemSheet`.
+ */
 export function ActionMenu({ actions, ...sheet }) {
   function handlePress(action) {
+    if (action.opensSystemSheet) return action.onPress().finally(sheet.onClose);
     sheet.onClose();
     action.onPress();
   }

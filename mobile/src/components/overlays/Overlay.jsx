@@ -1,6 +1,7 @@
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { createPile } from './pile';
+import { ToastHost } from './toast';
 
 const useIsCovered = createPile();
 
@@ -18,6 +19,7 @@ export function Overlay({ label, onClose, children }) {
       {/* Focus lands here, since focusing a control that is still sliding in would scroll to it. */}
       <View tabIndex={-1} onAccessibilityEscape={onClose} style={styles.cover}>
         {children}
+        <ToastHost />
       </View>
     </Modal>
   );

@@ -111,13 +111,13 @@ export function SearchSheet({
 }
 
 /** A search sheet over a fixed list of options, such as countries. */
-export function PickerSheet({ options, ...props }) {
+export function PickerSheet({ options, query = { data: options }, ...props }) {
   const [search, setSearch] = useState('');
   return (
     <SearchSheet
       search={search}
       onSearch={setSearch}
-      query={{ data: options }}
+      query={query}
       options={search ? matching(options, search) : options}
       {...props}
     />

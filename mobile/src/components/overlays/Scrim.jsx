@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme';
+import { isEcho } from '../doubleTap';
 
 /** A tap closes the overlay. It is no control: keyboards and screen readers have the buttons. */
 export function Scrim({ onPress }) {
@@ -8,7 +9,7 @@ export function Scrim({ onPress }) {
   return (
     <View
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
+      onResponderRelease={(event) => isEcho(event) || onPress()}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     />
   );

@@ -1,14 +1,13 @@
 import { PLAN_MONTHS } from '@ski-buddy/rules';
-import { getLocales } from 'expo-localization';
+
+import { LOCALE } from '../../utils/locale';
 
 export const PLAN_LABELS = { monthly: 'Monthly', yearly: 'Yearly' };
 
 const PERIODS = { monthly: 'month', yearly: 'year' };
 
 const money = (amount, currency) =>
-  new Intl.NumberFormat(getLocales()[0].languageTag, { style: 'currency', currency }).format(
-    amount,
-  );
+  new Intl.NumberFormat(LOCALE, { style: 'currency', currency }).format(amount);
 
 /** $29.99 a year */
 export const billedPrice = ({ id, price, currency }) =>

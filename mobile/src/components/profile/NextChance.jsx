@@ -18,7 +18,7 @@ function whenIs({ date, slot }, today) {
 /** The first half-day that we share. */
 export function NextChance({ ride, resort, onPress }) {
   const styles = useStyles();
-  const today = useDateIn(resort.timeZone);
+  const today = useDateIn(resort);
   return (
     <Card variant="rows" style={styles.card}>
       <ListRow

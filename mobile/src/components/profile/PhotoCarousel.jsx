@@ -64,13 +64,18 @@ export function PhotoCarousel({ photos, name }) {
       </GestureDetector>
       {count > 1 && (
         <Row spread style={styles.controls}>
-          <RoundButton icon="chevron-left" label="Previous photo" onPress={() => step(-1)} />
+          <RoundButton
+            repeatable
+            icon="chevron-left"
+            label="Previous photo"
+            onPress={() => step(-1)}
+          />
           <View role="status" style={styles.counter}>
             <Words variant="caption" color="onBand">
               {index + 1} of {count}
             </Words>
           </View>
-          <RoundButton icon="chevron-right" label="Next photo" onPress={() => step(1)} />
+          <RoundButton repeatable icon="chevron-right" label="Next photo" onPress={() => step(1)} />
         </Row>
       )}
     </View>

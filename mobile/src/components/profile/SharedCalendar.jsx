@@ -1,9 +1,9 @@
-import { sharedSlot, windowFrom } from '@ski-buddy/rules';
+import { sharedSlot, slotLeftOf, windowFrom } from '@ski-buddy/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, HalfDayTile, Icon, ListRow, Row, Tappable, Words } from '..';
 import { SLOT_LABELS } from '../../config/labels';
-import { useDateIn } from '../../hooks/useToday';
+import { useDateIn, useMinute } from '../../hooks/useToday';
 import { FIRST_WEEKDAY, longDay } from '../../utils/dates';
 import { weeksOf } from '../../utils/fortnight';
 import { DayNumber } from '../calendar/DayNumber';
@@ -50,7 +50,8 @@ function Legend({ name }) {
 /** A rider's 14 days at a resort with mine over them. `onPick` gets a day that they are free. */
 export function SharedCalendar({ rider, resort, onPick }) {
   const fits = useWeekFits();
-  const today = useDateIn(resort.timeZone);
+  const today = useDateIn(resort);
+  const now = useMinute();
   const dates = windowFrom(today);
 
   function dayOn(date) {
@@ -58,8 +59,9 @@ export function SharedCalendar({ rider, resort, onPick }) {
     const { slot: theirs, visiting } = rider.calendar.find(isThis) ?? {};
     const mine = rider.myCalendar.find(isThis)?.slot;
     const shared = sharedSlot(theirs, mine);
-    const ride = { resortId: resort.id, date, slot: shared ?? theirs };
-    const onPress = theirs && onPick ? () => onPick(ride) : undefined;
+    const leftOf = (slot) => slotLeftOf({ date, slot }, resort, now);
+    const ride = { resortId: resort.id, date, slot: leftOf(shared) ?? leftOf(theirs) };
+    const onPress = ride.slot && onPick ? () => onPick(ride) : undefined;
     return { date, theirs, mine, shared, visiting, onPress };
   }
 

@@ -96,7 +96,8 @@ export function MountainFields({ control, sources: { finder, homeResort, passes 
         placeholder="None"
         icon="card-account-details-outline"
         multiple
-        options={passOptions(passes, homeResort)}
+        options={passOptions(passes.data ?? [], homeResort)}
+        query={passes}
       />
     </>
   );

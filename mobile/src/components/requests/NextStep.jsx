@@ -1,7 +1,7 @@
-import { dayOf } from '@ski-buddy/rules';
+import { dayOf, MINUTE } from '@ski-buddy/rules';
 
 import { Button, Column, Words } from '..';
-import { dayAndMonth } from '../../utils/dates';
+import { dayAndMonth, timeOfInstant } from '../../utils/dates';
 
 function stepFor(rider, ride, steps) {
   const { id, displayName: name, standing, askAgainAt } = rider;
@@ -31,8 +31,10 @@ function stepFor(rider, ride, steps) {
     return { ...withdrawing, icon: 'clock-outline', status, onPress: () => steps.unqueue(id) };
   }
   const asking = { label: 'Request', whom: `to ride with ${name}`, icon: 'account-plus-outline' };
-  if (askAgainAt) {
-    const status = `You can ask ${name} again from ${dayAndMonth(dayOf(new Date(askAgainAt)))}.`;
+  if (steps.mustWait(rider)) {
+    // The wait is seen to be over as the next minute turns.
+    const from = Math.ceil(Date.parse(askAgainAt) / MINUTE) * MINUTE;
+    const status = `You can ask ${name} again from ${dayAndMonth(dayOf(from))} at ${timeOfInstant(from)}.`;
     return { ...asking, status, disabled: true };
   }
   return { ...asking, onPress: () => steps.ask(rider, ride) };

@@ -1,7 +1,9 @@
+import { slotLeftOf } from '@ski-buddy/rules';
 import { View } from 'react-native';
 
 import { Badge, Button, Card, Column, HalfDayTile, RiderIdentity, Row, Words } from '..';
 import { INTEREST_LABELS } from '../../config/labels';
+import { useDateIn, useMinute } from '../../hooks/useToday';
 import { createStyles } from '../../theme';
 import { counted, dotted } from '../../utils/words';
 import { whenIs } from './rideWords';
@@ -15,7 +17,10 @@ function commonWords({ resortIds, passIds, dates, interests }, passes) {
   );
 }
 
-function ProposedRide({ ride, resort, today }) {
+function ProposedRide({ ride, resort }) {
+  const now = useMinute();
+  const today = useDateIn(resort);
+  const isOver = resort && !slotLeftOf(ride, resort, now);
   const styles = useStyles();
   return (
     <Row gap="md" style={styles.ride}>
@@ -23,7 +28,7 @@ function ProposedRide({ ride, resort, today }) {
       <Column grow>
         <Words variant="label">{whenIs(ride, today)}</Words>
         <Words variant="small" color="inkSoft">
-          {dotted(resort?.name, ride.date < today && 'This day has passed')}
+          {dotted(resort?.name, isOver && 'This half-day is over')}
         </Words>
       </Column>
     </Row>
@@ -31,16 +36,7 @@ function ProposedRide({ ride, resort, today }) {
 }
 
 /** A request in either direction. `status` is a badge's props, and `onUnfold` folds the note. */
-export function RequestCard({
-  request,
-  status,
-  today,
-  passes,
-  end,
-  onOpenRider,
-  onUnfold,
-  children,
-}) {
+export function RequestCard({ request, status, passes, end, onOpenRider, onUnfold, children }) {
   const styles = useStyles();
   const { rider, ride, resort, note, commonGround } = request;
   const common = commonGround && commonWords(commonGround, passes);
@@ -51,7 +47,7 @@ export function RequestCard({
           <Badge {...status} />
         </Row>
       </RiderIdentity>
-      {ride && <ProposedRide ride={ride} resort={resort} today={today} />}
+      {ride && <ProposedRide ride={ride} resort={resort} />}
       {common ? (
         <Words variant="small" color="inkSoft">
           In common: {common}
@@ -68,7 +64,7 @@ export function RequestCard({
       )}
       {note && !onUnfold && (
         <View style={styles.note}>
-          <Words selectable>{note}</Words>
+          <Words authored>{note}</Words>
         </View>
       )}
       {children}

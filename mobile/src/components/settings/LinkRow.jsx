@@ -1,18 +1,12 @@
-import { Linking } from 'react-native';
-
-import { Icon, ListRow, showToast } from '..';
+import { Icon, ListRow } from '..';
+import { openOutside } from '../../services/openOutside';
 
 /** A row that opens an address outside the app. */
 export function LinkRow({ url, ...row }) {
-  const handlePress = () =>
-    Linking.openURL(url).catch(() =>
-      showToast({ message: 'No app on this phone can open that.', tone: 'alarm' }),
-    );
-
   return (
     <ListRow
       role="link"
-      onPress={handlePress}
+      onPress={() => openOutside(url)}
       end={<Icon name="open-in-new" color="inkSoft" />}
       {...row}
     />

@@ -5,8 +5,6 @@ import { Card, ListRow } from '../../components';
 import { slotWords } from '../../components/calendar/dayWords';
 import { MarkEditor } from '../../components/calendar/MarkEditor';
 import { UsualWeekSheet } from '../../components/calendar/UsualWeekSheet';
-import { useMarkEditor } from '../../hooks/useMarkEditor';
-import { useUsualWeek } from '../../hooks/useUsualWeek';
 import { FIRST_WEEKDAY, shortWeekday } from '../../utils/dates';
 import { usualDaysIn, WEEK, weeksOf } from '../../utils/fortnight';
 
@@ -16,10 +14,8 @@ const summaryOf = (week, slots) =>
     .join(', ');
 
 /** The editor for one resort's days, with the usual week that fills them. */
-export function MyDays({ resortId, days }) {
+export function MyDays({ editor, days, usualWeek }) {
   const dates = days.map(({ date }) => date);
-  const editor = useMarkEditor(resortId);
-  const usualWeek = useUsualWeek(resortId, dates);
   const [draft, setDraft] = useState(null);
   const [, week] = weeksOf(dates, FIRST_WEEKDAY);
 

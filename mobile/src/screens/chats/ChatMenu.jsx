@@ -51,6 +51,7 @@ export function ChatMenu({ chat }) {
         open && {
           label: 'Tell a friend',
           icon: 'share-variant-outline',
+          opensSystemSheet: true,
           onPress: () => tellFriend(chat),
         },
         open && {

@@ -20,9 +20,9 @@ import { stillAhead } from '../../components/requests/ridesOnOffer';
 import { useMe } from '../../hooks/useMe';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
-import { useRiderOrCard } from '../../hooks/useRider';
 import { useProposePlan } from '../../hooks/useRidePlan';
-import { useDateIn } from '../../hooks/useToday';
+import { useRiderOrCard } from '../../hooks/useRider';
+import { useDateIn, useMinute } from '../../hooks/useToday';
 
 /** A new plan starts on the next shared half-day, and at the old spot if that is the same resort. */
 function newPlan(previous, shared, homeResortId) {
@@ -37,7 +37,7 @@ export function PlanEditor({ chat: { id, title, rider, plan }, start }) {
   const me = useMe();
   const finder = useResortFinder();
   const { sharedHalfDays, resorts = [] } = useRiderOrCard(rider.id).data ?? {};
-  const shared = stillAhead(sharedHalfDays, resorts);
+  const shared = stillAhead(sharedHalfDays, resorts, useMinute());
 
   // The shared half-days may come after the form. They then fill in only what is untouched.
   const form = useSchemaForm(ridePlanSchema, undefined, {
@@ -48,7 +48,7 @@ export function PlanEditor({ chat: { id, title, rider, plan }, start }) {
   const [resortId, date] = useWatch({ control, name: ['resortId', 'date'] });
   const resort =
     useResort(resortId) ?? [plan?.resort, ...resorts].find((known) => known?.id === resortId);
-  const today = useDateIn(resort?.timeZone);
+  const today = useDateIn(resort);
   const { dirtyFields } = useFormState({ control });
   const allowLeaving = useLeaveGuard(Object.keys(dirtyFields).length > 0);
 
@@ -102,7 +102,7 @@ export function PlanEditor({ chat: { id, title, rider, plan }, start }) {
           startAt={today}
         />
         <BoundField as={SlotChoices} control={control} name="slot" label="Half-day" />
-        <TimeField control={control} name="time" label="Time (optional)" />
+        <TimeField control={control} name="time" label="Time (optional)" optional />
       </Card>
       <Card>
         <ResortField

@@ -1,13 +1,12 @@
 import { profileSchema } from '@ski-buddy/rules';
 import { useFormState } from 'react-hook-form';
 
+import { moveMarks } from '../../api/marks';
 import {
   Button,
   Card,
-  confirm,
   goBack,
   PushedScreen,
-  showToast,
   TextField,
   useLeaveGuard,
   useSchemaForm,
@@ -20,10 +19,16 @@ import {
   RidingFields,
   TasteFields,
 } from '../../components/profileForm/ProfileFields';
-import { useChangeMe, useMe } from '../../hooks/useMe';
-import { useMarksMove } from '../../hooks/useMarksMove';
+import { useOwnCalendar } from '../../hooks/useCalendar';
+import { useChanges } from '../../hooks/useChanges';
+import { useSuggestedRooms } from '../../hooks/useChats';
+import { useChangeMe, useMe, usePerks } from '../../hooks/useMe';
 import { useProfileSources } from '../../hooks/useProfileSources';
+import { useWrite } from '../../hooks/useWrite';
+import { showToast } from '../../services/toasts';
 import { dayWithYear } from '../../utils/dates';
+import { askAboutConsequences, askToMoveMarks } from './questions';
+import { useSavedPhotos } from './useSavedPhotos';
 
 const SCHEMA = profileSchema.omit({ timeZone: true });
 
@@ -33,14 +38,10 @@ const formValuesOf = (me) => ({
   photoIds: me.photos.map(({ id }) => id),
 });
 
-const askToMove = (from, to) =>
-  confirm({
-    icon: 'calendar-arrow-right',
-    title: `Move your free days to ${to.name}?`,
-    message: `You have days marked at ${from.name}. Without Pro, riders see only those at your home resort.`,
-    confirmLabel: 'Move my days',
-    cancelLabel: 'Leave them',
-  });
+const SAVED = {
+  sent: 'Profile saved',
+  queued: 'Profile saved. Your days move as soon as you have signal.',
+};
 
 export default function EditProfileScreen() {
   const me = useMe();
@@ -50,22 +51,35 @@ export default function EditProfileScreen() {
   const sources = useProfileSources(form);
   const uploading = sources.album.uploading > 0;
   const allowLeaving = useLeaveGuard(isDirty || uploading);
-  const marks = useMarksMove(me.homeResortId);
+  const perks = usePerks();
+  const calendar = useOwnCalendar().data?.calendar;
+  const unjoinedRooms = useSuggestedRooms();
+  const changesIn = useChanges(form);
   const save = useChangeMe({ form });
+  const move = useWrite(moveMarks, { onSuccess: finish });
+  useSavedPhotos(me.photos, form, sources.album);
 
-  function handleValid(values) {
+  function finish(outcome) {
+    showToast({ message: SAVED[outcome], tone: 'good' });
+    allowLeaving();
+    goBack('/settings');
+  }
+
+  async function handleValid(values) {
     const oldHome = me.homeResort;
-    const hadMarks = marks.exist;
+    const hadMarks = calendar?.some((day) => day.resortId === oldHome.id && !day.visiting) ?? true;
 
     async function handleSaved({ homeResort }) {
-      const moved = homeResort.id !== oldHome.id;
-      if (moved && hadMarks && (await askToMove(oldHome, homeResort))) marks.moveFrom(oldHome.id);
-      showToast({ message: 'Profile saved', tone: 'good' });
-      allowLeaving();
-      goBack('/settings');
+      const leavesMarks = homeResort.id !== oldHome.id && hadMarks;
+      if (leavesMarks && (await askToMoveMarks(oldHome, homeResort, perks)))
+        move.mutate(oldHome.id);
+      else finish('sent');
     }
 
-    save.mutate(values, { onSuccess: handleSaved });
+    const change = changesIn(values);
+    if (await askAboutConsequences(me, change, { passes: sources.passes.data, unjoinedRooms })) {
+      save.mutate(change, { onSuccess: handleSaved, onError: sources.album.dropMissing });
+    }
   }
 
   // The field at fault may be scrolled out of sight.
@@ -80,7 +94,7 @@ export default function EditProfileScreen() {
       footer={
         <Button
           label="Save"
-          busy={save.isPending || uploading}
+          busy={save.isPending || move.isPending || uploading}
           onPress={form.handleSubmit(handleValid, handleInvalid)}
         />
       }

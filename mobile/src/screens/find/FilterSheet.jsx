@@ -19,7 +19,7 @@ export function FilterSheet({ filters, choices, date, onPickResort, onClose }) {
   const draft = filterFormSchema.safeParse(useWatch({ control: form.control })).data;
   const company = useCompany(resort.id, filters.allowedOf(draft ?? {}));
   const riders = draft && countsOn(company.data, date)?.riders;
-  const passes = usePasses().data ?? [];
+  const passes = usePasses();
 
   const handleShow = form.handleSubmit((chosen) => {
     filters.save(chosen);

@@ -1,4 +1,4 @@
-import { filtersInUse, fortnightOf, windowFrom } from '@ski-buddy/rules';
+import { filtersInUse, fortnightOf, nextRidingDay, windowFrom } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -9,12 +9,12 @@ import { DateStrip } from '../../components/find/DateStrip';
 import { RestingFiltersNote, UnseenNote } from '../../components/find/FindNotes';
 import { RiderCard } from '../../components/find/RiderCard';
 import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
-import { useFilters, useRidersFree } from '../../hooks/useFind';
+import { useCountsBeside, useFilters, useRidersFree } from '../../hooks/useFind';
 import { useMe } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useSafety } from '../../hooks/useSafety';
-import { useToday } from '../../hooks/useToday';
+import { useMinute, useToday } from '../../hooks/useToday';
 import { longDay } from '../../utils/dates';
 import { FilterSheet } from './FilterSheet';
 import { NobodyFree } from './NobodyFree';
@@ -33,9 +33,11 @@ export default function FindScreen() {
   const company = useCompany(resort.id, filters.active);
   const today = useToday(resort, company.data?.today);
   const dates = windowFrom(today);
-  const ride = { resortId: resort.id, date: dates.includes(params.date) ? params.date : today };
+  const opensOn = nextRidingDay(resort, useMinute());
+  const ride = { resortId: resort.id, date: dates.includes(params.date) ? params.date : opensOn };
   const search = { ...ride, ...filters.active };
   const riders = useRidersFree(search);
+  const counts = useCountsBeside(riders, search, company);
 
   const myDays = useOwnCalendar().data?.calendar.filter((day) => day.resortId === resort.id);
   const myFortnight = fortnightOf(myDays ?? [], riders.firstPage?.today ?? today);
@@ -58,7 +60,7 @@ export default function FindScreen() {
           onPress={() => setFiltering(true)}
         />
       </Row>
-      <DateStrip dates={dates} value={ride.date} company={company.data} onChange={showDate} />
+      <DateStrip dates={dates} value={ride.date} company={counts} onChange={showDate} />
       <ResortDayNote resort={resort} />
     </>
   );
@@ -85,10 +87,9 @@ export default function FindScreen() {
     empty: (
       <NobodyFree
         search={search}
-        company={company.data}
+        company={counts}
         today={today}
         onAddDays={openCalendar}
-        onPlanTrip={atHome ? undefined : () => router.push(`/trips/new?resortId=${resort.id}`)}
         onClearFilters={() => filters.save({})}
         onPickDate={showDate}
         onPickResort={(picked) => {

@@ -1,13 +1,38 @@
 import { filtersInUse } from '@ski-buddy/rules';
+import { router } from 'expo-router';
 
 import { Button, Card, Column, EmptyState, ListRow, Section } from '../../components';
 import { ridersFree } from '../../components/calendar/dayWords';
+import { useOwnCalendar } from '../../hooks/useCalendar';
 import { useNearbyResorts } from '../../hooks/useFind';
+import { useMe, usePerks } from '../../hooks/useMe';
+import { usePlanTrip } from '../../hooks/useTrips';
 import { longDay, relativeDay } from '../../utils/dates';
 import { roughDistance } from '../../utils/distance';
 import { dotted } from '../../utils/words';
 
 const MOST_DAYS = 3;
+
+/** How I can be found at this resort: by marks where my tier allows them, and else by a trip. */
+function useWaysToBeFound(resortId, onAddDays) {
+  const { homeResortId } = useMe();
+  const { anyResort } = usePerks();
+  const planTrip = usePlanTrip();
+  const hasTrip = useOwnCalendar().data?.trips.some((trip) => trip.resortId === resortId);
+
+  const byMarks = { label: 'Add your availability', onPress: onAddDays };
+  const byTrip = hasTrip
+    ? { label: 'See my trips', onPress: () => router.push('/trips') }
+    : { label: 'Plan a trip here', onPress: () => planTrip({ resortId }) };
+  const atHome = resortId === homeResortId;
+  return atHome || anyResort
+    ? {
+        hint: 'Mark your days, and others will find you.',
+        first: byMarks,
+        second: !atHome && byTrip,
+      }
+    : { hint: 'Away from home, riders find you on the days of your trip.', first: byTrip };
+}
 
 /** An empty day, and the ways out of it: other days, other resorts, or fewer filters. */
 export function NobodyFree({
@@ -15,11 +40,11 @@ export function NobodyFree({
   company,
   today,
   onAddDays,
-  onPlanTrip,
   onClearFilters,
   onPickDate,
   onPickResort,
 }) {
+  const ways = useWaysToBeFound(search.resortId, onAddDays);
   const nearby = useNearbyResorts(search);
   const busy = (company?.days ?? []).filter(({ date, riders }) => riders > 0 && date >= today);
   const otherDays = [
@@ -33,15 +58,11 @@ export function NobodyFree({
       <EmptyState
         icon="weather-snowy"
         title="No riders free here that day"
-        message={
-          filtered
-            ? 'At least, none who fit your filters.'
-            : 'Mark your days, and others will find you.'
-        }
-        action={{ label: 'Add your availability', onPress: onAddDays }}
+        message={filtered ? 'At least, none who fit your filters.' : ways.hint}
+        action={ways.first}
       >
         {filtered && <Button variant="outline" label="Clear filters" onPress={onClearFilters} />}
-        {onPlanTrip && <Button variant="soft" label="Plan a trip here" onPress={onPlanTrip} />}
+        {ways.second && <Button variant="soft" {...ways.second} />}
       </EmptyState>
       {otherDays.length > 0 && (
         <Section title="Days with riders">

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { Card, PagedList, Section, Sheet } from '../../components';
 import { PinRow } from '../../components/map/PinRow';
+import { ridersAt } from '../../components/map/plotLayout';
 import { RiderMap } from '../../components/map/RiderMap';
+import { useRidersAt } from '../../hooks/useMap';
 import { space, useGutter } from '../../theme';
 import { counted } from '../../utils/words';
 import { VisibilityControl } from './VisibilityControl';
@@ -13,18 +15,20 @@ import { VisibilityControl } from './VisibilityControl';
 export function MapPanel({ map, safety }) {
   const gutter = useGutter();
   const [pickedIds, setPickedIds] = useState(new Set());
-  const { items: pins, origin } = map;
-  const picked = pins.filter(({ id }) => pickedIds.has(id));
+  const { markers, origin } = map;
+  const picked = markers.filter(({ id }) => pickedIds.has(id));
+  const pickedRiders = useRidersAt(picked, origin);
 
   function handlePick(atSpot) {
-    if (atSpot.length === 1) router.push(`/riders/${atSpot[0].id}`);
+    const [{ pin }] = atSpot;
+    if (pin && ridersAt(atSpot) === 1) router.push(`/riders/${pin.id}`);
     else setPickedIds(new Set(atSpot.map(({ id }) => id)));
   }
 
   return (
     <>
       <Card variant="bare">
-        <RiderMap origin={origin} pins={pins} onPick={handlePick} />
+        <RiderMap origin={origin} markers={markers} onPick={handlePick} />
         <View style={{ padding: space.lg }}>
           <VisibilityControl />
         </View>
@@ -33,11 +37,11 @@ export function MapPanel({ map, safety }) {
       <Sheet
         fill
         open={picked.length > 0}
-        title={`${counted(picked.length, 'rider')} at this pin`}
+        title={`${counted(ridersAt(picked), 'rider')} at this pin`}
         onClose={() => setPickedIds(new Set())}
       >
         <PagedList
-          query={{ data: picked }}
+          query={pickedRiders}
           renderItem={(pin) => <PinRow pin={pin} origin={origin} safety={safety} />}
           gutter={gutter}
         />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button, Callout, EmptyState, Segments, TabScreen } from '../../components';
 import { EventCard } from '../../components/events/EventCard';
 import { PinRow } from '../../components/map/PinRow';
-import { useEvents } from '../../hooks/useEvents';
+import { useEvents, useHostEvent } from '../../hooks/useEvents';
 import { useMap } from '../../hooks/useMap';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useSafety } from '../../hooks/useSafety';
@@ -57,6 +57,7 @@ export default function NearbyScreen() {
   const me = useMe();
   const perks = usePerks();
   const safety = useSafety();
+  const hostEvent = useHostEvent();
   const onMap = useLocalSearchParams().view !== 'events';
   const [chosen, setChosen] = useState({ date: null, mine: false });
   const filters = { resort: me.homeResort, ...chosen };
@@ -92,7 +93,7 @@ export default function NearbyScreen() {
           label="Host an event"
           icon="plus"
           variant="outline"
-          onPress={() => router.push({ pathname: '/events/new', params: where })}
+          onPress={() => hostEvent(where)}
         />
       )}
     </TabScreen>

@@ -2,20 +2,13 @@ import { CELL_METRES } from '@ski-buddy/rules';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import {
-  Button,
-  ChipGroup,
-  Column,
-  SearchSheet,
-  showToast,
-  whereIs,
-  Words,
-} from '../../components';
+import { chooseVisibility, useSharing } from '../../api/map';
+import { Button, ChipGroup, Column, SearchSheet, whereIs, Words } from '../../components';
 import { optionsOf, VISIBILITY_LABELS } from '../../config/labels';
 import { useOnline } from '../../context/online';
 import { allowLocation, useLocationPermission, useVisibility } from '../../hooks/useLocation';
 import { usePlaceFinder } from '../../hooks/useMap';
-import { useMe } from '../../hooks/useMe';
+import { showToast } from '../../services/toasts';
 
 const LOCATION_OFF =
   'Location is off for Ski Buddy. To go live, allow it in your phone’s settings.';
@@ -25,23 +18,30 @@ const placeOption = (place) => ({
   label: place.name,
   detail: whereIs(place),
   icon: 'map-marker-outline',
+  place,
 });
 
-function whatOthersSee({ visibility, hiding, saving, fixedPlace, online, permission }) {
-  if (hiding && !online) return 'Sharing has stopped. Your pin goes as soon as you have signal.';
-  if (hiding || saving) return 'Saving…';
+function whatOthersSee({ visibility, unsent, fixedPlace, online, permission, hadPosition }) {
+  if (unsent && online) return 'Saving…';
+  if (unsent && visibility === 'hidden')
+    return 'Sharing has stopped. Your pin goes as soon as you have signal.';
+  if (unsent) return 'Your pin changes as soon as you have signal.';
   if (visibility === 'hidden')
     return 'You are not on the map. This changes nothing else: riders still see your free days in Find.';
   if (visibility === 'fixed') return `Your pin is at ${fixedPlace.name}, wherever you are.`;
   if (!online) return 'Sharing is paused while you are offline.';
   if (permission === 'undetermined') return 'Sharing is paused. Tap Live to allow location.';
+  if (permission === 'denied') return 'Only your other devices can share your position.';
+  if (hadPosition === null) return 'Finding your position…';
+  if (!hadPosition)
+    return 'This device gives no position, so it cannot put you on the map. It keeps trying.';
   return `Your pin is blurred by about ${CELL_METRES} m, and moves only while the app is open.`;
 }
 
 /** Live, fixed spot or hidden. */
 export function VisibilityControl() {
-  const { fixedPlace } = useMe();
-  const { hide, show, ...state } = useVisibility();
+  const state = useVisibility();
+  const hadPosition = useSharing((sharing) => sharing.hadPosition);
   const online = useOnline();
   const permission = useLocationPermission();
   const [choosing, setChoosing] = useState(false);
@@ -54,8 +54,7 @@ export function VisibilityControl() {
 
   async function handleChange(visibility) {
     if (visibility === 'fixed') setChoosing(true);
-    else if (visibility === 'hidden') hide();
-    else if (await allowLocation()) show({ visibility });
+    else if (visibility === 'hidden' || (await allowLocation())) chooseVisibility({ visibility });
     else showToast({ message: LOCATION_OFF, tone: 'caution' });
   }
 
@@ -69,7 +68,7 @@ export function VisibilityControl() {
         onChange={handleChange}
       />
       <Words role="status" variant="small" color="inkSoft">
-        {whatOthersSee({ ...state, fixedPlace, online, permission })}
+        {whatOthersSee({ ...state, online, permission, hadPosition })}
         {denied && ` ${LOCATION_OFF}`}
       </Words>
       {denied && Platform.OS !== 'web' && (
@@ -86,8 +85,8 @@ export function VisibilityControl() {
         searchLabel="Search towns and resorts"
         {...finder}
         options={finder.query.data?.items.map(placeOption) ?? []}
-        value={fixedPlace?.id}
-        onChange={(fixedPlaceId) => show({ visibility: 'fixed', fixedPlaceId })}
+        value={state.fixedPlace?.id}
+        onChange={(_id, { place }) => chooseVisibility({ visibility: 'fixed', fixedPlace: place })}
         onClose={() => setChoosing(false)}
       />
     </Column>

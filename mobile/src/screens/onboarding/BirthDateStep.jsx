@@ -2,35 +2,36 @@ import { ageOn, dayOf, ERRORS, LIMITS, newProfileSchema, shiftDay } from '@ski-b
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, DayField, useSchemaForm } from '../../components';
+import { serverNow } from '../../api/clock';
+import { Button, DayField } from '../../components';
 import { StepPage } from '../../components/onboarding/StepPage';
 import { useAccount } from '../../context/account';
-import { useKeptInDraft } from '../../hooks/useProfileDraft';
 
 const [, UNDER_AGE] = ERRORS.under_age;
 const PICKER_OPENS_DAYS_AGO = 25 * 365;
 
-const today = () => dayOf(new Date());
+const today = () => dayOf(serverNow());
 const ageOf = (birthDate) => ageOn(birthDate, today());
 const isPossible = (birthDate) => ageOf(birthDate) >= 0 && ageOf(birthDate) <= LIMITS.maxAge;
 
-const SCHEMA = newProfileSchema
+export const birthDateSchema = newProfileSchema
   .pick({ birthDate: true })
   .refine(({ birthDate }) => isPossible(birthDate), {
     path: ['birthDate'],
     error: 'Check the year of your birth date.',
   });
 
-export function BirthDateStep({ values, onNext, ...page }) {
+export function BirthDateStep({ control, sources, onNext, ...page }) {
   const { signOut } = useAccount();
   const [refused, setRefused] = useState(false);
-  const form = useSchemaForm(SCHEMA, values);
-  const birthDate = useWatch({ control: form.control, name: 'birthDate' });
-  useKeptInDraft(form);
+  const birthDate = useWatch({ control, name: 'birthDate' });
+  const age = birthDate && isPossible(birthDate) ? ageOf(birthDate) : undefined;
 
-  const handleContinue = form.handleSubmit(() =>
-    ageOf(birthDate) < LIMITS.minAge ? setRefused(true) : onNext(),
-  );
+  function handleContinue() {
+    if (!(age < LIMITS.minAge)) return onNext();
+    sources.album.discardUploads();
+    setRefused(true);
+  }
 
   if (refused) {
     return (
@@ -47,7 +48,7 @@ export function BirthDateStep({ values, onNext, ...page }) {
     );
   }
 
-  const yourAge = birthDate && isPossible(birthDate) ? `That makes you ${ageOf(birthDate)}. ` : '';
+  const yourAge = age === undefined ? '' : `That makes you ${age}. `;
   return (
     <StepPage
       {...page}
@@ -62,7 +63,7 @@ export function BirthDateStep({ values, onNext, ...page }) {
       }
     >
       <DayField
-        control={form.control}
+        control={control}
         name="birthDate"
         label="Birth date"
         hint={`${yourAge}It cannot be changed later.`}

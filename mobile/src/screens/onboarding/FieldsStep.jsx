@@ -1,28 +1,11 @@
-import { profileSchema } from '@ski-buddy/rules';
-
-import { Button, useSchemaForm } from '../../components';
+import { Button } from '../../components';
 import { StepPage } from '../../components/onboarding/StepPage';
-import { useKeptInDraft } from '../../hooks/useProfileDraft';
-import { useProfileSources } from '../../hooks/useProfileSources';
 
-/** A step that asks for the profile's `fields`, and checks only those. */
-export function FieldsStep({ Fields, fields, values, onNext, ...page }) {
-  const mask = Object.fromEntries(fields.map((name) => [name, true]));
-  const form = useSchemaForm(profileSchema.pick(mask), values);
-  const sources = useProfileSources(form);
-  useKeptInDraft(form);
+/** A step that asks for some of the profile's fields. */
+export function FieldsStep({ Fields, control, sources, busy, onNext, ...page }) {
   return (
-    <StepPage
-      {...page}
-      buttons={
-        <Button
-          label="Continue"
-          busy={sources.album.uploading > 0}
-          onPress={form.handleSubmit(onNext)}
-        />
-      }
-    >
-      <Fields control={form.control} sources={sources} />
+    <StepPage {...page} buttons={<Button label="Continue" busy={busy} onPress={onNext} />}>
+      <Fields control={control} sources={sources} />
     </StepPage>
   );
 }

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { showToast } from '../../components';
+import { discardDraft, goToStep, useProfileDraft } from '../../api/profileDraft';
+import { useSchemaForm } from '../../components';
 import { useAccount } from '../../context/account';
 import { useCreateMe } from '../../hooks/useMe';
-import { discardDraft, goToStep, useProfileDraft } from '../../hooks/useProfileDraft';
-import { STEPS } from './steps';
+import { useProfileSources } from '../../hooks/useProfileSources';
+import { showToast } from '../../services/toasts';
+import { schemaOf, STEPS } from './steps';
 
 function useAndroidBack(step) {
   useEffect(() => {
@@ -18,15 +20,35 @@ function useAndroidBack(step) {
   }, [step]);
 }
 
+function useKeptInDraft({ subscribe }) {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useProfileDraft.setState({ values: { ...values } }),
+      }),
+    [subscribe],
+  );
+}
+
 export default function OnboardingScreen() {
   const { retry } = useAccount();
   const { step, values } = useProfileDraft();
   const { Step, ...content } = STEPS[step];
+  // One form for all the steps, so that an upload still has somewhere to go after Back.
+  const form = useSchemaForm(schemaOf(content), values);
+  const sources = useProfileSources(form);
+  useKeptInDraft(form);
   useAndroidBack(step);
+
+  // Each step is checked only once its own Continue has been pressed.
+  useEffect(() => form.reset(form.getValues(), { keepValues: true }), [form, step]);
 
   const create = useCreateMe({
     onSuccess: discardDraft,
-    onError({ code, message, fields: refused = {} }) {
+    onError(failure) {
+      const { code, message, fields: refused = {} } = failure;
+      sources.album.dropMissing(failure);
       // An earlier try went through, and only its answer was lost.
       if (code === 'already_onboarded') return retry();
       const stepAtFault = STEPS.findIndex(({ fields }) => fields.some((name) => name in refused));
@@ -47,9 +69,10 @@ export default function OnboardingScreen() {
       {...content}
       step={step}
       count={STEPS.length}
-      values={values}
-      busy={create.isPending}
-      onNext={handleNext}
+      control={form.control}
+      sources={sources}
+      busy={create.isPending || sources.album.uploading > 0}
+      onNext={() => form.handleSubmit(handleNext)()}
       onBack={step > 0 ? () => goToStep(step - 1) : undefined}
     />
   );

@@ -1,3 +1,5 @@
+import { profileSchema } from '@ski-buddy/rules';
+
 import {
   BackgroundFields,
   IdentityFields,
@@ -5,12 +7,16 @@ import {
   RidingFields,
   TasteFields,
 } from '../../components/profileForm/ProfileFields';
-import { BirthDateStep } from './BirthDateStep';
+import { birthDateSchema, BirthDateStep } from './BirthDateStep';
 import { FieldsStep } from './FieldsStep';
 import { LocationStep } from './LocationStep';
 
+/** What a step checks: its own `schema`, or else the profile's rules for its fields. */
+export const schemaOf = ({ schema, fields }) =>
+  schema ?? profileSchema.pick(Object.fromEntries(fields.map((name) => [name, true])));
+
 export const STEPS = [
-  { Step: BirthDateStep, fields: ['birthDate'] },
+  { Step: BirthDateStep, fields: ['birthDate'], schema: birthDateSchema },
   {
     Step: FieldsStep,
     Fields: IdentityFields,

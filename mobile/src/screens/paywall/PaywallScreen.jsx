@@ -2,15 +2,7 @@ import { RATES, TRIAL_DAYS } from '@ski-buddy/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import {
-  Button,
-  Callout,
-  goBack,
-  PushedScreen,
-  QueryState,
-  showToast,
-  Words,
-} from '../../components';
+import { Button, Callout, goBack, PushedScreen, QueryState, Words } from '../../components';
 import { FeatureList } from '../../components/paywall/FeatureList';
 import { featureFor, featuresBesides } from '../../components/paywall/features';
 import { NoMoneyNote } from '../../components/paywall/NoMoneyNote';
@@ -19,16 +11,23 @@ import { PlanChoice } from '../../components/paywall/PlanChoice';
 import { billedPrice } from '../../components/paywall/prices';
 import { LegalLinks } from '../../components/settings/LegalLinks';
 import { TAKES_MONEY, usePlans, usePurchase } from '../../hooks/useBilling';
-import { useMe } from '../../hooks/useMe';
+import { useChangeMe, useMe } from '../../hooks/useMe';
 import { useAbout } from '../../hooks/useSignIn';
+import { showToast } from '../../services/toasts';
 import { useRestoreAction } from './useRestoreAction';
 
-function Checkout({ plan }) {
+function termsOf(plan, trialUsed) {
+  if (trialUsed) return `${billedPrice(plan)}. You have had your free trial.`;
+  return TAKES_MONEY ? `Then ${billedPrice(plan)}.` : 'It ends by itself, and nothing is charged.';
+}
+
+function Checkout({ plan, reason }) {
   const { trialUsed } = useMe();
   const purchase = usePurchase();
-  const price = billedPrice(plan);
+  const change = useChangeMe();
 
   function handleBought({ trial }) {
+    if (reason === 'limit_alerts') change.mutate({ alertsOn: true });
     showToast({ message: trial ? 'Your free trial has started' : 'You have Pro', tone: 'good' });
     goBack();
   }
@@ -41,7 +40,7 @@ function Checkout({ plan }) {
         onPress={() => purchase.mutate(plan.id, { onSuccess: handleBought })}
       />
       <Words variant="small" color="inkSoft" centred>
-        {trialUsed ? `${price}. You have had your free trial.` : `Then ${price}.`}
+        {termsOf(plan, trialUsed)}
       </Words>
     </>
   );
@@ -60,7 +59,10 @@ export default function PaywallScreen() {
   const restore = useRestoreAction(goBack);
 
   return (
-    <PushedScreen title="Ski Buddy Pro" footer={offering && plan && <Checkout plan={plan} />}>
+    <PushedScreen
+      title="Ski Buddy Pro"
+      footer={offering && plan && <Checkout plan={plan} reason={reason} />}
+    >
       <Pitch reason={reason} />
       {offering ? (
         <QueryState query={plans}>

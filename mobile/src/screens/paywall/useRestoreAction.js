@@ -1,5 +1,5 @@
-import { showToast } from '../../components';
 import { useRestore } from '../../hooks/useBilling';
+import { showToast } from '../../services/toasts';
 
 /** The props of a Restore button that says how it went. */
 export function useRestoreAction(onRestored) {

@@ -42,7 +42,7 @@ function Profile({ rider, resortId, passes, onPick }) {
   const [next] = stillAhead(rider.sharedHalfDays, rider.resorts, now);
   // A cached profile can hold days that have passed.
   const shared = rider.sharedHalfDays
-    .filter((ride) => ride.resortId === resort.id && ride.date >= todayIn(resort.timeZone, now))
+    .filter((ride) => ride.resortId === resort.id && ride.date >= todayIn(resort, now))
     .reduce((halves, { slot }) => halves + (slot === 'all' ? 2 : 1), 0);
 
   return (

@@ -1,4 +1,4 @@
-import { LIMITS, requestSchema } from '@ski-buddy/rules';
+import { LIMITS, requestSchema, sharedSlot } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -10,7 +10,6 @@ import {
   ListRow,
   PushedScreen,
   RiderIdentity,
-  showToast,
   TextField,
   useLeaveGuard,
   useSchemaForm,
@@ -26,7 +25,8 @@ import { useNextSteps } from '../../hooks/useNextSteps';
 import { useSendRequest } from '../../hooks/useRequests';
 import { useResort } from '../../hooks/useResorts';
 import { useSafety } from '../../hooks/useSafety';
-import { useDateIn } from '../../hooks/useToday';
+import { useDateIn, useMinute } from '../../hooks/useToday';
+import { showToast } from '../../services/toasts';
 import { openPaywall } from '../../utils/paywall';
 
 const OUTCOMES = {
@@ -70,18 +70,18 @@ function NoteField({ control }) {
 export function RequestForm({ rider, lookedAt, allowance }) {
   const steps = useNextSteps();
   const safety = useSafety({ onBlocked: () => router.dismissTo('/') });
-  const offer = ridesOnOffer(rider, lookedAt);
+  const lookedAtResort = useResort(rider.resorts ? undefined : lookedAt.resortId);
+  const resorts = rider.resorts ?? [lookedAtResort].filter(Boolean);
+  const offer = ridesOnOffer(rider, lookedAt, resorts, useMinute());
   const form = useSchemaForm(requestSchema, { toId: rider.id, ride: undefined, note: '' });
   const { control } = form;
   const [picked, note] = useWatch({ control, name: ['ride', 'note'] });
-  // The offer can change under the form, when a stored profile gives way to a fresh one.
-  const stands = picked === null || offer.rides.some((day) => sameDay(day, picked));
-  const ride = stands ? picked : offer.first;
-  const resortId = (ride ?? offer.rides[0])?.resortId;
-  const fetchedResort = useResort(rider.resorts ? undefined : resortId);
-  const resort = rider.resorts?.find(({ id }) => id === resortId) ?? fetchedResort;
+  // The offer can change under the form, as time passes or a fresh profile arrives.
+  const covers = (day) => sameDay(day, picked) && sharedSlot(day.slot, picked.slot) === picked.slot;
+  const ride = picked === null || offer.rides.some(covers) ? picked : offer.first;
+  const resort = resorts.find(({ id }) => id === (ride ?? offer.rides[0])?.resortId);
   const today = useDateIn();
-  const resortToday = useDateIn(resort?.timeZone);
+  const resortToday = useDateIn(resort);
   const { note: mayNote } = usePerks();
   const allowLeaving = useLeaveGuard(Boolean(note));
 

@@ -23,7 +23,6 @@ export default function RequestsScreen() {
 
   const cardProps = (request, target) => ({
     request,
-    today,
     passes,
     end: <SafetyButton variant="plain" rider={request.rider} target={target} safety={safety} />,
     onOpenRider: () => router.push(`/riders/${request.rider.id}`),

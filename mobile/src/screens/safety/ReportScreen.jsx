@@ -1,5 +1,4 @@
 import { LIMITS, reportSchema } from '@ski-buddy/rules';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,7 +10,6 @@ import {
   goBack,
   PushedScreen,
   RowsField,
-  showToast,
   SwitchRow,
   TextField,
   useLeaveGuard,
@@ -19,6 +17,7 @@ import {
 } from '../../components';
 import { optionsOf, REPORT_REASON_LABELS } from '../../config/labels';
 import { useReport } from '../../hooks/useSafety';
+import { showToast } from '../../services/toasts';
 
 const SUBJECTS = {
   user: { title: 'Report a rider', evidence: 'their profile and your latest messages with them' },
@@ -26,10 +25,14 @@ const SUBJECTS = {
   event: { title: 'Report an event', evidence: 'the event' },
 };
 
+const OUTCOMES = {
+  sent: { title: 'Report sent', next: 'A moderator will look at it', tone: 'good' },
+  queued: { title: 'Report saved', next: 'It goes as soon as it can', tone: 'caution' },
+};
+
 export default function ReportScreen() {
   const { targetType, targetId, requestId, riderId, name } = useLocalSearchParams();
   const { title, evidence } = SUBJECTS[targetType] ?? SUBJECTS.user;
-  const [clientId] = useState(randomUUID);
   const [blocking, setBlocking] = useState(false);
   const form = useSchemaForm(reportSchema, {
     targetType,
@@ -41,11 +44,9 @@ export default function ReportScreen() {
   const allowLeaving = useLeaveGuard(Boolean(useWatch({ control: form.control, name: 'text' })));
 
   const report = useReport({
-    onSuccess(_answer, { blockId }) {
-      const message = blockId
-        ? 'A moderator will look at it, and the rider is blocked.'
-        : 'A moderator will look at it.';
-      showToast({ title: 'Report sent', message, tone: 'good' });
+    onSuccess(outcome, { blockId }) {
+      const { next, ...toast } = OUTCOMES[outcome];
+      showToast({ ...toast, message: `${next}${blockId ? ', and the rider is blocked' : ''}.` });
       allowLeaving();
       // The profile or event behind this screen has just gone.
       if (blockId && targetType !== 'message' && router.canDismiss()) router.dismissAll();
@@ -54,7 +55,7 @@ export default function ReportScreen() {
   });
 
   const handleSend = form.handleSubmit((values) =>
-    report.mutate({ ...values, clientId, blockId: blocking ? riderId : null }),
+    report.mutate({ ...values, blockId: blocking ? riderId : null }),
   );
 
   return (

@@ -5,7 +5,6 @@ import {
   Card,
   goBack,
   PushedScreen,
-  showToast,
   useLeaveGuard,
   useSchemaForm,
   Words,
@@ -14,12 +13,13 @@ import { FilterFields } from '../../components/find/FilterFields';
 import { BLANK_FILTERS, filterFormSchema } from '../../components/find/filterForm';
 import { useChangeMe, useMe } from '../../hooks/useMe';
 import { usePasses } from '../../hooks/useResorts';
+import { showToast } from '../../services/toasts';
 
 export default function AlertFiltersScreen() {
   const form = useSchemaForm(filterFormSchema, { ...BLANK_FILTERS, ...useMe().alertFilters });
   const { control } = form;
   const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
-  const passes = usePasses().data ?? [];
+  const passes = usePasses();
   const save = useChangeMe();
 
   function handleSaved() {

@@ -1,13 +1,14 @@
-import { confirm, EmptyState, PushedScreen, showToast } from '../../components';
+import { confirm, EmptyState, PushedScreen } from '../../components';
 import { PersonCard } from '../../components/settings/PersonCard';
 import { useBlockedRiders, useUnblock } from '../../hooks/useSafety';
+import { showToast } from '../../services/toasts';
 import { dayOfInstant } from '../../utils/dates';
 
 const askToUnblock = ({ displayName }) =>
   confirm({
     icon: 'account-check-outline',
     title: `Unblock ${displayName}?`,
-    message: 'You can see each other again, and any chat that you had comes back.',
+    message: 'Unless they have blocked you too, you see each other again and any chat comes back.',
     confirmLabel: 'Unblock',
   });
 

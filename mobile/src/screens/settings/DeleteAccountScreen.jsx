@@ -1,6 +1,6 @@
 import { DAY, DELETED_RIDER_NAME, LIFETIMES } from '@ski-buddy/rules';
 
-import { Button, confirm, ListRow, PushedScreen, showToast } from '../../components';
+import { Button, confirm, ListRow, PushedScreen } from '../../components';
 import { RowGroup } from '../../components/settings/RowGroup';
 import { useDeleteMe } from '../../hooks/useMe';
 
@@ -39,12 +39,8 @@ const askToDelete = () =>
     danger: true,
   });
 
-function sayDeleted(_answer, failure) {
-  if (!failure) showToast({ message: 'Your account is deleted', tone: 'good' });
-}
-
 export default function DeleteAccountScreen() {
-  const deletion = useDeleteMe({ onSettled: sayDeleted });
+  const deletion = useDeleteMe();
 
   async function handleDelete() {
     if (await askToDelete()) deletion.mutate();

@@ -14,6 +14,7 @@ import { useAccount } from '../../context/account';
 import { DataProviders } from '../../context/DataProviders';
 import { createStyles, useTheme } from '../../theme';
 import { FONT_FILES } from '../../theme/fonts';
+import { useLanding } from './useLanding';
 import { useStackOptions } from './useStackOptions';
 
 SplashScreen.preventAutoHideAsync();
@@ -23,6 +24,7 @@ function Routes() {
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
   const screenOptions = useStackOptions();
   const waiting = !(fontsLoaded || fontFailure) || (status === 'loading' && !failure);
+  useLanding(status);
 
   useEffect(() => {
     if (!waiting) SplashScreen.hideAsync();

@@ -8,7 +8,6 @@ import {
   Field,
   IconTile,
   PushedScreen,
-  showToast,
   useSchemaForm,
   Words,
 } from '../../components';
@@ -22,6 +21,7 @@ import {
   useSendCode,
 } from '../../hooks/useAwaitedCode';
 import { useAbout, useCodeSignIn } from '../../hooks/useSignIn';
+import { showToast } from '../../services/toasts';
 
 const LABEL = `${LIMITS.codeDigits}-digit code`;
 

@@ -2,22 +2,18 @@ import { router } from 'expo-router';
 
 import { Button, EmptyState, PushedScreen } from '../../components';
 import { TripCard } from '../../components/trips/TripCard';
-import { usePerks } from '../../hooks/useMe';
-import { useTrips } from '../../hooks/useTrips';
-import { openPaywall } from '../../utils/paywall';
+import { usePlanTrip, useTrips } from '../../hooks/useTrips';
 
 export default function TripsScreen() {
   const trips = useTrips();
-  const perks = usePerks();
-  const atLimit = trips.items.filter(({ status }) => status !== 'past').length >= perks.trips;
-  const handleAdd = () => (atLimit ? openPaywall('limit_trips') : router.push('/trips/new'));
+  const planTrip = usePlanTrip();
 
   return (
     <PushedScreen
       title="Trips"
       subtitle="Be found where you are going"
       backTo="/calendar"
-      footer={<Button label="Add a trip" icon="plus" onPress={handleAdd} />}
+      footer={<Button label="Add a trip" icon="plus" onPress={() => planTrip()} />}
       list={{
         query: trips,
         renderItem: (trip) => (

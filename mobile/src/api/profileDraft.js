@@ -1,6 +1,5 @@
 import { LANGUAGE_NAMES } from '@ski-buddy/rules';
 import { getLocales } from 'expo-localization';
-import { useEffect } from 'react';
 
 import { createAccountStore } from '../api/accountStorage';
 
@@ -31,14 +30,3 @@ export const useProfileDraft = createAccountStore('profile-draft', BLANK);
 
 export const goToStep = (step) => useProfileDraft.setState({ step });
 export const discardDraft = () => useProfileDraft.persist.clearStorage();
-
-export function useKeptInDraft({ subscribe }) {
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => useProfileDraft.setState({ values: { ...values } }),
-      }),
-    [subscribe],
-  );
-}

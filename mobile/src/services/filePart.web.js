@@ -1,0 +1,1 @@
+export const filePart = async (uri) => (await fetch(uri)).blob();

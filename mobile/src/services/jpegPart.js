@@ -1,1 +1,0 @@
-export const jpegPart = async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' });

@@ -1,1 +1,0 @@
-export const jpegPart = async (uri) => (await fetch(uri)).blob();
