@@ -8,7 +8,8 @@ import globals from 'globals';
 const APP_LAYERS = [
   ['app'],
   ['src/screens'],
-  ['src/components', 'src/hooks'],
+  ['src/hooks'],
+  ['src/components'],
   ['src/context'],
   ['src/api'],
   ['src/services'],
@@ -18,6 +19,45 @@ const SERVER_LAYERS = [
   ['controllers'],
   ['models', 'services'],
 ];
+
+const FEATURES = [
+  'accounts',
+  'safety',
+  'find',
+  'requests',
+  'chats',
+  'calendar',
+  'nearby',
+  'shared',
+];
+
+const NO_BARE_DRIVER = {
+  selector: 'MemberExpression[property.name=/^(collection|models?)$/]',
+  message: 'Reach the database through a named query in server/models.',
+};
+const NO_OPERATORS = {
+  selector: ':matches(Identifier[name=/^\\$/], Literal[value=/^\\$[a-z]/])',
+  message: 'A query belongs in server/models, under a name that says what it asks.',
+};
+const NO_WORLD_IN_TRANSACTION = {
+  selector: ':function[params.0.name=tx] Identifier[name=world]',
+  message: '`world` reads outside the transaction. Use `tx`, or `tx.afterCommit`.',
+};
+const NO_RIDER_WRITES = {
+  selector: 'CallExpression[callee.property.name=/^(insert|update|replace|delete|bulkWrite)/]',
+  message: 'Riders, marks and trips are written in riderWrites.js, which keeps Find current.',
+};
+
+const NO_SPELLED_KEYS = {
+  selector:
+    ':matches(CallExpression[callee.name=invalidate], Property[key.name=/^(invalidates|queryKey)$/]) ArrayExpression > Literal',
+  message: 'Import the query key from its resource in api/.',
+};
+
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-syntax': ['error', ...patterns] },
+});
 
 const upwardImports = (root, layers) =>
   layers.slice(1).map((layer, index) => ({
@@ -66,12 +106,34 @@ export default defineConfig([
           zones: [
             { target: 'mobile', from: 'server' },
             { target: 'server', from: 'mobile' },
+            { target: 'mobile/src/components', from: 'mobile/src/api' },
             { target: 'rules', from: ['mobile', 'server'] },
             ...upwardImports('mobile', APP_LAYERS),
             ...upwardImports('server', SERVER_LAYERS),
+            ...upwardImports(
+              'server/controllers',
+              FEATURES.map((feature) => [feature]),
+            ),
           ],
         },
       ],
     },
   },
+  forbid(['server/controllers/**'], NO_BARE_DRIVER, NO_OPERATORS, NO_WORLD_IN_TRANSACTION),
+  forbid(
+    ['server/{routes,jobs,middleware,commands}/**', 'server/models/!(index|table).js'],
+    NO_BARE_DRIVER,
+  ),
+  forbid(['mobile/src/{screens,hooks,context}/**'], NO_SPELLED_KEYS),
+  {
+    files: ['mobile/{app,src}/**'],
+    ignores: ['mobile/src/services/navigation.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@react-navigation/*'], message: 'Use services/navigation.' }] },
+      ],
+    },
+  },
+  forbid(['server/models/{user,calendar}.js'], NO_BARE_DRIVER, NO_RIDER_WRITES),
 ]);

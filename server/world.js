@@ -2,12 +2,12 @@ import { createHmac } from 'node:crypto';
 
 import AsyncLock from 'async-lock';
 
-import { createDelivery } from './controllers/delivery.js';
-import { createPinScan } from './controllers/map.js';
-import { createMarkNews } from './controllers/markNews.js';
-import { createPairLookup } from './controllers/requestStates.js';
-import { createRosters } from './controllers/rosters.js';
-import { createSessionLookup } from './controllers/sessions.js';
+import { createRosters } from './controllers/calendar/rosters.js';
+import { createDelivery } from './controllers/chats/delivery.js';
+import { createAfterMarkSave } from './controllers/find/afterMarkSaves.js';
+import { createPinScan } from './controllers/nearby/map.js';
+import { createPairLookup } from './controllers/requests/requestStates.js';
+import { createSessionLookup } from './controllers/shared/sessions.js';
 import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
 import { openModels } from './models/index.js';
@@ -32,10 +32,10 @@ export function createWorld({ secret, ...given }) {
     ...given,
     catalogue: createCatalogue(db),
     photoFiles: createPhotoFiles(connection),
-    store: settings.mode === 'local' ? localStore : noStore,
+    billing: settings.mode === 'local' ? localStore : noStore,
     apple: settings.apple && createApple(settings.apple, clock),
     background: createBackground(log),
-    queues: new AsyncLock({ maxPending: Infinity }),
+    locks: new AsyncLock({ maxPending: Infinity }),
     keyedHash: (value) => createHmac('sha256', secret).update(value).digest('hex').slice(0, 32),
     scanPins: createPinScan(given),
     lookUpPairs: createPairLookup(db),
@@ -46,6 +46,6 @@ export function createWorld({ secret, ...given }) {
   return Object.assign(world, {
     rosters: createRosters(world),
     deliver: createDelivery(world),
-    spreadMarkNews: createMarkNews(world),
+    afterMarkSave: createAfterMarkSave(world),
   });
 }

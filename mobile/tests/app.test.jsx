@@ -6,6 +6,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
+import { forgetLanding } from '../src/services/landing';
 import { push } from '../src/services/push';
 
 // The whole app, on the phone's code paths, against the real server.
@@ -48,6 +49,8 @@ async function callAs({ token }, method, route) {
 async function launchAndSignIn(email) {
   render(<ExpoRoot context={routes} location="/" />);
   await type('E-mail address', email);
+  // The router outlives a test, and starts the next one on that test's last screen.
+  await forgetLanding();
   await press('Send code');
   await type('6-digit code', '123456');
 }

@@ -8,18 +8,18 @@ import { http } from '../src/api/http';
 import { BURST_MS, ownCalendarQuery } from '../src/api/marks';
 import { startCourier, stopCourier } from '../src/api/outbox/courier';
 import { queryClient } from '../src/api/queryClient';
-import { describeDays } from '../src/components/calendar/describeDays';
-import { MarkGrid } from '../src/components/calendar/MarkGrid';
-import { useMark } from '../src/hooks/useCalendar';
-import { useBrush, useMarkEditor } from '../src/hooks/useMarkEditor';
+import { describeDays } from '../src/screens/calendar/describeDays';
+import { MarkGrid } from '../src/screens/calendar/MarkGrid';
+import { useBrush, useMarkEditor } from '../src/screens/calendar/useMarkEditor';
+import { useMark } from '../src/screens/calendar/useMarks';
 
 // A day calls useMark on each of its renders, and the grid useBrush, so their calls count renders.
-jest.mock('../src/hooks/useCalendar', () => {
-  const actual = jest.requireActual('../src/hooks/useCalendar');
+jest.mock('../src/screens/calendar/useMarks', () => {
+  const actual = jest.requireActual('../src/screens/calendar/useMarks');
   return { ...actual, useMark: jest.fn(actual.useMark) };
 });
-jest.mock('../src/hooks/useMarkEditor', () => {
-  const actual = jest.requireActual('../src/hooks/useMarkEditor');
+jest.mock('../src/screens/calendar/useMarkEditor', () => {
+  const actual = jest.requireActual('../src/screens/calendar/useMarkEditor');
   return { ...actual, useBrush: jest.fn(actual.useBrush) };
 });
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));

@@ -3,8 +3,8 @@ import { existsSync } from 'node:fs';
 import { migrate } from '../migrations/index.js';
 import { addImportedResorts, seedResorts } from '../models/catalogue.js';
 import { openModels } from '../models/index.js';
-import { openDatabase } from '../services/database.js';
-import { embeddedUriFor, isEmbeddedRunning } from '../services/embeddedMongo.js';
+import { openDatabase } from '../services/mongo/database.js';
+import { embeddedUriFor, isEmbeddedRunning } from '../services/mongo/embeddedMongo.js';
 import { newResortsAmong } from '../services/newResorts.js';
 import { readOpenSkiMap } from '../services/openSkiMap.js';
 import { StartupError } from '../services/startupError.js';
@@ -37,9 +37,9 @@ export async function importResorts(file, { data }) {
     const db = await openModels(database.connection);
     await seedResorts(db);
 
-    const resorts = await db.Resort.find();
+    const resorts = await db.resorts.all();
     const added = newResortsAmong(areas, resorts);
-    if (added.length > 0) await addImportedResorts(database.connection, db, added);
+    if (added.length > 0) await addImportedResorts(database.connection, added);
 
     const reasons = Object.entries({ 'already listed': areas.length - added.length, ...skipped });
     console.log(`Added: ${added.length}`);

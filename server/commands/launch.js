@@ -1,7 +1,7 @@
 import { SECOND } from '../../rules/index.js';
 import { createServer } from '../createServer.js';
-import { openDatabase } from '../services/database.js';
 import { createLog } from '../services/log.js';
+import { openDatabase } from '../services/mongo/database.js';
 import { StartupError } from '../services/startupError.js';
 import { dataFolderOf } from './settings.js';
 

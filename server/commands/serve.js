@@ -1,5 +1,5 @@
-import { embeddedUriFor } from '../services/embeddedMongo.js';
 import { createSmtpMailer } from '../services/mailer.js';
+import { embeddedUriFor } from '../services/mongo/embeddedMongo.js';
 import { launch } from './launch.js';
 import { serveSettings } from './settings.js';
 

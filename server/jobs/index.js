@@ -1,14 +1,14 @@
 import { Cron } from 'croner';
 
-import { closePastEvents } from '../controllers/eventSeats.js';
-import { removeDiscardedPhotos } from '../controllers/photos.js';
-import { expireRequests } from '../controllers/requests.js';
+import { closePastEvents } from '../controllers/nearby/eventSeats.js';
+import { expireRequests } from '../controllers/requests/requests.js';
+import { removeDiscardedPhotos } from '../controllers/shared/photos.js';
 import {
   dropExpiredRecords,
   dropPastMarks,
   dropStalePositions,
   forgetDeletedRiders,
-} from '../controllers/tidy.js';
+} from '../controllers/shared/tidy.js';
 
 // Every process runs every job. Each change is conditional, so it and its event happen once.
 const SCHEDULE = {

@@ -1,5 +1,5 @@
 import { SLOTS } from '../../rules/index.js';
-import { enumOf, recordSchema, uniqueClientKey } from './record.js';
+import { byId, enumOf, recordSchema, uniqueClientKey } from './record.js';
 
 /** A mark. A cleared day stays, with a null slot, so that an older edit cannot bring it back. */
 export const Availability = recordSchema(
@@ -20,7 +20,7 @@ export const Trip = recordSchema(
  * A pipeline on the marks that gives schedules: `{ _id, marks, trips }` for each rider who has
  * either, among those that match the filter, from a date on.
  */
-export function schedulesOf(filter, from) {
+function schedulesOf(filter, from) {
   const pick = (...fields) => Object.fromEntries(fields.map((field) => [field, `$${field}`]));
   const trips = [
     { $match: { ...filter, endDate: { $gte: from } } },
@@ -33,3 +33,55 @@ export function schedulesOf(filter, from) {
     { $group: { _id: '$userId', marks: { $push: '$mark' }, trips: { $push: '$trip' } } },
   ];
 }
+
+// Reads only. The writes are in riderWrites.js.
+
+export const markQueries = (marks) => ({
+  from: (userId, resortId, date) => marks.find({ userId, resortId, date: { $gte: date } }),
+  ofRider: (userId) => marks.find({ userId }),
+  onDay: (userIds, resortId, date) =>
+    marks.find({ _id: { $in: userIds.map((id) => markIdOf(id, resortId, date)) } }),
+  resortIdsBefore: (date) => marks.distinct('resortId', { date: { $lt: date } }),
+
+  schedulesOfRiders: async (ids, from) =>
+    byId(await marks.aggregate(schedulesOf({ userId: { $in: ids } }, from))),
+
+  /** The schedules at one resort of some riders, or without `ids` of everyone. */
+  async schedulesAt(resortId, from, ids) {
+    const filter = { resortId, ...(ids && { userId: { $in: ids } }) };
+    return byId(await marks.aggregate(schedulesOf(filter, from)));
+  },
+});
+
+const overlapping = ({ resortId, startDate, endDate }) => ({
+  resortId,
+  endDate: { $gte: startDate },
+  startDate: { $lte: endDate },
+});
+
+export const tripQueries = (trips) => ({
+  byClientKey: (clientKey) => trips.findOne({ clientKey }),
+  ofRider: (userId) => trips.find({ userId }),
+  ownedBy: (userId, _id) => trips.findOne({ _id, userId }),
+
+  visitorIdsOn: (ids, resortId, date) =>
+    trips.distinct('userId', {
+      userId: { $in: ids },
+      ...overlapping({ resortId, startDate: date, endDate: date }),
+    }),
+
+  /** `{ _id, trips }` for each rider with trips that overlap this one, by rider id. */
+  visitorsDuring: (trip, { exceptIds, afterId = '', limit }) =>
+    trips.aggregate([
+      { $match: { ...overlapping(trip), userId: { $nin: exceptIds, $gt: afterId } } },
+      { $sort: { startDate: 1 } },
+      {
+        $group: {
+          _id: '$userId',
+          trips: { $push: { startDate: '$startDate', endDate: '$endDate' } },
+        },
+      },
+      { $sort: { _id: 1 } },
+      { $limit: limit },
+    ]),
+});

@@ -1,40 +1,22 @@
 import { inBatches } from '../services/batches.js';
 import { bundledResortsDigest, readBundledResorts } from '../services/bundledData.js';
 import { zoneOf } from '../services/zones.js';
-
-const LIST_ID = 'resorts';
+import { modelsIn } from './index.js';
 
 /** Writes the bundled list into the database, when it has changed. Never removes a resort. */
 export async function seedResorts(db) {
   const bundledDigest = bundledResortsDigest();
-  if (await db.ResortList.exists({ _id: LIST_ID, bundledDigest })) return;
-
-  await db.Resort.bulkWrite(
-    readBundledResorts().map(({ id, ...resort }) => ({
-      updateOne: { filter: { _id: id }, update: resort, upsert: true },
-    })),
-  );
-  await db.ResortList.updateOne(
-    { _id: LIST_ID },
-    { bundledDigest, $inc: { version: 1 } },
-    { upsert: true },
-  );
+  if ((await db.resortList.read())?.bundledDigest === bundledDigest) return;
+  await db.resorts.saveAll(readBundledResorts());
+  await db.resortList.moveVersion({ bundledDigest });
 }
 
 /** Adds all of these resorts or none, and leaves alone any that is there already. */
-export const addImportedResorts = (connection, db, resorts) =>
+export const addImportedResorts = (connection, resorts) =>
   connection.transaction(async (session) => {
-    await db.Resort.bulkWrite(
-      resorts.map(({ id, ...resort }) => ({
-        updateOne: { filter: { _id: id }, update: { $setOnInsert: resort }, upsert: true },
-      })),
-      { session },
-    );
-    await db.ResortList.updateOne(
-      { _id: LIST_ID },
-      { hasImports: true, $inc: { version: 1 } },
-      { session },
-    );
+    const db = modelsIn(session, connection);
+    await db.resorts.addMissing(resorts);
+    await db.resortList.moveVersion({ hasImports: true });
   });
 
 /** Every resort, held in memory. */
@@ -42,9 +24,9 @@ export function createCatalogue(db) {
   let edition = { version: null, resorts: new Map() };
 
   const latest = inBatches(async (callers) => {
-    const { version, hasImports } = await db.ResortList.findById(LIST_ID);
+    const { version, hasImports } = await db.resortList.read();
     if (version !== edition.version) {
-      const records = await db.Resort.find().select('-sources').sort({ rank: 1 });
+      const records = await db.resorts.all();
       const resorts = new Map(
         records.map(({ _id: id, ...resort }) => [id, { id, ...resort, ...zoneOf(resort) }]),
       );

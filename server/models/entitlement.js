@@ -12,3 +12,11 @@ export const Entitlement = recordSchema(
   },
   [[{ userId: 1, expiresAt: -1 }], uniqueClientKey],
 );
+
+export const entitlementQueries = (entitlements) => ({
+  add: (fields) => entitlements.insertOne(fields),
+  byClientKey: (clientKey) => entitlements.findOne({ clientKey }),
+  removeOf: (userId) => entitlements.deleteMany({ userId }),
+  running: (userId, now) =>
+    entitlements.findOne({ userId, expiresAt: { $gt: now } }, { sort: { expiresAt: -1 } }),
+});

@@ -1,83 +1,75 @@
-import { Availability, Trip } from './calendar.js';
-import { Chat, Message } from './chat.js';
-import { Entitlement } from './entitlement.js';
-import { Event, Location } from './nearby.js';
-import { Notice } from './notice.js';
-import { Photo } from './photo.js';
-import { Request } from './request.js';
-import { Resort, ResortList } from './resort.js';
-import { RosterLog } from './rosterLog.js';
-import { Block, Report } from './safety.js';
-import { AppleLink, Session, SignInCode, Throttle } from './signIn.js';
-import { User } from './user.js';
-
-const SCHEMAS = {
+import { Availability, markQueries, Trip, tripQueries } from './calendar.js';
+import { Chat, chatQueries } from './chats.js';
+import { Entitlement, entitlementQueries } from './entitlement.js';
+import { Event, eventQueries } from './events.js';
+import { Message, messageQueries } from './messages.js';
+import { Notice, noticeQueries } from './notice.js';
+import { Photo, photoQueries } from './photo.js';
+import { Location, pinQueries } from './pins.js';
+import { Request, requestQueries } from './request.js';
+import { Resort, ResortList, resortListQueries, resortQueries } from './resort.js';
+import { riderWrites } from './riderWrites.js';
+import { RosterLog, rosterLogQueries } from './rosterLog.js';
+import { Block, blockQueries, Report, reportQueries } from './safety.js';
+import {
   AppleLink,
-  Availability,
-  Block,
-  Chat,
-  Entitlement,
-  Event,
-  Location,
-  Message,
-  Notice,
-  Photo,
-  Report,
-  Request,
-  Resort,
-  ResortList,
-  RosterLog,
+  appleLinkQueries,
+  codeQueries,
   Session,
+  sessionQueries,
   SignInCode,
   Throttle,
-  Trip,
-  User,
+  throttleQueries,
+} from './signIn.js';
+import { Table } from './table.js';
+import { riderQueries, User } from './user.js';
+
+// Each model's schema, and the name in `db` and the maker of its queries.
+const MODELS = {
+  AppleLink: [AppleLink, 'appleLinks', appleLinkQueries],
+  Availability: [Availability, 'marks', markQueries],
+  Block: [Block, 'blocks', blockQueries],
+  Chat: [Chat, 'chats', chatQueries],
+  Entitlement: [Entitlement, 'entitlements', entitlementQueries],
+  Event: [Event, 'events', eventQueries],
+  Location: [Location, 'pins', pinQueries],
+  Message: [Message, 'messages', messageQueries],
+  Notice: [Notice, 'notices', noticeQueries],
+  Photo: [Photo, 'photos', photoQueries],
+  Report: [Report, 'reports', reportQueries],
+  Request: [Request, 'requests', requestQueries],
+  Resort: [Resort, 'resorts', resortQueries],
+  ResortList: [ResortList, 'resortList', resortListQueries],
+  RosterLog: [RosterLog, 'rosterLog', rosterLogQueries],
+  Session: [Session, 'sessions', sessionQueries],
+  SignInCode: [SignInCode, 'codes', codeQueries],
+  Throttle: [Throttle, 'throttles', throttleQueries],
+  Trip: [Trip, 'trips', tripQueries],
+  User: [User, 'riders', riderQueries],
 };
 
-// Where a method takes its options. Mongoose's other methods return a query to put the session on.
-const MODEL_OPTIONS_AT = { insertOne: 1, insertMany: 1, bulkWrite: 1 };
-const DRIVER_OPTIONS_AT = {
-  ...MODEL_OPTIONS_AT,
-  aggregate: 1,
-  deleteOne: 1,
-  deleteMany: 1,
-  find: 1,
-  findOne: 1,
-  distinct: 2,
-  replaceOne: 2,
-  updateOne: 2,
-  updateMany: 2,
-  findOneAndUpdate: 2,
-};
-
-/** The models of one connection, with their collections and indexes in place. */
-export async function openModels(connection) {
-  const models = Object.entries(SCHEMAS).map(([name, schema]) => [
+const MAKERS = Object.fromEntries(
+  Object.entries(MODELS).map(([model, [, name, queriesOn]]) => [
     name,
-    connection.model(name, schema),
-  ]);
-  await Promise.all(models.map(([, model]) => model.init()));
-  return Object.fromEntries(models);
+    (tableOf) => queriesOn(tableOf(model)),
+  ]),
+);
+
+/** A transaction uses few of the models, so each one's queries are made at their first use. */
+function queriesOf(makers, connection, session) {
+  const tableOf = (model) => new Table(connection.models[model], session);
+  return new Proxy({}, { get: (made, name) => (made[name] ??= makers[name]?.(tableOf)) });
 }
 
-/**
- * The same models, with every call a part of the session's transaction. That includes calls on
- * `Model.collection`, the bare driver, which busy paths use since casting doubles a query's cost.
- */
-export function modelsIn(session, db) {
-  const bound =
-    (target, method, optionsAt) =>
-    (...args) => {
-      if (!optionsAt) return target[method](...args).session(session);
-      args[optionsAt] = { ...args[optionsAt], session };
-      return target[method](...args);
-    };
-  const onDriver = { get: (driver, method) => bound(driver, method, DRIVER_OPTIONS_AT[method]) };
-  const onModel = {
-    get: (model, method) =>
-      method === 'collection'
-        ? new Proxy(model.collection, onDriver)
-        : bound(model, method, MODEL_OPTIONS_AT[method]),
-  };
-  return new Proxy(db, { get: (_db, name) => new Proxy(db[name], onModel) });
+/** Puts the collections and indexes in place, and returns `db`: every query, by model. */
+export async function openModels(connection) {
+  await Promise.all(
+    Object.entries(MODELS).map(([name, [schema]]) => connection.model(name, schema).init()),
+  );
+  return queriesOf(MAKERS, connection);
 }
+
+const IN_TRANSACTION = { ...MAKERS, riderWrites };
+
+/** The same queries inside a session's transaction. Only this `db` has `riderWrites`. */
+export const modelsIn = (session, connection) => queriesOf(IN_TRANSACTION, connection, session);

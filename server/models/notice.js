@@ -1,3 +1,4 @@
+import { pageByDate } from './pages.js';
 import { enumOf, recordSchema } from './record.js';
 
 /** News that waits for a rider who is offline. */
@@ -16,3 +17,19 @@ export const Notice = recordSchema(
   },
   [[{ riderId: 1, createdAt: 1, _id: 1 }], [{ aboutId: 1 }]],
 );
+
+export const noticeQueries = (notices) => ({
+  addAll: (records) => notices.bulkWrite(records.map((document) => ({ insertOne: { document } }))),
+
+  pageFor({ _id: riderId, hiddenIds }, since, page) {
+    const waiting = { riderId, aboutId: { $nin: hiddenIds }, createdAt: { $gt: since } };
+    return pageByDate(notices, waiting, { createdAt: 1 }, page);
+  },
+
+  remove: (riderId, _id) => notices.deleteOne({ _id, riderId }),
+  removeFor: (riderId) => notices.deleteMany({ riderId }),
+  removeAbout: (aboutId) => notices.deleteMany({ aboutId }),
+  removeAlertsAbout: (aboutId) => notices.deleteMany({ aboutId, kind: 'alert' }),
+  removeOfEvent: (eventId) => notices.deleteMany({ eventId }),
+  removeMadeBy: (instant) => notices.deleteMany({ createdAt: { $lte: instant } }),
+});

@@ -30,16 +30,14 @@ export function pageOfList(list, { limit, cursor }) {
 }
 
 /** A page of what a pipeline gives. */
-export async function pageByOffset(model, pipeline, { limit, cursor }) {
+export async function pageByOffset(table, pipeline, { limit, cursor }) {
   const offset = positionOf(cursor, OFFSET) ?? 0;
-  const rows = await model.collection
-    .aggregate([...pipeline, { $skip: offset }, { $limit: limit + 1 }])
-    .toArray();
+  const rows = await table.aggregate([...pipeline, { $skip: offset }, { $limit: limit + 1 }]);
   return cutPage(rows, limit, () => offset + limit);
 }
 
 /** A page of a collection in the order of one date field, such as `{ createdAt: -1 }`. */
-export async function pageByDate(model, filter, order, { limit, cursor }, projection) {
+export async function pageByDate(table, filter, order, { limit, cursor }, projection) {
   const [[field, direction]] = Object.entries(order);
   const [instant, id] = positionOf(cursor, INSTANT_AND_ID) ?? [];
   const beyond = direction > 0 ? '$gt' : '$lt';
@@ -48,9 +46,7 @@ export async function pageByDate(model, filter, order, { limit, cursor }, projec
   };
 
   const options = { sort: { ...order, _id: direction }, limit: limit + 1, projection };
-  const rows = await model.collection
-    .find(cursor ? { $and: [filter, rest] } : filter, options)
-    .toArray();
+  const rows = await table.find(cursor ? { $and: [filter, rest] } : filter, options);
   return cutPage(rows, limit, (last) => [last[field], last._id]);
 }
 

@@ -1,4 +1,6 @@
-import { enumOf, orNull, recordSchema, uniqueClientKey, wherePresent } from './record.js';
+import { LIFETIMES } from '../../rules/index.js';
+import { pageByDate, pageByOffset } from './pages.js';
+import { enumOf, orNull, pairOf, recordSchema, uniqueClientKey, wherePresent } from './record.js';
 
 export const Request = recordSchema(
   'requests',
@@ -30,3 +32,83 @@ export const Request = recordSchema(
     [{ createdAt: 1 }, { partialFilterExpression: { state: 'pending' } }],
   ],
 );
+
+const ROW_FIELDS = { livePair: 0, clientKey: 0 };
+
+const expiryCutoff = (now) => new Date(now - LIFETIMES.request);
+const stillPending = (now) => ({ state: 'pending', createdAt: { $gt: expiryCutoff(now) } });
+const overdue = (now) => ({ state: 'pending', createdAt: { $lte: expiryCutoff(now) } });
+const involving = (riderId) => ({ $or: [{ fromId: riderId }, { toId: riderId }] });
+
+const BOXES = {
+  incoming: (riderId, now) => ({ toId: riderId, ...stillPending(now) }),
+  outgoing: (riderId, now) => ({ fromId: riderId, ...stillPending(now) }),
+  closed: (riderId, now) => ({
+    fromId: riderId,
+    voided: null,
+    $or: [{ state: { $in: ['declined', 'expired'] } }, overdue(now)],
+  }),
+};
+
+/** A pipeline that gives everyone who asked or wrote to a rider since then, latest first. */
+function contactsOf(riderId, since) {
+  const writers = [
+    { $match: { memberIds: riderId, activeAt: { $gt: since } } },
+    { $project: { sent: { $objectToArray: '$lastSentAt' } } },
+    { $unwind: '$sent' },
+    { $project: { fromId: '$sent.k', at: '$sent.v' } },
+    { $match: { fromId: { $ne: riderId }, at: { $gt: since } } },
+  ];
+  return [
+    { $match: { toId: riderId, createdAt: { $gt: since } } },
+    { $project: { fromId: 1, at: '$createdAt', request: { at: '$createdAt', id: '$_id' } } },
+    { $unionWith: { coll: 'chats', pipeline: writers } },
+    { $group: { _id: '$fromId', at: { $max: '$at' }, request: { $max: '$request' } } },
+    { $sort: { at: -1, _id: 1 } },
+  ];
+}
+
+export const requestQueries = (requests) => ({
+  byId: (_id) => requests.findOne({ _id }),
+  byClientKey: (clientKey) => requests.findOne({ clientKey }),
+  between: (oneId, otherId) => requests.find({ pair: pairOf(oneId, otherId) }),
+  ofPairs: (pairs) => requests.find({ pair: { $in: pairs } }),
+  pendingOrConnected: (pairs) => requests.find({ livePair: { $in: pairs } }),
+  pendingOf: (riderId) => requests.find({ ...involving(riderId), state: 'pending' }),
+  overdueAt: (now) => requests.find(overdue(now)),
+  countIncoming: (riderId, now) => requests.count(BOXES.incoming(riderId, now)),
+  pageOfBox: (box, riderId, now, page) =>
+    pageByDate(requests, BOXES[box](riderId, now), { createdAt: -1 }, page, ROW_FIELDS),
+  pageOfContacts: (riderId, since, page) =>
+    pageByOffset(requests, contactsOf(riderId, since), page),
+
+  add(fields) {
+    const pair = pairOf(fields.fromId, fields.toId);
+    return requests.insertOne({ ...fields, pair, livePair: pair });
+  },
+
+  /** Returns the request in its new state, or null if it had ended already. */
+  settle: (_id, state, fields) =>
+    requests.updateAndGet(
+      { _id, state: 'pending' },
+      { $set: { state, ...fields }, ...(state !== 'accepted' && { $unset: { livePair: 1 } }) },
+    ),
+
+  /** Closes a rider's pending requests, or only that with one rider, and takes them off every list. */
+  voidPending(riderId, withId) {
+    const theirs = withId ? { pair: pairOf(riderId, withId) } : involving(riderId);
+    const state = { $cond: [{ $eq: ['$fromId', riderId] }, 'withdrawn', 'declined'] };
+    return requests.updateMany({ ...theirs, state: 'pending' }, [
+      { $set: { state, voided: true, livePair: '$$REMOVE' } },
+    ]);
+  },
+
+  endConnections: (pairs, endedBy, endedAt) =>
+    requests.updateMany(
+      { livePair: { $in: pairs } },
+      { $set: { endedBy, endedAt }, $unset: { livePair: 1 } },
+    ),
+
+  setNoteHidden: (_id, noteHidden) => requests.updateAndGet({ _id }, { $set: { noteHidden } }),
+  removeInvolving: (riderIds) => requests.deleteMany(involving({ $in: riderIds })),
+});

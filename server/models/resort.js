@@ -20,3 +20,22 @@ export const ResortList = recordSchema('resortList', {
   bundledDigest: String,
   hasImports: Boolean,
 });
+
+const upsertsOf = (resorts, operator) =>
+  resorts.map(({ id, ...resort }) => ({
+    updateOne: { filter: { _id: id }, update: { [operator]: resort }, upsert: true },
+  }));
+
+export const resortQueries = (resorts) => ({
+  all: () => resorts.find({}, { sort: { rank: 1 } }),
+  saveAll: (list) => resorts.bulkWrite(upsertsOf(list, '$set')),
+  addMissing: (list) => resorts.bulkWrite(upsertsOf(list, '$setOnInsert')),
+});
+
+const THE_LIST = { _id: 'resorts' };
+
+export const resortListQueries = (lists) => ({
+  read: () => lists.findOne(THE_LIST),
+  moveVersion: (fields) =>
+    lists.updateOne(THE_LIST, { $set: fields, $inc: { version: 1 } }, { upsert: true }),
+});

@@ -2,9 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { HOUR } from '../../rules/index.js';
 import { inBatches } from '../services/batches.js';
-import { schedulesOf } from './calendar.js';
 import { byId } from './record.js';
-import { PROFILE_FIELDS } from './user.js';
 
 // Decoding documents is most of what a list of riders costs. A rider's stamp changes with every
 // transaction that concerns them, so a copy can be checked without being read again.
@@ -18,10 +16,10 @@ export function createRiderLookup(db) {
   return inBatches(async (calls) => {
     const ids = [...new Set(calls.flat())];
     const held = ids.map((id) => copies.get(id)).filter(Boolean);
-    const changed = await db.User.collection
-      .find({ _id: { $in: ids }, stamp: { $nin: held.map(({ stamp }) => stamp) } })
-      .project(PROFILE_FIELDS)
-      .toArray();
+    const changed = await db.riders.profilesChangedSince(
+      ids,
+      held.map(({ stamp }) => stamp),
+    );
     for (const rider of changed) copies.set(rider._id, rider);
 
     const riders = byId([...held, ...changed]);
@@ -34,11 +32,9 @@ export function createScheduleLookup(db) {
   const copies = new LRUCache({ max: MOST_RIDERS, ttl: HOUR });
 
   const load = inBatches(async (calls) => {
-    const userId = { $in: calls.flatMap(({ riders }) => riders.map(({ _id }) => _id)) };
+    const ids = calls.flatMap(({ riders }) => riders.map(({ _id }) => _id));
     const [from] = calls.map((call) => call.from).sort();
-    const found = byId(
-      await db.Availability.collection.aggregate(schedulesOf({ userId }, from)).toArray(),
-    );
+    const found = await db.marks.schedulesOfRiders(ids, from);
     return calls.map(({ riders }) =>
       riders.map(({ _id, stamp }) => ({ _id, stamp, marks: [], trips: [], ...found.get(_id) })),
     );

@@ -12,11 +12,10 @@ export const RosterLog = recordSchema(
   [[{ resortId: 1 }]],
 );
 
-/** Call it in the transaction of any write that could change how a rider is listed. */
-export async function relist({ db }, riderId, resortIds) {
+async function addTo(logs, riderId, resortIds) {
   const stripe = parseInt(riderId.slice(0, 2), 16) % STRIPES;
   for (const resortId of new Set(resortIds)) {
-    await db.RosterLog.collection.updateOne(
+    await logs.updateOne(
       { _id: `${resortId}:${stripe}` },
       {
         $set: { resortId, stamp: newId() },
@@ -32,9 +31,9 @@ export async function relist({ db }, riderId, resortIds) {
  * What has happened since the stripes were as in `seen`: the new `seen`, and the `changedIds`,
  * which are null if more has changed than the log remembers.
  */
-export async function readChanges(db, resortId, seen = new Map()) {
+async function readChanges(logs, resortId, seen = new Map()) {
   const stamps = [...seen.values()].map(({ stamp }) => stamp);
-  const moved = await db.RosterLog.collection.find({ resortId, stamp: { $nin: stamps } }).toArray();
+  const moved = await logs.find({ resortId, stamp: { $nin: stamps } });
   if (moved.length === 0) return { seen, changedIds: [] };
 
   const behindOn = ({ _id, version }) => version - (seen.get(_id)?.version ?? 0);
@@ -44,3 +43,9 @@ export async function readChanges(db, resortId, seen = new Map()) {
     changedIds: isRemembered ? moved.flatMap((one) => one.changedIds.slice(-behindOn(one))) : null,
   };
 }
+
+export const rosterLogQueries = (logs) => ({
+  add: (riderId, resortIds) => addTo(logs, riderId, resortIds),
+  usedResortIdsAmong: (ids) => logs.distinct('resortId', { resortId: { $in: ids } }),
+  changesSince: (resortId, seen) => readChanges(logs, resortId, seen),
+});

@@ -59,7 +59,7 @@ export const User = recordSchema(
 );
 
 /** All that a card, a profile or a filter needs. */
-export const PROFILE_FIELDS = {
+const PROFILE_FIELDS = {
   stamp: 1,
   status: 1,
   displayName: 1,
@@ -78,3 +78,24 @@ export const PROFILE_FIELDS = {
   languages: 1,
   experience: 1,
 };
+
+const SENDER_FIELDS = { status: 1, displayName: 1, hiddenIds: 1, rooms: 1, 'tallies.messages': 1 };
+const LISTING_FIELDS = { ...PROFILE_FIELDS, alertsOn: 1, alertFilters: 1 };
+
+/** Reads only. The writes are in riderWrites.js. */
+export const riderQueries = (users) => ({
+  byId: (_id) => users.findOne({ _id }),
+  byIds: (ids) => users.find({ _id: { $in: ids } }),
+  ofAccount: (authId) => users.findOne({ authId }),
+  activeSamples: () => users.find({ sample: true, status: 'active' }),
+  deletedBy: (instant) => users.find({ deletedAt: { $lte: instant } }),
+  forDelivery: (ids) => users.find({ _id: { $in: ids } }, { projection: SENDER_FIELDS }),
+  forListing: (ids) => users.find({ _id: { $in: ids } }, { projection: LISTING_FIELDS }),
+
+  /** The profiles of those riders whose stamp is none of these. */
+  profilesChangedSince: (ids, stamps) =>
+    users.find({ _id: { $in: ids }, stamp: { $nin: stamps } }, { projection: PROFILE_FIELDS }),
+
+  idsNotAlertedToday: (ids, now) =>
+    users.distinct('_id', { _id: { $in: ids }, 'tallies.alerts.resetAt': { $not: { $gt: now } } }),
+});

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { checkHealth, showAbout } from '../controllers/about.js';
+import { checkHealth, showAbout } from '../controllers/accounts/about.js';
 import { flag, shape, text } from './answers.js';
 
 export const aboutRoutes = {

@@ -5,10 +5,10 @@ import {
   newProfileSchema,
   profileChangeSchema,
 } from '../../rules/index.js';
-import { deleteAccount } from '../controllers/accountStatus.js';
-import { changeProfile, createProfile, showMe } from '../controllers/profile.js';
-import { signOut } from '../controllers/sessions.js';
-import { sendCode, signInWithApple, signInWithCode } from '../controllers/signIn.js';
+import { changeProfile, createProfile, showMe } from '../controllers/accounts/profile.js';
+import { sendCode, signInWithApple, signInWithCode } from '../controllers/accounts/signIn.js';
+import { deleteAccount } from '../controllers/safety/accountStatus.js';
+import { signOut } from '../controllers/shared/sessions.js';
 import { id, shape, text, user } from './answers.js';
 
 const signedIn = shape({ token: text, accountId: id, user: user.nullable() });

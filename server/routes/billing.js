@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { PLAN_MONTHS, purchaseSchema } from '../../rules/index.js';
-import { purchase, showEntitlement } from '../controllers/billing.js';
+import { purchase, showEntitlement } from '../controllers/accounts/billing.js';
 import { flag, instant, shape } from './answers.js';
 
 const entitlement = shape({

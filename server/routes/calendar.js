@@ -6,7 +6,7 @@ import {
   saveAvailability,
   showAvailability,
   showOwnCalendar,
-} from '../controllers/availability.js';
+} from '../controllers/calendar/availability.js';
 import { calendar, day, id, resort, shape, slot, text } from './answers.js';
 
 const availability = shape({

@@ -9,11 +9,12 @@ import {
   ROOM_TYPES,
   roomSchema,
 } from '../../rules/index.js';
-import { countBadges, listChats, showChat } from '../controllers/chats.js';
-import { endConnection } from '../controllers/connections.js';
-import { listMessages, markRead } from '../controllers/history.js';
-import { cancelPlan, confirmPlan, proposePlan } from '../controllers/ridePlans.js';
-import { joinRoom, leaveRoom, suggestRooms } from '../controllers/rooms.js';
+import { listChats, showChat } from '../controllers/chats/chats.js';
+import { endConnection } from '../controllers/chats/connections.js';
+import { listMessages, markRead } from '../controllers/chats/history.js';
+import { cancelPlan, confirmPlan, proposePlan } from '../controllers/chats/ridePlans.js';
+import { joinRoom, leaveRoom, suggestRooms } from '../controllers/chats/rooms.js';
+import { countBadges } from '../controllers/requests/badges.js';
 import { card, count, flag, id, listOf, message, resort, ride, shape, text } from './answers.js';
 
 const chat = shape({

@@ -7,8 +7,8 @@ import {
   hostEvent,
   joinEvent,
   leaveEvent,
-} from '../controllers/events.js';
-import { listEvents, listOwnEvents, showEvent } from '../controllers/eventViews.js';
+} from '../controllers/nearby/events.js';
+import { listEvents, listOwnEvents, showEvent } from '../controllers/nearby/eventViews.js';
 import { card, count, flag, id, instant, listOf, resort, shape, text } from './answers.js';
 
 const event = shape({

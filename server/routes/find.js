@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { companyQuery, findQuery } from '../../rules/index.js';
-import { findNearbyResorts, showCompany } from '../controllers/company.js';
-import { findRiders } from '../controllers/find.js';
-import { showRider } from '../controllers/riders.js';
+import { findRiders } from '../controllers/find/find.js';
+import { showRider } from '../controllers/find/riders.js';
+import { findNearbyResorts, showTurnout } from '../controllers/find/turnout.js';
 import {
   calendar,
   card,
@@ -45,7 +45,7 @@ export const findRoutes = {
       days: z.array(shape({ date: day, riders: count, am: count, pm: count })),
       partners: z.array(card.extend({ fortnight })),
     }),
-    run: showCompany,
+    run: showTurnout,
   },
   'GET /find/nearby': {
     summary: 'Up to three resorts within 100 km that have riders on a date',

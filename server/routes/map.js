@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { mapQuery, originQuery, positionSchema } from '../../rules/index.js';
-import { listMap, listMapClusters } from '../controllers/map.js';
-import { shareLocation } from '../controllers/pins.js';
+import { listMap, listMapClusters } from '../controllers/nearby/map.js';
+import { shareLocation } from '../controllers/nearby/pins.js';
 import { card, count, flag, id, listOf, point, shape } from './answers.js';
 
 export const mapRoutes = {

@@ -8,8 +8,8 @@ import {
   REPORT_TARGETS,
   reportQueueQuery,
 } from '../../rules/index.js';
-import { listReports, takeAction, undoAction } from '../controllers/moderation.js';
-import { signInAsModerator } from '../controllers/signIn.js';
+import { signInAsModerator } from '../controllers/accounts/signIn.js';
+import { listReports, takeAction, undoAction } from '../controllers/safety/moderation.js';
 import { count, flag, id, instant, listOf, shape, text } from './answers.js';
 
 const action = z.enum(MODERATOR_ACTIONS);

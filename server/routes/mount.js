@@ -8,7 +8,7 @@ import {
   requireModerator,
   requireRiderSession,
   requireSession,
-} from '../controllers/sessions.js';
+} from '../controllers/shared/sessions.js';
 import { pageTextOf } from '../services/jsonText.js';
 import { ROUTES } from './index.js';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { pageQuery } from '../../rules/index.js';
-import { checkUnsubscribeLink, unsubscribe } from '../controllers/mails.js';
-import { dismissNotice, listNotices } from '../controllers/notices.js';
+import { checkUnsubscribeLink, unsubscribe } from '../controllers/shared/mails.js';
+import { dismissNotice, listNotices } from '../controllers/shared/notices.js';
 import { day, id, instant, listOf, shape, text } from './answers.js';
 
 const notice = shape({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { repeatable } from '../../rules/index.js';
-import { discardUploads, readPhoto, uploadPhoto } from '../controllers/photos.js';
+import { discardUploads, readPhoto, uploadPhoto } from '../controllers/shared/photos.js';
 import { photoUpload } from '../middleware/photoUpload.js';
 import { photo } from './answers.js';
 

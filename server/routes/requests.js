@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { recallSchema, requestBoxQuery, requestSchema } from '../../rules/index.js';
-import { listRequests } from '../controllers/requestLists.js';
+import { listRequests } from '../controllers/requests/requestLists.js';
 import {
   acceptRequest,
   declineRequest,
   recallRequest,
   sendRequest,
   withdrawRequest,
-} from '../controllers/requests.js';
+} from '../controllers/requests/requests.js';
 import {
   card,
   commonGround,

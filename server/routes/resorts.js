@@ -1,5 +1,10 @@
 import { pageQuery, searchQuery } from '../../rules/index.js';
-import { listPasses, searchPlaces, searchResorts, showResort } from '../controllers/resorts.js';
+import {
+  listPasses,
+  searchPlaces,
+  searchResorts,
+  showResort,
+} from '../controllers/shared/resorts.js';
 import { id, listOf, place, resort, shape, text } from './answers.js';
 
 export const resortRoutes = {

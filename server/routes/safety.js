@@ -1,7 +1,7 @@
 import { pageQuery, reportSchema } from '../../rules/index.js';
-import { blockRider, listBlocks, unblockRider } from '../controllers/blocks.js';
-import { listPastContacts } from '../controllers/contacts.js';
-import { fileReport } from '../controllers/reports.js';
+import { blockRider, listBlocks, unblockRider } from '../controllers/safety/blocks.js';
+import { listPastContacts } from '../controllers/safety/contacts.js';
+import { fileReport } from '../controllers/safety/reports.js';
 import { id, instant, listOf, shape, text } from './answers.js';
 
 export const safetyRoutes = {

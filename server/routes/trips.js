@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
 import { pageQuery, tripChangeSchema, tripSchema } from '../../rules/index.js';
-import { listTripCompany } from '../controllers/tripCompany.js';
-import { changeTrip, createTrip, deleteTrip, listTrips, showTrip } from '../controllers/trips.js';
+import {
+  changeTrip,
+  createTrip,
+  deleteTrip,
+  listTrips,
+  showTrip,
+} from '../controllers/calendar/trips.js';
+import { listTripVisitors } from '../controllers/find/tripVisitors.js';
 import { card, day, flag, id, listOf, resort, shape, standing } from './answers.js';
 
 const dates = { startDate: day, endDate: day };
@@ -38,6 +44,6 @@ export const tripRoutes = {
     input: pageQuery,
     answer: listOf(card.extend({ ...dates, overlaps: z.array(shape(dates)), standing })),
     itemsAreText: true,
-    run: listTripCompany,
+    run: listTripVisitors,
   },
 };

@@ -1,9 +1,9 @@
 import { DAY, metresBetween, Refusal, todayIn, windowFrom } from '../../rules/index.js';
-import { saveAvailability } from '../controllers/availability.js';
-import { uploadPhoto } from '../controllers/photos.js';
-import { createProfile } from '../controllers/profile.js';
-import { findResort, searchPlaces } from '../controllers/resorts.js';
-import { authIdOf } from '../controllers/signIn.js';
+import { createProfile } from '../controllers/accounts/profile.js';
+import { authIdOf } from '../controllers/accounts/signIn.js';
+import { saveAvailability } from '../controllers/calendar/availability.js';
+import { uploadPhoto } from '../controllers/shared/photos.js';
+import { findResort, searchPlaces } from '../controllers/shared/resorts.js';
 import { drawPicture } from './pictures.js';
 import { ACCOUNTS, RESORT_IDS, SAMPLE_RIDERS, sampleSlot } from './riders.js';
 import { addEvents, addRequestsAndChats, addResortLife, addTrips } from './stories.js';
@@ -17,7 +17,7 @@ const LONG_AGO = new Date(1).toISOString();
 
 async function addRider(world, { email, pro, pictures, profile }) {
   const authId = authIdOf(world, email);
-  if (await world.db.User.exists({ authId })) return;
+  if (await world.db.riders.ofAccount(authId)) return;
 
   const photoIds = [];
   for (let scene = 0; scene < pictures; scene += 1) {
@@ -31,7 +31,7 @@ async function addRider(world, { email, pro, pictures, profile }) {
 }
 
 async function loadSamples(world) {
-  const riders = await world.db.User.find({ sample: true, status: 'active' });
+  const riders = await world.db.riders.activeSamples();
   return SAMPLE_RIDERS.flatMap(({ email }) => riders.find((rider) => rider.email === email) ?? []);
 }
 

@@ -1,12 +1,12 @@
 import { instantIn, nextMonday, shiftDay } from '../../rules/index.js';
-import { sendMessage } from '../controllers/delivery.js';
-import { hostEvent, joinEvent } from '../controllers/events.js';
-import { changeProfile } from '../controllers/profile.js';
-import { fileReport } from '../controllers/reports.js';
-import { acceptRequest, sendRequest } from '../controllers/requests.js';
-import { proposePlan } from '../controllers/ridePlans.js';
-import { joinRoom } from '../controllers/rooms.js';
-import { createTrip } from '../controllers/trips.js';
+import { changeProfile } from '../controllers/accounts/profile.js';
+import { createTrip } from '../controllers/calendar/trips.js';
+import { sendMessage } from '../controllers/chats/delivery.js';
+import { proposePlan } from '../controllers/chats/ridePlans.js';
+import { joinRoom } from '../controllers/chats/rooms.js';
+import { hostEvent, joinEvent } from '../controllers/nearby/events.js';
+import { acceptRequest, sendRequest } from '../controllers/requests/requests.js';
+import { fileReport } from '../controllers/safety/reports.js';
 import { ACCOUNTS } from './riders.js';
 
 const NOTE = 'First time on the glacier side. Want to show me around?';
@@ -75,7 +75,7 @@ export async function addResortLife(world, resort, locals, places) {
     ...ROOM_TALK,
     'Cheap lift passes, ask me how!',
   ]);
-  const reporter = await world.db.User.findById(talkers[0]._id);
+  const reporter = await world.db.riders.byId(talkers[0]._id);
   await fileReport(world, reporter, {
     targetType: 'message',
     targetId: advert.id,

@@ -4,8 +4,8 @@ import { getCountryCode } from 'countries-list';
 import { find as zonesAt } from 'geo-tz/all';
 
 import { metresBetween } from '../../rules/index.js';
-import { nameKey, wordsWithoutFiller } from './searchText.js';
-import { readTowns } from './towns.js';
+import { nameKey, wordsWithoutFiller } from './search/searchText.js';
+import { readTowns } from './search/towns.js';
 import { zoneNamed } from './zones.js';
 
 // A bundled resort is placed to about a kilometre, often at its village; an export gives the

@@ -1,6 +1,6 @@
 import { messageSchema } from '../../rules/index.js';
-import { sendMessage } from '../controllers/delivery.js';
-import { requireRiderSession } from '../controllers/sessions.js';
+import { sendMessage } from '../controllers/chats/delivery.js';
+import { requireRiderSession } from '../controllers/shared/sessions.js';
 import { refusalFor } from '../middleware/refusals.js';
 import { channelsOf } from '../services/live.js';
 

@@ -115,7 +115,7 @@ test('alerts stop when they are turned off, and when Pro lapses', async () => {
 test('saving a mark does not wait for its alerts', async (t) => {
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  const alertOn = t.mock.method(server.world, 'spreadMarkNews', () => held);
+  const alertOn = t.mock.method(server.world, 'afterMarkSave', () => held);
 
   await markDays(await server.newRider(), { 0: 'am' });
   assert.equal(alertOn.mock.callCount(), 1);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { MINUTE } from '../../rules/index.js';
-import { sendMessage } from '../controllers/delivery.js';
+import { sendMessage } from '../controllers/chats/delivery.js';
 import { refused } from './support/client.js';
 import { allPages, connectRiders } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';

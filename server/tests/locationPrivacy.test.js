@@ -4,7 +4,7 @@ import { after, beforeEach, test } from 'node:test';
 import fc from 'fast-check';
 
 import { metresBetween, MINUTE, movedBy, snapToCell } from '../../rules/index.js';
-import { openSession } from '../controllers/sessions.js';
+import { openSession } from '../controllers/shared/sessions.js';
 import { createClient } from './support/client.js';
 import { goLive, pinOf } from './support/nearby.js';
 import { startTestServer } from './support/testServer.js';

@@ -33,7 +33,7 @@ test('the log names routes, and no token, code, address, message, search or posi
 
 test('an error from the database or the mail server is logged without what it quotes', async (t) => {
   t.mock.method(console, 'error', () => {});
-  const { Throttle } = world.db;
+  const { Throttle } = world.connection.models;
   await Throttle.insertOne({ _id: 'private key' });
   const failing = [
     () => Throttle.insertOne({ _id: 'private key' }),

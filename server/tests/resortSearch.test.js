@@ -5,7 +5,7 @@ import { countries } from 'countries-list';
 
 import { metresBetween } from '../../rules/index.js';
 import { readBundledResorts, readPasses } from '../services/bundledData.js';
-import { createResortSearch } from '../services/resortSearch.js';
+import { createResortSearch } from '../services/search/resortSearch.js';
 import { zoneNamed } from '../services/zones.js';
 import { refused } from './support/client.js';
 import { allPages } from './support/riders.js';

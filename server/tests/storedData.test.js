@@ -7,9 +7,9 @@ import { after, test } from 'node:test';
 import { mongo } from 'mongoose';
 
 import { migrate, openDeployment } from '../migrations/index.js';
-import { spotIdOf } from '../models/nearby.js';
-import { openDatabase } from '../services/database.js';
-import { embeddedUriFor } from '../services/embeddedMongo.js';
+import { spotIdOf } from '../models/pins.js';
+import { openDatabase } from '../services/mongo/database.js';
+import { embeddedUriFor } from '../services/mongo/embeddedMongo.js';
 import { createClient } from './support/client.js';
 import { removeFolder, scratchFolder, startTestServer } from './support/testServer.js';
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { DAY } from '../../rules/index.js';
-import { openDatabase } from '../services/database.js';
-import { embeddedUriFor } from '../services/embeddedMongo.js';
+import { openDatabase } from '../services/mongo/database.js';
+import { embeddedUriFor } from '../services/mongo/embeddedMongo.js';
 import { eventually, refused } from './support/client.js';
 import { startCommand } from './support/command.js';
 import { startUnthrottled } from './support/forkedServer.js';

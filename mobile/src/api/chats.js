@@ -7,10 +7,12 @@ import { invalidate, queryClient } from './queryClient';
 import { reportFailure } from './reportFailure';
 import { onServerEvent } from './socket';
 
-export const chatList = { queryKey: ['chats', 'list'], path: '/chats' };
+export const CHATS_KEY = ['chats'];
+
+export const chatList = { queryKey: [...CHATS_KEY, 'list'], path: '/chats' };
 
 export const chatQuery = (id) => ({
-  queryKey: ['chats', 'one', id],
+  queryKey: [...CHATS_KEY, 'one', id],
   queryFn: ({ signal }) => http.get(`/chats/${id}`, { signal }),
 });
 
@@ -74,7 +76,7 @@ const readOutbox = defineOutbox('read', {
   expendable: true,
   // The socket brings the new position too, but it may not be back yet.
   onSent({ chatId, seq }) {
-    if (!(cachedChat(chatId)?.readSeq >= seq)) invalidate(['chats'], badgesQuery.queryKey);
+    if (!(cachedChat(chatId)?.readSeq >= seq)) invalidate(CHATS_KEY, badgesQuery.queryKey);
   },
 });
 

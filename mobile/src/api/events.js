@@ -6,13 +6,15 @@ import { invalidate, queryClient } from './queryClient';
 import { resortQuery } from './resorts';
 import { onServerEvent } from './socket';
 
-const LISTS = ['events', 'list'];
+export const EVENTS_KEY = ['events'];
+
+const LISTS = [...EVENTS_KEY, 'list'];
 
 export const ownEventList = { queryKey: [...LISTS, 'mine'], path: '/me/events' };
 
 export const eventListAt = (params) => ({ queryKey: [...LISTS, params], path: '/events', params });
 
-export const eventQuery = (id) => listedRecordQuery('events', id);
+export const eventQuery = (id) => listedRecordQuery(EVENTS_KEY, id);
 
 /** `date` and `time` are what clocks at the resort will show. */
 async function startsAtOf({ resortId, date, time }) {
@@ -33,4 +35,4 @@ export async function changeEvent(id, { date, time, ...change }, values) {
 /** `step` is 'join', 'leave' or 'cancel'. */
 export const takeEventStep = (id, step) => http.post(`/events/${id}/${step}`);
 
-onServerEvent('event:update', () => invalidate(['events']));
+onServerEvent('event:update', () => invalidate(EVENTS_KEY));

@@ -1,19 +1,23 @@
 import { http } from './http';
 
+export const TURNOUT_KEY = ['turnout'];
+
+export const FIND_KEY = ['find'];
+
 // A `search` holds the resortId, the date and the filters.
 
 export const ridersFreeList = (search) => ({
-  queryKey: ['find', 'riders', search],
+  queryKey: [...FIND_KEY, 'riders', search],
   path: '/find',
   params: search,
 });
 
 export const nearbyResortsQuery = (search) => ({
-  queryKey: ['find', 'nearby', search],
+  queryKey: [...FIND_KEY, 'nearby', search],
   queryFn: ({ signal }) => http.get('/find/nearby', { params: search, signal }),
 });
 
-export const companyQuery = (resortId, filters) => ({
-  queryKey: ['company', resortId, filters],
+export const turnoutQuery = (resortId, filters) => ({
+  queryKey: [...TURNOUT_KEY, resortId, filters],
   queryFn: ({ signal }) => http.get('/find/days', { params: { resortId, ...filters }, signal }),
 });

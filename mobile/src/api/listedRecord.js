@@ -11,7 +11,7 @@ const rowIn = (listKey, id) =>
     .find((row) => row.id === id);
 
 /** One trip or event. It starts from its row in a cached list, so that it opens offline too. */
-export function listedRecordQuery(resource, id) {
+export function listedRecordQuery([resource], id) {
   const queryKey = [resource, 'one', id];
   return {
     queryKey,

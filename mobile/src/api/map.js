@@ -11,17 +11,19 @@ import { queryClient } from './queryClient';
 import { reportFailure } from './reportFailure';
 import { storeCacheNow } from './storedCache';
 
+export const LOCATION_KEY = ['location'];
+
 const BEAT = MINUTE;
 const NEVER_ON_DISK = { transient: true };
 
 export const permissionQuery = {
-  queryKey: ['location', 'permission'],
+  queryKey: [...LOCATION_KEY, 'permission'],
   queryFn: readLocationPermission,
   meta: NEVER_ON_DISK,
 };
 
 export const cellQuery = {
-  queryKey: ['location', 'cell'],
+  queryKey: [...LOCATION_KEY, 'cell'],
   queryFn: readCell,
   refetchInterval: BEAT,
   meta: NEVER_ON_DISK,

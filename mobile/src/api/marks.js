@@ -2,19 +2,23 @@ import { supersedes } from '@ski-buddy/rules';
 
 import { createAccountStore } from './accountStorage';
 import { serverNow } from './clock';
+import { FIND_KEY } from './find';
 import { http } from './http';
 import { defineOutbox } from './outbox';
 import { invalidate, queryClient } from './queryClient';
 import { reportFailure } from './reportFailure';
+import { RIDERS_KEY } from './riders';
 import { onServerEvent } from './socket';
 import { storeCacheNow } from './storedCache';
+
+export const CALENDAR_KEY = ['availability'];
 
 /** How long after a tap the next one still joins the same write. */
 export const BURST_MS = 700;
 
 /** My free days at every resort, as the server last told them. */
 export const ownCalendarQuery = {
-  queryKey: ['availability', 'everywhere'],
+  queryKey: [...CALENDAR_KEY, 'everywhere'],
   queryFn: ({ signal }) => http.get('/me/calendar', { signal }),
   meta: { essential: true },
 };
@@ -22,7 +26,7 @@ export const ownCalendarQuery = {
 /** Edits that the server did not keep, `{ date, why }`, until the rider has read about them. */
 export const useLostEdits = createAccountStore('lost-edits', { edits: [] });
 
-const refetchMarks = () => invalidate(['availability'], ['find'], ['riders']);
+const refetchMarks = () => invalidate(CALENDAR_KEY, FIND_KEY, RIDERS_KEY);
 
 const onDate = (days, date) => days.findLast((day) => day.date === date);
 

@@ -1,6 +1,6 @@
 import { SECOND } from '@ski-buddy/rules';
 
-import { raiseLocally } from '../services/push';
+import { push, raiseLocally } from '../services/push';
 import { isForeground, onForegroundChange } from './connectivity';
 import { http } from './http';
 import { currentSession } from './session';
@@ -8,6 +8,12 @@ import { onServerEvent, onSocketConnect } from './socket';
 
 // One notification replaces the last, so each gets time to be read.
 const READING_TIME = 6 * SECOND;
+
+export const pushPermissionQuery = {
+  queryKey: ['push-permission'],
+  queryFn: () => push.register(),
+  meta: { transient: true },
+};
 
 const eventHref = ({ eventId }) => `/events/${eventId}`;
 

@@ -8,23 +8,25 @@ import { invalidate } from './queryClient';
 import { onServerEvent } from './socket';
 import { noteStanding, refreshStandings } from './standings';
 
+export const REQUESTS_KEY = ['requests'];
+
 const UNDO_TIME = 6 * SECOND;
 
 export const requestBox = (box) => ({
-  queryKey: ['requests', box],
+  queryKey: [...REQUESTS_KEY, box],
   path: '/requests',
   params: { box },
 });
 
 export const allowanceQuery = {
-  queryKey: ['requests', 'allowance'],
+  queryKey: [...REQUESTS_KEY, 'allowance'],
   async queryFn({ signal }) {
     const { leftToday, resetsAt } = await http.get('/requests', { params: { limit: 1 }, signal });
     return { leftToday, resetsAt };
   },
 };
 
-export const refreshRequests = () => Promise.all([invalidate(['requests']), refreshStandings()]);
+export const refreshRequests = () => Promise.all([invalidate(REQUESTS_KEY), refreshStandings()]);
 
 function dropRequest(id) {
   for (const box of REQUEST_BOXES) {

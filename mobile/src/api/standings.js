@@ -1,7 +1,10 @@
+import { FIND_KEY } from './find';
 import { invalidate, queryClient } from './queryClient';
+import { RIDERS_KEY } from './riders';
+import { TRIPS_KEY } from './trips';
 
 // Every kind of answer in which a rider comes with where I stand with them.
-const KEYS_WITH_STANDING = [['find'], ['riders'], ['trips']];
+const KEYS_WITH_STANDING = [FIND_KEY, RIDERS_KEY, TRIPS_KEY];
 
 function withStanding(value, riderId, standing) {
   if (value === null || typeof value !== 'object') return value;

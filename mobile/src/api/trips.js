@@ -1,12 +1,14 @@
 import { http } from './http';
 import { listedRecordQuery } from './listedRecord';
 
-export const tripList = { queryKey: ['trips', 'list'], path: '/trips' };
+export const TRIPS_KEY = ['trips'];
 
-export const tripQuery = (id) => listedRecordQuery('trips', id);
+export const tripList = { queryKey: [...TRIPS_KEY, 'list'], path: '/trips' };
 
-export const tripCompanyList = (id) => ({
-  queryKey: ['trips', 'company', id],
+export const tripQuery = (id) => listedRecordQuery(TRIPS_KEY, id);
+
+export const tripVisitorList = (id) => ({
+  queryKey: [...TRIPS_KEY, 'visitors', id],
   path: `/trips/${id}/riders`,
 });
 

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { discardUploads, uploadPhoto } from '../api/photos';
 import { pickPhotos } from '../services/photoLibrary';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 // One call at a time, so that photos keep the order they were picked in, and a discard comes last.
 const IN_TURN = { id: 'photos' };
@@ -20,15 +20,15 @@ export function useAlbum(form) {
     form.setValue('photoIds', ids, { shouldDirty: true, shouldValidate: true });
   }
 
-  const upload = useWrite(uploadPhoto, {
+  const upload = useAction(uploadPhoto, {
     onSuccess: (photo) => change([...form.getValues('photos'), photo]),
     onSettled: () => setUploading((count) => count - 1),
     scope: IN_TURN,
   });
-  const discard = useWrite(discardUploads, { onSuccess: () => change([]), scope: IN_TURN });
+  const discard = useAction(discardUploads, { onSuccess: () => change([]), scope: IN_TURN });
 
   const room = LIMITS.photos - photos.length - uploading;
-  const pick = useWrite(pickPhotos, {
+  const pick = useAction(pickPhotos, {
     onSuccess(assets) {
       const fitting = assets.slice(0, room);
       setUploading((count) => count + fitting.length);

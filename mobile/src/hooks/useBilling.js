@@ -2,7 +2,7 @@ import { cachedMe, meQuery } from '../api/accounts';
 import { billing, entitlementQuery, plansQuery } from '../api/billing';
 import { queryClient } from '../api/queryClient';
 import { useScreenQuery } from './useScreenQuery';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 export const TAKES_MONEY = billing.takesMoney;
 
@@ -20,7 +20,7 @@ async function takeUp(entitlement) {
 }
 
 const useEntitlementWrite = (write) =>
-  useWrite(write, { onSuccess: (entitlement) => entitlement && takeUp(entitlement) });
+  useAction(write, { onSuccess: (entitlement) => entitlement && takeUp(entitlement) });
 
 export const usePurchase = () => useEntitlementWrite((plan) => billing.purchase(plan));
 

@@ -5,6 +5,7 @@ import {
   cachedChat,
   chatList,
   chatQuery,
+  CHATS_KEY,
   endConnection,
   joinRoom,
   leaveRoom,
@@ -12,9 +13,9 @@ import {
 } from '../api/chats';
 import { readAhead } from '../api/history';
 import { discardUnsent, messageOutbox, useDrafts } from '../api/messages';
+import { useDateIn } from '../context/time';
+import { useAction } from './useAction';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
-import { useDateIn } from './useToday';
-import { useWrite } from './useWrite';
 
 const READ_AHEAD = 5;
 
@@ -58,13 +59,13 @@ export function useChat(id) {
 export const useSuggestedRooms = () => useScreenQuery(suggestedRoomsQuery).data?.items ?? [];
 
 export const useJoinRoom = () =>
-  useWrite(joinRoom, {
+  useAction(joinRoom, {
     invalidates: [chatList.queryKey, suggestedRoomsQuery.queryKey],
     onSuccess: ({ chatId }) => router.push(`/chats/${chatId}`),
   });
 
 export const useLeaveRoom = ({ onSuccess }) =>
-  useWrite(leaveRoom, {
+  useAction(leaveRoom, {
     invalidates: [suggestedRoomsQuery.queryKey],
     onSuccess(_answer, chatId) {
       discardUnsent((message) => message.chatId === chatId);
@@ -72,4 +73,4 @@ export const useLeaveRoom = ({ onSuccess }) =>
     },
   });
 
-export const useEndConnection = () => useWrite(endConnection, { invalidates: [['chats']] });
+export const useEndConnection = () => useAction(endConnection, { invalidates: [CHATS_KEY] });

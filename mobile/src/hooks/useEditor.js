@@ -5,7 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { goBack, useLeaveGuard } from '../components';
 import { randomId } from '../utils/ids';
 import { useChanges } from './useChanges';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 /**
  * Saves a `form` that changes the record with this `id`, or without one creates a record. Then it
@@ -26,7 +26,7 @@ export function useEditor({ create, change, form, id, path, onSaved, ...options 
     return isRepeat ? change(made.id, values, values) : made;
   }
 
-  const { mutate, isPending } = useWrite(save, {
+  const { mutate, isPending } = useAction(save, {
     ...options,
     form,
     async onSuccess(saved) {

@@ -7,18 +7,19 @@ import {
   createEvent,
   eventListAt,
   eventQuery,
+  EVENTS_KEY,
   ownEventList,
   takeEventStep,
 } from '../api/events';
 import { queryClient } from '../api/queryClient';
 import { reportFailure } from '../api/reportFailure';
 import { openPaywall } from '../utils/paywall';
+import { useAction } from './useAction';
 import { useEditor } from './useEditor';
 import { useMe } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
-import { useWrite } from './useWrite';
 
-const invalidates = [['events']];
+const invalidates = [EVENTS_KEY];
 
 const keep = (event) => queryClient.setQueryData(eventQuery(event.id).queryKey, event);
 
@@ -39,7 +40,7 @@ export function useHostEvent() {
 }
 
 export const useEventStep = (id) =>
-  useWrite((step) => takeEventStep(id, step), { invalidates, onSuccess: keep });
+  useAction((step) => takeEventStep(id, step), { invalidates, onSuccess: keep });
 
 export const useEventEditor = ({ form, id }) =>
   useEditor({

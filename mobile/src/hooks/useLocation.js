@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import {
   chooseVisibility,
   keepSharing,
+  LOCATION_KEY,
   permissionQuery,
   useSharing,
   visibilityOutbox,
@@ -22,7 +23,7 @@ export function useLocationPermission() {
 /** Asks the system, and resolves to whether location may be used. */
 export async function allowLocation() {
   const granted = await askForLocation().catch(() => false);
-  await invalidate(['location']);
+  await invalidate(LOCATION_KEY);
   return granted;
 }
 

@@ -6,7 +6,7 @@ import { badgesQuery, changeProfile, createProfile, meQuery } from '../api/accou
 import { deleteAccount } from '../api/deletion';
 import { queryClient } from '../api/queryClient';
 import { useAccount } from '../context/account';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 const NO_BADGES = { requests: 0, chats: 0 };
 
@@ -19,7 +19,7 @@ export const usePerks = () => TIERS[useMe().tier];
 export const useBadges = () => useQuery(badgesQuery).data ?? NO_BADGES;
 
 function useProfileWrite(write, { onSuccess, ...options } = {}) {
-  return useWrite(write, {
+  return useAction(write, {
     ...options,
     async onSuccess(me, input) {
       await queryClient.cancelQueries(meQuery);
@@ -36,4 +36,4 @@ export const useCreateMe = (options) => useProfileWrite(createInThisZone, option
 
 export const useChangeMe = (options) => useProfileWrite(changeProfile, options);
 
-export const useDeleteMe = () => useWrite(deleteAccount);
+export const useDeleteMe = () => useAction(deleteAccount);

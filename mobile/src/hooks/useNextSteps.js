@@ -4,9 +4,9 @@ import { reportFailure } from '../api/reportFailure';
 import { recallRequestTo, requestOutbox } from '../api/requestOutbox';
 import { acceptRequest, refreshRequests, undoDecline, withdrawRequest } from '../api/requests';
 import { confirm } from '../components';
+import { useMinute } from '../context/time';
 import { showToast } from '../services/toasts';
-import { useMinute } from './useToday';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 const ridersOfLive = (items) =>
   items.filter(({ state }) => state !== 'refused').map(({ payload }) => payload.toId);
@@ -20,8 +20,8 @@ export function useNextSteps() {
   const now = useMinute();
   const mustWait = ({ askAgainAt }) => now < Date.parse(askAgainAt);
   const queuedIds = requestOutbox.useItems(undefined, ridersOfLive);
-  const acceptance = useWrite(acceptRequest, { onSuccess: openChat, onSettled });
-  const withdrawal = useWrite(withdrawRequest, {
+  const acceptance = useAction(acceptRequest, { onSuccess: openChat, onSettled });
+  const withdrawal = useAction(withdrawRequest, {
     onSuccess: () => showToast({ message: 'Request withdrawn', tone: 'good' }),
     onSettled,
   });

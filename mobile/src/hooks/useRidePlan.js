@@ -1,11 +1,11 @@
-import { cancelPlan, confirmPlan, proposePlan } from '../api/chats';
+import { cancelPlan, CHATS_KEY, confirmPlan, proposePlan } from '../api/chats';
 import { wordsForFriend } from '../components/chat/planWords';
 import { shareText } from '../services/share';
 import { showToast } from '../services/toasts';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 const usePlanWrite = (write, chatId, options) =>
-  useWrite((plan) => write(chatId, plan), { invalidates: [['chats']], ...options });
+  useAction((plan) => write(chatId, plan), { invalidates: [CHATS_KEY], ...options });
 
 export const useProposePlan = (chatId, options) => usePlanWrite(proposePlan, chatId, options);
 export const useConfirmPlan = (chatId, options) => usePlanWrite(confirmPlan, chatId, options);

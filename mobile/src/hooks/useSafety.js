@@ -4,7 +4,7 @@ import { blockedList, blockRider, contactList, fileReport, unblockRider } from '
 import { confirm } from '../components';
 import { showToast } from '../services/toasts';
 import { usePagedList } from './useScreenQuery';
-import { useWrite } from './useWrite';
+import { useAction } from './useAction';
 
 const BLOCKED = {
   sent: 'You can undo this in Settings.',
@@ -13,7 +13,7 @@ const BLOCKED = {
 
 /** Blocks and reports for a SafetyButton. `onBlocked` is for leaving a screen about that rider. */
 export function useSafety({ onBlocked } = {}) {
-  const { mutate } = useWrite((rider) => blockRider(rider.id), {
+  const { mutate } = useAction((rider) => blockRider(rider.id), {
     onSuccess(outcome, { displayName }) {
       const title = `${displayName} is blocked`;
       showToast({ title, message: BLOCKED[outcome], tone: 'good', icon: 'shield-check-outline' });
@@ -42,7 +42,7 @@ export function useSafety({ onBlocked } = {}) {
 
 /** Files a report, and blocks the rider named by `blockId`, if any. Gives `sent` or `queued`. */
 export function useReport(options) {
-  return useWrite(async ({ blockId, ...report }) => {
+  return useAction(async ({ blockId, ...report }) => {
     const outcomes = await Promise.all([fileReport(report), blockId && blockRider(blockId)]);
     return outcomes.includes('queued') ? 'queued' : 'sent';
   }, options);
@@ -52,4 +52,4 @@ export const useBlockedRiders = () => usePagedList(blockedList);
 export const usePastContacts = () => usePagedList(contactList);
 
 /** The empty key matches every query: the rider may now be back in any list. */
-export const useUnblock = (options) => useWrite(unblockRider, { invalidates: [[]], ...options });
+export const useUnblock = (options) => useAction(unblockRider, { invalidates: [[]], ...options });

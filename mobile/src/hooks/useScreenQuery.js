@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { http } from '../api/http';
+import { useIsFocused } from '../services/navigation';
 
 // Tabs and stacked screens stay mounted. These rest while hidden and refetch on coming back.
 

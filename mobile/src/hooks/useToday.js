@@ -1,37 +1,12 @@
-import { dayOf, MINUTE, todayIn } from '@ski-buddy/rules';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
-import { onClockChange, serverNow } from '../api/clock';
-import { onForegroundChange } from '../api/connectivity';
+import { FIND_KEY, TURNOUT_KEY } from '../api/find';
+import { CALENDAR_KEY } from '../api/marks';
 import { queryClient } from '../api/queryClient';
+import { RIDERS_KEY } from '../api/riders';
+import { useDateIn } from '../context/time';
 
-const DATED_QUERIES = ['availability', 'company', 'find', 'riders'];
-
-/** Every zone's midnight is on a whole minute. Timers stop in the background, so waking counts. */
-function onEachMinute(listener) {
-  let timer;
-  function tick() {
-    clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE - (serverNow() % MINUTE));
-    listener();
-  }
-  tick();
-  const stops = [onForegroundChange(tick), onClockChange(tick)];
-  return () => {
-    clearTimeout(timer);
-    stops.forEach((stop) => stop());
-  };
-}
-
-/** The server's time, to the minute. */
-export const useMinute = () =>
-  useSyncExternalStore(onEachMinute, () => Math.floor(serverNow() / MINUTE) * MINUTE);
-
-/** The date at a resort, or where this phone is without one. It changes at midnight there. */
-export const useDateIn = (resort) =>
-  useSyncExternalStore(onEachMinute, () =>
-    resort ? todayIn(resort, serverNow()) : dayOf(serverNow()),
-  );
+const DATED_KEYS = [CALENDAR_KEY, TURNOUT_KEY, FIND_KEY, RIDERS_KEY];
 
 /** A resort's today. Once that is later than `answeredOn`, the dated answers are fetched again. */
 export function useToday(resort, answeredOn) {
@@ -40,10 +15,8 @@ export function useToday(resort, answeredOn) {
 
   useEffect(() => {
     if (!rolledOver) return;
-    queryClient.invalidateQueries(
-      { predicate: ({ queryKey }) => DATED_QUERIES.includes(queryKey[0]) },
-      { cancelRefetch: false },
-    );
+    for (const queryKey of DATED_KEYS)
+      queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }, [rolledOver, today]);
 
   return today;

@@ -1,27 +1,32 @@
 import { router } from 'expo-router';
 
+import { suggestedRoomsQuery } from '../api/chats';
+import { FIND_KEY, TURNOUT_KEY } from '../api/find';
+import { CALENDAR_KEY } from '../api/marks';
 import { queryClient } from '../api/queryClient';
+import { RIDERS_KEY } from '../api/riders';
 import {
   changeTrip,
   createTrip,
   deleteTrip,
-  tripCompanyList,
   tripList,
   tripQuery,
+  TRIPS_KEY,
+  tripVisitorList,
 } from '../api/trips';
 import { openPaywall } from '../utils/paywall';
+import { useAction } from './useAction';
 import { useEditor } from './useEditor';
 import { usePerks } from './useMe';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
-import { useWrite } from './useWrite';
 
-const SHOWS_TRIPS = [['availability'], ['company'], ['find'], ['riders'], ['rooms']];
+const SHOWS_TRIPS = [CALENDAR_KEY, TURNOUT_KEY, FIND_KEY, RIDERS_KEY, suggestedRoomsQuery.queryKey];
 
 export const useTrips = () => usePagedList(tripList);
 
 export const useTrip = (id) => useScreenQuery(tripQuery(id));
 
-export const useTripCompany = (id) => usePagedList(tripCompanyList(id));
+export const useTripVisitors = (id) => usePagedList(tripVisitorList(id));
 
 /** Opens the editor for a new trip, or the Paywall if my tier has no room for one. */
 export function usePlanTrip() {
@@ -38,7 +43,7 @@ export const useTripEditor = ({ form, id, onSaved }) =>
     form,
     id,
     path: '/trips',
-    invalidates: [['trips'], ...SHOWS_TRIPS],
+    invalidates: [TRIPS_KEY, ...SHOWS_TRIPS],
     onSaved(trip) {
       queryClient.setQueryData(tripQuery(trip.id).queryKey, trip);
       return onSaved(trip);
@@ -46,4 +51,4 @@ export const useTripEditor = ({ form, id, onSaved }) =>
   });
 
 export const useDeleteTrip = (options) =>
-  useWrite(deleteTrip, { invalidates: [tripList.queryKey, ...SHOWS_TRIPS], ...options });
+  useAction(deleteTrip, { invalidates: [tripList.queryKey, ...SHOWS_TRIPS], ...options });

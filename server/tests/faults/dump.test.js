@@ -7,8 +7,8 @@ import { promisify } from 'node:util';
 
 import which from 'which';
 
-import { openDatabase } from '../../services/database.js';
-import { embeddedUriFor } from '../../services/embeddedMongo.js';
+import { openDatabase } from '../../services/mongo/database.js';
+import { embeddedUriFor } from '../../services/mongo/embeddedMongo.js';
 import { startReplicaSet } from '../support/replicaSet.js';
 import { connectRiders } from '../support/riders.js';
 import { removeFolder, startTestServer } from '../support/testServer.js';

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 import { mongo } from 'mongoose';
 
-import { findMongod } from '../../services/mongodBinary.js';
-import { spawnMongod } from '../../services/mongodProcess.js';
+import { findMongod } from '../../services/mongo/mongodBinary.js';
+import { spawnMongod } from '../../services/mongo/mongodProcess.js';
 import { removeFolder, scratchFolder } from './testServer.js';
 
 async function freePorts(count) {

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { localSettings } from '../../commands/settings.js';
 import { createServer } from '../../createServer.js';
 import { JOBS } from '../../jobs/index.js';
-import { openDatabase } from '../../services/database.js';
-import { embeddedUriFor } from '../../services/embeddedMongo.js';
 import { createLog } from '../../services/log.js';
+import { openDatabase } from '../../services/mongo/database.js';
+import { embeddedUriFor } from '../../services/mongo/embeddedMongo.js';
 import { createTestClock } from './clock.js';
 import { riderFactory } from './riders.js';
 
@@ -49,7 +49,7 @@ export async function startTestServer({ now, settings, rates, samples, uri, mail
     uri: uri ?? embeddedUriFor(dataDir),
     dataDir,
     world,
-    db: world.db,
+    db: database.connection.models,
     clock: world.clock,
     mails,
     logs,

@@ -4,8 +4,8 @@ import { RATES } from '../../../rules/index.js';
 import { localSettings, SAMPLE_MODERATOR, serveSettings } from '../../commands/settings.js';
 import { createServer } from '../../createServer.js';
 import { JOBS } from '../../jobs/index.js';
-import { openDatabase } from '../../services/database.js';
 import { createLog } from '../../services/log.js';
+import { openDatabase } from '../../services/mongo/database.js';
 import { serveParent } from './forkedServer.js';
 
 const SERVE = {

@@ -1,5 +1,5 @@
 import { Words } from '..';
-import { useDateIn } from '../../hooks/useToday';
+import { useDateIn } from '../../context/time';
 import { longDay } from '../../utils/dates';
 
 /** Says so when a resort's today is not this phone's. */

@@ -1,5 +1,5 @@
 import { Badge, Row } from '..';
-import { useMinute } from '../../hooks/useToday';
+import { useMinute } from '../../context/time';
 import { isOn } from './eventFacts';
 
 const STATES = {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Card, Column, Tappable, Words } from '..';
-import { useDateIn } from '../../hooks/useToday';
+import { useDateIn } from '../../context/time';
 import { createStyles, useLargeText } from '../../theme';
 import {
   clockTime,

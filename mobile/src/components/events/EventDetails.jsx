@@ -1,5 +1,5 @@
 import { Callout, Card, Column, ListRow, Section, whereIs, Words } from '..';
-import { useDateIn } from '../../hooks/useToday';
+import { useDateIn } from '../../context/time';
 import { clockTime, longDay, otherYear } from '../../utils/dates';
 import { dotted } from '../../utils/words';
 import { EventBadges } from './EventBadges';

@@ -7,7 +7,7 @@ import { createStyles, space, useGutter, useLargeText } from '../../theme';
 import { dayNumber, longMonth, shortWeekday } from '../../utils/dates';
 import { DayButton } from '../calendar/DayButton';
 import { ridersFree, spoken } from '../calendar/dayWords';
-import { countsOn } from '../calendar/describeDays';
+import { countsOn } from '../calendar/turnout';
 
 const WIDTHS = { usual: 56, large: 104 };
 
@@ -41,7 +41,7 @@ function DateChip({ date, isToday, riders, selected, width, onPress }) {
 }
 
 /** The 14 days with their rider counts. It runs to the screen's edges, and follows the choice. */
-export function DateStrip({ dates, value, company, onChange }) {
+export function DateStrip({ dates, value, turnout, onChange }) {
   const styles = useStyles();
   const gutter = useGutter();
   const animated = !useReducedMotion();
@@ -67,7 +67,7 @@ export function DateStrip({ dates, value, company, onChange }) {
             key={date}
             date={date}
             isToday={date === dates[0]}
-            riders={countsOn(company, date)?.riders}
+            riders={countsOn(turnout, date)?.riders}
             selected={date === value}
             width={width}
             onPress={() => onChange(date)}

@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dayOf } from '@ski-buddy/rules';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { serverNow } from '../../api/clock';
+import { useDateIn } from '../../context/time';
 import { clockTime, dayInUtc, dayWithYear, timeInUtc } from '../../utils/dates';
 import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
@@ -15,7 +14,7 @@ const MODES = {
     toDate: dayInUtc,
     fromDate: (date) => date.toISOString().slice(0, 10),
     format: dayWithYear,
-    usual: () => dayOf(serverNow()),
+    usual: (today) => today,
     // Given only a maximum, Android's picker takes 1970 for the minimum.
     earliest: '1900-01-01',
   },
@@ -44,12 +43,13 @@ export function WhenBox({
   invalid,
 }) {
   const { icon, toDate, fromDate, format, usual, earliest } = MODES[mode];
+  const today = useDateIn();
   const [draft, setDraft] = useState(null);
   const [minimumDate, maximumDate] = [min ?? earliest, max].map((bound) => bound && toDate(bound));
   const picker = { mode, minimumDate, maximumDate, timeZoneName: 'UTC' };
 
   function handleOpen() {
-    const opening = toDate(value || startAt || usual());
+    const opening = toDate(value || startAt || usual(today));
     if (Platform.OS !== 'android') return setDraft(opening);
     DateTimePickerAndroid.open({
       ...picker,

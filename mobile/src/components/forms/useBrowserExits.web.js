@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+
+import { useIsFocused } from '../../services/navigation';
 
 /**
  * The ways out that a navigator cannot stop. While `guarded`, the browser asks before a reload or

@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { useNavigation, usePreventRemove } from '../../services/navigation';
 import { confirm } from '../overlays/confirm';
 import { useBrowserExits } from './useBrowserExits';
 

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFocused } from '../../services/navigation';
 import { useTheme } from '../../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { useArrival } from './useArrival';

@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+
+import { useIsFocused } from '../../services/navigation';
 
 /**
  * Props for a screen's frame. Arriving names the browser's tab and moves focus into the screen;

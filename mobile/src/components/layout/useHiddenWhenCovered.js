@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Platform } from 'react-native';
+
+import { useIsFocused } from '../../services/navigation';
 
 const HIDDEN = { visibility: 'hidden' };
 

@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFocused } from '../../services/navigation';
 import { createStyles, space, useGutter } from '../../theme';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';

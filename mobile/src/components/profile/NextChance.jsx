@@ -1,7 +1,7 @@
 import { daysBetween } from '@ski-buddy/rules';
 
 import { Card, ListRow } from '..';
-import { useDateIn } from '../../hooks/useToday';
+import { useDateIn } from '../../context/time';
 import { createStyles } from '../../theme';
 import { dayAndMonth, longDay, longWeekday, relativeDay } from '../../utils/dates';
 import { WEEK } from '../../utils/fortnight';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, HalfDayTile, Icon, ListRow, Row, Tappable, Words } from '..';
 import { SLOT_LABELS } from '../../config/labels';
-import { useDateIn, useMinute } from '../../hooks/useToday';
+import { useDateIn, useMinute } from '../../context/time';
 import { FIRST_WEEKDAY, longDay } from '../../utils/dates';
 import { weeksOf } from '../../utils/fortnight';
 import { DayNumber } from '../calendar/DayNumber';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, Button, Card, Column, HalfDayTile, RiderIdentity, Row, Words } from '..';
 import { INTEREST_LABELS } from '../../config/labels';
-import { useDateIn, useMinute } from '../../hooks/useToday';
+import { useDateIn, useMinute } from '../../context/time';
 import { createStyles } from '../../theme';
 import { counted, dotted } from '../../utils/words';
 import { whenIs } from './rideWords';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Problem, Row, Words } from '..';
+import { useMinute } from '../../context/time';
 import { RequestCard } from './RequestCard';
 import { timeLeft } from './rideWords';
 
@@ -10,11 +11,14 @@ const UNSENT = {
   refused: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'alarm' },
 };
 
-const pending = ({ expiresAt }) => ({ label: timeLeft(expiresAt), icon: 'timer-sand' });
+const usePendingStatus = ({ expiresAt }) => ({
+  label: timeLeft(expiresAt, useMinute()),
+  icon: 'timer-sand',
+});
 
 export function IncomingRequest({ busy, onAccept, onDecline, ...card }) {
   return (
-    <RequestCard {...card} status={pending(card.request)}>
+    <RequestCard {...card} status={usePendingStatus(card.request)}>
       <Row wrap>
         <Button variant="soft" label="Decline" style={styles.action} onPress={onDecline} />
         <Button label="Accept" icon="check" busy={busy} style={styles.action} onPress={onAccept} />
@@ -37,7 +41,7 @@ export function DeclinedRequest({ request, onUndo }) {
 
 export function OutgoingRequest({ busy, onWithdraw, ...card }) {
   return (
-    <RequestCard {...card} status={pending(card.request)}>
+    <RequestCard {...card} status={usePendingStatus(card.request)}>
       <Button
         compact
         variant="soft"

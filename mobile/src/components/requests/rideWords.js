@@ -1,6 +1,5 @@
 import { DAY, HOUR } from '@ski-buddy/rules';
 
-import { serverNow } from '../../api/clock';
 import { SLOT_LABELS } from '../../config/labels';
 import { clockTime, relativeDay } from '../../utils/dates';
 import { counted, dotted } from '../../utils/words';
@@ -9,7 +8,7 @@ import { counted, dotted } from '../../utils/words';
 export const whenIs = ({ date, slot, time }, today) =>
   dotted(relativeDay(date, today), time ? clockTime(time) : SLOT_LABELS[slot]);
 
-export function timeLeft(expiresAt, now = serverNow()) {
+export function timeLeft(expiresAt, now) {
   const left = Date.parse(expiresAt) - now;
   if (left >= DAY) return `${counted(Math.round(left / DAY), 'day')} left`;
   return left >= HOUR ? `${counted(Math.floor(left / HOUR), 'hour')} left` : 'Under an hour left';

@@ -2,21 +2,21 @@ import { windowFrom } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { Chip, QueryState, Row, Section, TabScreen } from '../../components';
-import { CompanyList } from '../../components/calendar/CompanyList';
-import { describeDays } from '../../components/calendar/describeDays';
-import { LostEdits } from '../../components/calendar/LostEdits';
 import { MyResorts } from '../../components/calendar/MyResorts';
 import { ResortChip } from '../../components/calendar/ResortChip';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
-import { UsualWeekOffer } from '../../components/calendar/UsualWeekOffer';
-import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
-import { useMarkEditor } from '../../hooks/useMarkEditor';
+import { TurnoutList } from '../../components/calendar/TurnoutList';
+import { useOwnCalendar, useTurnout } from '../../hooks/useCalendar';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useToday } from '../../hooks/useToday';
-import { useUsualWeek } from '../../hooks/useUsualWeek';
 import { openPaywall } from '../../utils/paywall';
+import { describeDays } from './describeDays';
+import { LostEdits } from './LostEdits';
 import { MyDays } from './MyDays';
+import { useMarkEditor } from './useMarkEditor';
+import { useUsualWeek } from './useUsualWeek';
+import { UsualWeekOffer } from './UsualWeekOffer';
 
 export default function CalendarScreen() {
   const { homeResort } = useMe();
@@ -25,13 +25,13 @@ export default function CalendarScreen() {
   const choices = useResortChoices(resortId);
   const resort = anyResort ? choices.resort : homeResort;
   const own = useOwnCalendar();
-  const company = useCompany(resort.id);
-  const today = useToday(resort, company.data?.today);
+  const turnout = useTurnout(resort.id);
+  const today = useToday(resort, turnout.data?.today);
   const dates = windowFrom(today);
   const editor = useMarkEditor(resort.id);
   const usualWeek = useUsualWeek(resort.id, dates);
   const days =
-    own.data && describeDays({ dates, resortId: resort.id, own: own.data, company: company.data });
+    own.data && describeDays({ dates, resortId: resort.id, own: own.data, turnout: turnout.data });
 
   const handlePick = ({ id }) => router.setParams({ resortId: id });
 
@@ -67,7 +67,7 @@ export default function CalendarScreen() {
           {days && <UsualWeekOffer editor={editor} days={days} usualWeek={usualWeek} />}
         </>
       }
-      onRefresh={() => Promise.all([own.refetch(), company.refetch()])}
+      onRefresh={() => Promise.all([own.refetch(), turnout.refetch()])}
     >
       <QueryState query={own}>
         {(data) => (
@@ -83,10 +83,10 @@ export default function CalendarScreen() {
         title="Where the company is"
         hint={`Riders free at ${resort.name}. Pick a day to meet them.`}
       >
-        <QueryState query={company}>
+        <QueryState query={turnout}>
           {(data) => (
-            <CompanyList
-              company={data}
+            <TurnoutList
+              turnout={data}
               today={today}
               onOpenDay={(date) =>
                 router.navigate({ pathname: '/', params: { resortId: resort.id, date } })

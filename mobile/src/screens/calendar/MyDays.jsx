@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { Card, ListRow } from '../../components';
 import { slotWords } from '../../components/calendar/dayWords';
-import { MarkEditor } from '../../components/calendar/MarkEditor';
 import { UsualWeekSheet } from '../../components/calendar/UsualWeekSheet';
 import { FIRST_WEEKDAY, shortWeekday } from '../../utils/dates';
 import { usualDaysIn, WEEK, weeksOf } from '../../utils/fortnight';
+import { MarkEditor } from './MarkEditor';
 
 const summaryOf = (week, slots) =>
   usualDaysIn(week, slots)

@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Callout } from '../../components';
 import { Composer, QuickReplies } from '../../components/chat/Composer';
-import { useWriting } from '../../hooks/useWriting';
+import { useMessageDraft } from './useMessageDraft';
 
 function Closed({ chat: { rider, endedByMe } }) {
   if (!rider) return <Callout icon="lock-outline" title="This rider has deleted their account" />;
@@ -20,7 +20,7 @@ function Closed({ chat: { rider, endedByMe } }) {
 
 /** It holds the draft, so that typing renders nothing else. */
 export function ChatFooter({ chat, onSent }) {
-  const { draft, setDraft, problem, canSend, sendDraft, say } = useWriting(chat);
+  const { draft, setDraft, problem, canSend, sendDraft, say } = useMessageDraft(chat);
   const typing = useKeyboardState(({ isVisible }) => isVisible) || draft !== '';
   if (!chat.open) return <Closed chat={chat} />;
 

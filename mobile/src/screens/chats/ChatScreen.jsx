@@ -6,12 +6,12 @@ import { Avatar, Callout, PushedScreen, QueryState, Spinner } from '../../compon
 import { CHAT_ICONS, ROOM_KINDS } from '../../components/chat/ChatRow';
 import { PinnedPlan } from '../../components/chat/PinnedPlan';
 import { useChat } from '../../hooks/useChats';
-import { useHistory } from '../../hooks/useHistory';
 import { useConfirmPlan } from '../../hooks/useRidePlan';
 import { space, useGutter, useLargeText } from '../../theme';
 import { ChatFooter } from './ChatFooter';
 import { ChatMenu } from './ChatMenu';
 import { Conversation } from './Conversation';
+import { useHistory } from './useHistory';
 
 function Chat({ id }) {
   const query = useChat(id);

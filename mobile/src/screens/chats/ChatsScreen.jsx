@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { EmptyState, RoundButton, Section, TabScreen } from '../../components';
 import { ChatRow } from '../../components/chat/ChatRow';
+import { useDateIn } from '../../context/time';
 import { useChats } from '../../hooks/useChats';
 import { useMe } from '../../hooks/useMe';
-import { useDateIn } from '../../hooks/useToday';
 import { Rooms } from './Rooms';
 
 export default function ChatsScreen() {

@@ -6,13 +6,13 @@ import { chatRows } from '../../components/chat/chatRows';
 import { MessageList } from '../../components/chat/MessageList';
 import { Opening } from '../../components/chat/Opening';
 import { safetyActions } from '../../components/safety/SafetyButton';
+import { useDateIn } from '../../context/time';
 import { useMe } from '../../hooks/useMe';
-import { useReading } from '../../hooks/useReading';
 import { tellFriend } from '../../hooks/useRidePlan';
 import { useSafety } from '../../hooks/useSafety';
-import { useDateIn } from '../../hooks/useToday';
-import { discardMessage, retryMessage } from '../../hooks/useWriting';
 import { viewProfile } from './ChatMenu';
+import { discardMessage, retryMessage } from './useMessageDraft';
+import { useReading } from './useReading';
 
 function MessageMenu({ message: { id, sender }, inRoom, onClose, safety }) {
   const target = { targetType: 'message', targetId: id };

@@ -17,12 +17,12 @@ import {
 } from '../../components';
 import { RideChoices, sameDay, SlotChoices } from '../../components/requests/RideChoices';
 import { stillAhead } from '../../components/requests/ridesOnOffer';
+import { useDateIn, useMinute } from '../../context/time';
 import { useMe } from '../../hooks/useMe';
 import { useResortFinder } from '../../hooks/useResortFinder';
 import { useResort } from '../../hooks/useResorts';
 import { useProposePlan } from '../../hooks/useRidePlan';
 import { useRiderOrCard } from '../../hooks/useRider';
-import { useDateIn, useMinute } from '../../hooks/useToday';
 
 /** A new plan starts on the next shared half-day, and at the old spot if that is the same resort. */
 function newPlan(previous, shared, homeResortId) {

@@ -24,7 +24,7 @@ import { useChanges } from '../../hooks/useChanges';
 import { useSuggestedRooms } from '../../hooks/useChats';
 import { useChangeMe, useMe, usePerks } from '../../hooks/useMe';
 import { useProfileSources } from '../../hooks/useProfileSources';
-import { useWrite } from '../../hooks/useWrite';
+import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../services/toasts';
 import { dayWithYear } from '../../utils/dates';
 import { askAboutConsequences, askToMoveMarks } from './questions';
@@ -56,7 +56,7 @@ export default function EditProfileScreen() {
   const unjoinedRooms = useSuggestedRooms();
   const changesIn = useChanges(form);
   const save = useChangeMe({ form });
-  const move = useWrite(moveMarks, { onSuccess: finish });
+  const move = useAction(moveMarks, { onSuccess: finish });
   useSavedPhotos(me.photos, form, sources.album);
 
   function finish(outcome) {

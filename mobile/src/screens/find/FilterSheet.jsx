@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button, Field, Row, Sheet, useSchemaForm } from '../../components';
-import { countsOn } from '../../components/calendar/describeDays';
 import { ResortChip } from '../../components/calendar/ResortChip';
+import { countsOn } from '../../components/calendar/turnout';
 import { FilterFields } from '../../components/find/FilterFields';
 import { BLANK_FILTERS, filterFormSchema } from '../../components/find/filterForm';
-import { useCompany } from '../../hooks/useCalendar';
+import { useTurnout } from '../../hooks/useCalendar';
 import { usePasses } from '../../hooks/useResorts';
 import { openPaywall } from '../../utils/paywall';
 import { counted } from '../../utils/words';
@@ -17,8 +17,8 @@ export function FilterSheet({ filters, choices, date, onPickResort, onClose }) {
   const [resort, setResort] = useState(choices.resort);
   const form = useSchemaForm(filterFormSchema, { ...BLANK_FILTERS, ...filters.saved });
   const draft = filterFormSchema.safeParse(useWatch({ control: form.control })).data;
-  const company = useCompany(resort.id, filters.allowedOf(draft ?? {}));
-  const riders = draft && countsOn(company.data, date)?.riders;
+  const turnout = useTurnout(resort.id, filters.allowedOf(draft ?? {}));
+  const riders = draft && countsOn(turnout.data, date)?.riders;
   const passes = usePasses();
 
   const handleShow = form.handleSubmit((chosen) => {

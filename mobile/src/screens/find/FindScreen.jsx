@@ -8,16 +8,17 @@ import { ResortDayNote } from '../../components/calendar/ResortDayNote';
 import { DateStrip } from '../../components/find/DateStrip';
 import { RestingFiltersNote, UnseenNote } from '../../components/find/FindNotes';
 import { RiderCard } from '../../components/find/RiderCard';
-import { useCompany, useOwnCalendar } from '../../hooks/useCalendar';
-import { useCountsBeside, useFilters, useRidersFree } from '../../hooks/useFind';
+import { useMinute } from '../../context/time';
+import { useOwnCalendar, useTurnout } from '../../hooks/useCalendar';
 import { useMe } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useSafety } from '../../hooks/useSafety';
-import { useMinute, useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useToday';
 import { longDay } from '../../utils/dates';
 import { FilterSheet } from './FilterSheet';
 import { NobodyFree } from './NobodyFree';
+import { useCountsBeside, useFilters, useRidersFree } from './useFind';
 
 export default function FindScreen() {
   const params = useLocalSearchParams();
@@ -30,14 +31,14 @@ export default function FindScreen() {
 
   const { resort } = choices;
   const atHome = resort.id === homeResortId;
-  const company = useCompany(resort.id, filters.active);
-  const today = useToday(resort, company.data?.today);
+  const turnout = useTurnout(resort.id, filters.active);
+  const today = useToday(resort, turnout.data?.today);
   const dates = windowFrom(today);
   const opensOn = nextRidingDay(resort, useMinute());
   const ride = { resortId: resort.id, date: dates.includes(params.date) ? params.date : opensOn };
   const search = { ...ride, ...filters.active };
   const riders = useRidersFree(search);
-  const counts = useCountsBeside(riders, search, company);
+  const counts = useCountsBeside(riders, search, turnout);
 
   const myDays = useOwnCalendar().data?.calendar.filter((day) => day.resortId === resort.id);
   const myFortnight = fortnightOf(myDays ?? [], riders.firstPage?.today ?? today);
@@ -60,7 +61,7 @@ export default function FindScreen() {
           onPress={() => setFiltering(true)}
         />
       </Row>
-      <DateStrip dates={dates} value={ride.date} company={counts} onChange={showDate} />
+      <DateStrip dates={dates} value={ride.date} turnout={counts} onChange={showDate} />
       <ResortDayNote resort={resort} />
     </>
   );
@@ -73,7 +74,7 @@ export default function FindScreen() {
   );
 
   const list = {
-    query: { ...riders, refetch: () => Promise.all([riders.refetch(), company.refetch()]) },
+    query: { ...riders, refetch: () => Promise.all([riders.refetch(), turnout.refetch()]) },
     renderItem: (rider) => (
       <RiderCard
         rider={rider}
@@ -87,7 +88,7 @@ export default function FindScreen() {
     empty: (
       <NobodyFree
         search={search}
-        company={counts}
+        turnout={counts}
         today={today}
         onAddDays={openCalendar}
         onClearFilters={() => filters.save({})}

@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import { Button, Card, Column, EmptyState, ListRow, Section } from '../../components';
 import { ridersFree } from '../../components/calendar/dayWords';
 import { useOwnCalendar } from '../../hooks/useCalendar';
-import { useNearbyResorts } from '../../hooks/useFind';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { usePlanTrip } from '../../hooks/useTrips';
 import { longDay, relativeDay } from '../../utils/dates';
 import { roughDistance } from '../../utils/distance';
 import { dotted } from '../../utils/words';
+import { useNearbyResorts } from './useFind';
 
 const MOST_DAYS = 3;
 
@@ -37,7 +37,7 @@ function useWaysToBeFound(resortId, onAddDays) {
 /** An empty day, and the ways out of it: other days, other resorts, or fewer filters. */
 export function NobodyFree({
   search,
-  company,
+  turnout,
   today,
   onAddDays,
   onClearFilters,
@@ -46,7 +46,7 @@ export function NobodyFree({
 }) {
   const ways = useWaysToBeFound(search.resortId, onAddDays);
   const nearby = useNearbyResorts(search);
-  const busy = (company?.days ?? []).filter(({ date, riders }) => riders > 0 && date >= today);
+  const busy = (turnout?.days ?? []).filter(({ date, riders }) => riders > 0 && date >= today);
   const otherDays = [
     ...busy.filter(({ date }) => date > search.date),
     ...busy.filter(({ date }) => date < search.date),

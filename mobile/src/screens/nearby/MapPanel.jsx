@@ -6,9 +6,9 @@ import { Card, PagedList, Section, Sheet } from '../../components';
 import { PinRow } from '../../components/map/PinRow';
 import { ridersAt } from '../../components/map/plotLayout';
 import { RiderMap } from '../../components/map/RiderMap';
-import { useRidersAt } from '../../hooks/useMap';
 import { space, useGutter } from '../../theme';
 import { counted } from '../../utils/words';
+import { useRidersAt } from './useMap';
 import { VisibilityControl } from './VisibilityControl';
 
 /** The map and my place on it. A pin opens its rider, or lists those who share it. */

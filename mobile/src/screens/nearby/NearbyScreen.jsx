@@ -5,12 +5,12 @@ import { Button, Callout, EmptyState, Segments, TabScreen } from '../../componen
 import { EventCard } from '../../components/events/EventCard';
 import { PinRow } from '../../components/map/PinRow';
 import { useEvents, useHostEvent } from '../../hooks/useEvents';
-import { useMap } from '../../hooks/useMap';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useSafety } from '../../hooks/useSafety';
 import { openPaywall } from '../../utils/paywall';
 import { EventFilters } from './EventFilters';
 import { MapPanel } from './MapPanel';
+import { useMap } from './useMap';
 
 const VIEWS = [
   { value: 'map', label: 'Map' },

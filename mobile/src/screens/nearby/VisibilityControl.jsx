@@ -7,8 +7,8 @@ import { Button, ChipGroup, Column, SearchSheet, whereIs, Words } from '../../co
 import { optionsOf, VISIBILITY_LABELS } from '../../config/labels';
 import { useOnline } from '../../context/online';
 import { allowLocation, useLocationPermission, useVisibility } from '../../hooks/useLocation';
-import { usePlaceFinder } from '../../hooks/useMap';
 import { showToast } from '../../services/toasts';
+import { usePlaceFinder } from './useMap';
 
 const LOCATION_OFF =
   'Location is off for Ski Buddy. To go live, allow it in your phone’s settings.';

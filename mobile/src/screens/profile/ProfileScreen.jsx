@@ -9,11 +9,11 @@ import { SharedCalendar } from '../../components/profile/SharedCalendar';
 import { NextStep } from '../../components/requests/NextStep';
 import { stillAhead } from '../../components/requests/ridesOnOffer';
 import { SafetyButton } from '../../components/safety/SafetyButton';
+import { useMinute } from '../../context/time';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { usePasses } from '../../hooks/useResorts';
 import { useRider } from '../../hooks/useRider';
 import { useSafety } from '../../hooks/useSafety';
-import { useMinute } from '../../hooks/useToday';
 import { counted } from '../../utils/words';
 
 const resortOf = (rider, resortId) => rider.resorts.find(({ id }) => id === resortId);

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PushedScreen, QueryState } from '../../components';
-import { useAllowance } from '../../hooks/useRequests';
 import { useRiderOrCard } from '../../hooks/useRider';
 import { RequestForm } from './RequestForm';
+import { useAllowance } from './useRequests';
 
 export default function ComposerScreen() {
   const { id, resortId, date, slot } = useLocalSearchParams();

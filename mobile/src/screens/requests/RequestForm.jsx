@@ -20,14 +20,14 @@ import { sameDay } from '../../components/requests/RideChoices';
 import { RideProposal } from '../../components/requests/RideProposal';
 import { ridesOnOffer } from '../../components/requests/ridesOnOffer';
 import { SafetyButton } from '../../components/safety/SafetyButton';
+import { useDateIn, useMinute } from '../../context/time';
 import { usePerks } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
-import { useSendRequest } from '../../hooks/useRequests';
 import { useResort } from '../../hooks/useResorts';
 import { useSafety } from '../../hooks/useSafety';
-import { useDateIn, useMinute } from '../../hooks/useToday';
 import { showToast } from '../../services/toasts';
 import { openPaywall } from '../../utils/paywall';
+import { useSendRequest } from './useRequests';
 
 const OUTCOMES = {
   sent: { title: 'Request sent', message: 'Chat opens when they accept.', tone: 'good' },

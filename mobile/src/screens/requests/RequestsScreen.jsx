@@ -3,14 +3,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Segments, TabScreen } from '../../components';
 import { Allowance } from '../../components/requests/Allowance';
 import { SafetyButton } from '../../components/safety/SafetyButton';
+import { useDateIn } from '../../context/time';
 import { useBadges } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
-import { useAllowance } from '../../hooks/useRequests';
 import { usePasses } from '../../hooks/useResorts';
 import { useSafety } from '../../hooks/useSafety';
-import { useDateIn } from '../../hooks/useToday';
 import { useIncomingList } from './useIncomingList';
 import { useOutgoingList } from './useOutgoingList';
+import { useAllowance } from './useRequests';
 
 export default function RequestsScreen() {
   const box = useLocalSearchParams().box === 'outgoing' ? 'outgoing' : 'incoming';

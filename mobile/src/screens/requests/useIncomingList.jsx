@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { EmptyState } from '../../components';
 import { DeclinedRequest, IncomingRequest } from '../../components/requests/RequestRows';
-import { useDeclines, useRequestBox } from '../../hooks/useRequests';
+import { useDeclines, useRequestBox } from './useRequests';
 
 export function useIncomingList(cardProps, steps) {
   const query = useRequestBox('incoming');

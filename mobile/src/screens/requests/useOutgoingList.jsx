@@ -6,7 +6,7 @@ import {
   OutgoingRequest,
   UnsentRequest,
 } from '../../components/requests/RequestRows';
-import { retryRequest, useRequestBox, useUnsentRequests } from '../../hooks/useRequests';
+import { retryRequest, useRequestBox, useUnsentRequests } from './useRequests';
 
 /** One list of what is still on this phone, then what is pending, then what was not accepted. */
 export function useOutgoingList(cardProps, steps) {

@@ -5,9 +5,9 @@ import { Linking, Platform } from 'react-native';
 import { Callout, ListRow, ProBadge, SwitchRow } from '../../components';
 import { RowGroup } from '../../components/settings/RowGroup';
 import { useMe, usePerks } from '../../hooks/useMe';
-import { useNotificationsDenied, useSetting } from '../../hooks/useSettings';
 import { openPaywall } from '../../utils/paywall';
 import { counted } from '../../utils/words';
+import { useNotificationsDenied, useSetting } from './useSettings';
 
 const ALERTS = {
   icon: 'bell-outline',

@@ -1,7 +1,7 @@
 import { Card, ChoiceRows, PushedScreen, Words } from '../../components';
 import { optionsOf, WHO_CAN_ASK_LABELS } from '../../config/labels';
 import { useMe } from '../../hooks/useMe';
-import { useSetting } from '../../hooks/useSettings';
+import { useSetting } from './useSettings';
 
 const TITLE = 'Who can ask me';
 

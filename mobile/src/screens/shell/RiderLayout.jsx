@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 
 import { useChatsAhead } from '../../hooks/useChats';
-import { useLapse } from '../../hooks/useLapse';
 import { useLocationSharing } from '../../hooks/useLocation';
 import { useMe } from '../../hooks/useMe';
-import { useNoticeToasts } from '../../hooks/useNoticeToasts';
+import { useLapse } from './useLapse';
+import { useNoticeToasts } from './useNoticeToasts';
 import { useStackOptions } from './useStackOptions';
 
 /** Hooks that run for as long as a rider is signed in belong here. */

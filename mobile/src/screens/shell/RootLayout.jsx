@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -12,6 +11,7 @@ import { ConfirmHost } from '../../components/overlays/confirm';
 import { ToastHost } from '../../components/overlays/toast';
 import { useAccount } from '../../context/account';
 import { DataProviders } from '../../context/DataProviders';
+import { DarkTheme, DefaultTheme, ThemeProvider } from '../../services/navigation';
 import { createStyles, useTheme } from '../../theme';
 import { FONT_FILES } from '../../theme/fonts';
 import { useLanding } from './useLanding';

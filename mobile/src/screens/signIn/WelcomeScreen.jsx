@@ -7,10 +7,10 @@ import { ScreenBody } from '../../components/layout/ScreenBody';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { AppleButton } from '../../components/signIn/AppleButton';
 import { WelcomeHero } from '../../components/signIn/WelcomeHero';
-import { useApple } from '../../hooks/useApple';
 import { useAwaitedCode, useSendCode } from '../../hooks/useAwaitedCode';
 import { useAbout } from '../../hooks/useSignIn';
 import { space } from '../../theme';
+import { useApple } from './useApple';
 
 function SmallPrint() {
   const about = useAbout().data;

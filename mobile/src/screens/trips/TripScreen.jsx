@@ -5,11 +5,11 @@ import { RiderRow } from '../../components/nearby/RiderRow';
 import { NextStep } from '../../components/requests/NextStep';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useSafety } from '../../hooks/useSafety';
-import { useTrip, useTripCompany } from '../../hooks/useTrips';
+import { useTrip, useTripVisitors } from '../../hooks/useTrips';
 import { dayRange } from '../../utils/dates';
 import { TripSummary } from './TripSummary';
 
-const NO_COMPANY = (
+const NO_VISITORS = (
   <EmptyState
     icon="account-search-outline"
     title="No other trips overlap yet"
@@ -20,7 +20,7 @@ const NO_COMPANY = (
 export default function TripScreen() {
   const { id } = useLocalSearchParams();
   const query = useTrip(id);
-  const company = useTripCompany(id);
+  const visitors = useTripVisitors(id);
   const steps = useNextSteps();
   const safety = useSafety();
   const trip = query.data;
@@ -45,7 +45,7 @@ export default function TripScreen() {
       title="Trip"
       subtitle={trip && whereIs(trip.resort)}
       backTo="/trips"
-      list={trip && { query: company, renderItem: renderRider, empty: NO_COMPANY }}
+      list={trip && { query: visitors, renderItem: renderRider, empty: NO_VISITORS }}
     >
       <QueryState query={query}>{() => <TripSummary trip={trip} />}</QueryState>
       {trip && <Section title="Also visiting" hint="Riders whose trips there overlap yours" />}

@@ -1,0 +1,27 @@
+import { savedMarkOn } from '../../api/marks';
+import { countsOn, partnersOn, someOf } from '../../components/calendar/turnout';
+
+/** All that each day of a resort's grid shows, as plain values, so that an unchanged day rests. */
+export function describeDays({ dates, resortId, own, turnout }) {
+  const nameOf = (plan) => own.resorts.find(({ id }) => id === plan.resortId)?.name;
+  const isHere = (plan) => plan.resortId === resortId;
+
+  return dates.map((date) => {
+    const trips = own.trips.filter((trip) => trip.startDate <= date && date <= trip.endDate);
+    const elsewhere = own.calendar.filter(
+      (day) => day.date === date && !day.visiting && !isHere(day),
+    );
+    const partners = partnersOn(turnout, date);
+    return {
+      date,
+      isToday: date === dates[0],
+      saved: savedMarkOn(own.calendar, resortId, date),
+      tripTo: trips.map(nameOf).join(' and '),
+      away: trips.length > 0 && !trips.some(isHere),
+      markedAt: elsewhere.map(nameOf).join(' and '),
+      slotElsewhere: elsewhere[0]?.slot,
+      riders: countsOn(turnout, date)?.riders,
+      partnerNames: someOf(partners.map(({ displayName }) => displayName)),
+    };
+  });
+}

@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { pushPermissionQuery } from '../../api/notices';
+import { useChangeMe, useMe } from '../../hooks/useMe';
+
+/** One field of the rider's record. A change shows at once, and goes back if it is not saved. */
+export function useSetting(name) {
+  const me = useMe();
+  const change = useChangeMe({ scope: { id: 'settings' } });
+  const value = (change.isPending ? change.variables : me)[name];
+  return [value, (chosen) => change.mutate({ [name]: chosen })];
+}
+
+/** Asked again on each return to the app, which may be from the phone's own settings. */
+export function useNotificationsDenied() {
+  const { data } = useQuery(pushPermissionQuery);
+  return data?.granted === false;
+}

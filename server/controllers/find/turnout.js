@@ -1,0 +1,74 @@
+import { metresBetween, windowFrom } from '../../../rules/index.js';
+import { partnerIdsOf } from '../chats/chatAccess.js';
+import { requireResort, resortView } from '../shared/resorts.js';
+import { cardOf } from '../shared/riderViews.js';
+import { requireAllowedFilters, rosterSeenBy } from './filters.js';
+
+const NEARBY = { metres: 100_000, searchedAtOnce: 8, shown: 3 };
+
+function countDays({ table, hiddenRows, today }) {
+  return table.countSlotsWithout(hiddenRows()).map(({ am, pm, all }, day) => ({
+    date: windowFrom(today)[day],
+    riders: am + pm + all,
+    am: am + all,
+    pm: pm + all,
+  }));
+}
+
+/** How many riders are free on each day and half-day, and which of my partners are. */
+export async function showTurnout(world, me, { resortId = me.homeResortId, ...filters }) {
+  const resort = await requireResort(world, resortId);
+  const [whole, partnerIds] = await Promise.all([
+    world.rosters.current(resort),
+    partnerIdsOf(world, me),
+  ]);
+  const now = world.clock.now();
+  const roster = rosterSeenBy(me, whole, filters, now);
+  const partners = partnerIds
+    .map((id) => roster.table.rowOf(id))
+    .filter((row) => row !== undefined && roster.shows(row))
+    .map((row) => roster.table.listings[row])
+    .map(({ rider, fortnight }) => cardOf(rider, now, { fortnight }));
+
+  return {
+    resort: resortView(resort, now),
+    today: roster.today,
+    days: countDays(roster),
+    partners,
+  };
+}
+
+/** The closest other resorts that have riders on a date. */
+export async function findNearbyResorts(
+  world,
+  me,
+  { resortId = me.homeResortId, date, ...filters },
+) {
+  const now = world.clock.now();
+  requireAllowedFilters(me, filters, now);
+  const origin = await requireResort(world, resortId);
+  const resorts = await world.catalogue.including([]);
+  const metresTo = new Map(
+    [...resorts.values()]
+      .filter((resort) => resort !== origin && Math.abs(resort.lat - origin.lat) < 1)
+      .map((resort) => [resort.id, metresBetween(origin, resort)])
+      .filter(([, metres]) => metres <= NEARBY.metres),
+  );
+  const usedIds = await world.db.rosterLog.usedResortIdsAmong([...metresTo.keys()]);
+  const unsearched = usedIds.sort((a, b) => metresTo.get(a) - metresTo.get(b));
+
+  async function countAt(id) {
+    const resort = resorts.get(id);
+    const roster = rosterSeenBy(me, await world.rosters.current(resort), filters, now);
+    const day = countDays(roster).find((counts) => counts.date === (date ?? roster.today));
+    const km = Math.round(metresTo.get(id) / 1000);
+    return { resort: resortView(resort, now), km, riders: day?.riders ?? 0 };
+  }
+
+  const items = [];
+  while (items.length < NEARBY.shown && unsearched.length > 0) {
+    const counted = await Promise.all(unsearched.splice(0, NEARBY.searchedAtOnce).map(countAt));
+    items.push(...counted.filter(({ riders }) => riders > 0));
+  }
+  return { items: items.slice(0, NEARBY.shown), nextCursor: null };
+}

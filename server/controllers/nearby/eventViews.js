@@ -1,0 +1,71 @@
+import { Refusal, shiftDay, startOfDayIn } from '../../../rules/index.js';
+import { eventStateAt } from '../../models/events.js';
+import { requireResort, resortView } from '../shared/resorts.js';
+import { cardOf } from '../shared/riderViews.js';
+import { canSee, loadRiders } from '../shared/visibility.js';
+
+export const mayAttend = (rider, { womenOnly }) => !womenOnly || rider.gender === 'woman';
+
+export async function requireEvent({ db }, me, id) {
+  const event = await db.events.seenBy(me, id);
+  if (!event) throw new Refusal('not_found');
+  return event;
+}
+
+export async function viewEvents(world, me, events) {
+  const now = world.clock.now();
+  const [riders, resorts] = await Promise.all([
+    loadRiders(
+      world,
+      events.flatMap((event) => event.attendeeIds),
+    ),
+    world.catalogue.including(events.map((event) => event.resortId)),
+  ]);
+
+  return events.map((event) => {
+    const state = eventStateAt(event, now);
+    const welcome = mayAttend(me, event);
+    const joined = event.attendeeIds.includes(me._id);
+    const going = event.attendeeIds
+      .map((id) => riders.get(id))
+      .filter((rider) => canSee(me, rider));
+    return {
+      id: event._id,
+      title: event.title,
+      resortId: event.resortId,
+      resort: resortView(resorts.get(event.resortId), now),
+      startsAt: event.startsAt,
+      capacity: event.capacity,
+      womenOnly: event.womenOnly,
+      state,
+      going: going.length,
+      joined,
+      canJoin: welcome && !joined && state === 'open',
+      hostId: welcome ? event.hostId : null,
+      meetPoint: welcome ? event.meetPoint : null,
+      attendees: welcome ? going.map((rider) => cardOf(rider, now)) : [],
+    };
+  });
+}
+
+export const viewEvent = async (world, me, event) => (await viewEvents(world, me, [event]))[0];
+
+export const showEvent = async (world, me, { id }) =>
+  viewEvent(world, me, await requireEvent(world, me, id));
+
+async function viewPage(world, me, { items, nextCursor }) {
+  return { items: await viewEvents(world, me, items), nextCursor };
+}
+
+/** A resort's events on one of its dates, or without a date all that are not past. */
+export async function listEvents(world, me, { resortId = me.homeResortId, date, ...page }) {
+  const resort = await requireResort(world, resortId);
+  const boundsOf = (day) => [day, shiftDay(day, 1)].map((one) => startOfDayIn(resort, one));
+  const found = date
+    ? await world.db.events.pageBetween(me, resortId, boundsOf(date), page)
+    : await world.db.events.pageAt(me, resortId, world.clock.now(), page);
+  return viewPage(world, me, found);
+}
+
+export const listOwnEvents = async (world, me, page) =>
+  viewPage(world, me, await world.db.events.pageJoinedBy(me, world.clock.now(), page));

@@ -1,0 +1,141 @@
+import { perksOf, Refusal, sharedHalfDays, spendRate, withOneMore } from '../../../rules/index.js';
+import { clientKeyOf } from '../../models/record.js';
+import { readCalendars } from '../calendar/calendars.js';
+import { openDirectChat } from '../chats/connections.js';
+import { checkRide } from '../chats/ridePlans.js';
+import { createOnce } from '../shared/creation.js';
+import { mailIfAway } from '../shared/mails.js';
+import { actingAs } from '../shared/transactions.js';
+import { requireVisible } from '../shared/visibility.js';
+import { requestAllowanceOf, viewRequests } from './requestLists.js';
+import {
+  announceRequest,
+  askAgainAt,
+  MOVES,
+  otherRiderIn,
+  settle,
+  standingOf,
+  stateAt,
+} from './requestStates.js';
+
+const REFUSAL_BY_STANDING = {
+  asked: 'already_pending',
+  waiting: 'request_waiting',
+  chatting: 'already_connected',
+};
+
+const MAY_ASK = {
+  everyone: () => true,
+  nobody: () => false,
+  women: (_tx, sender) => sender.gender === 'woman',
+  async shared_half_day(tx, sender, recipient) {
+    const calendars = await readCalendars(tx, [sender, recipient]);
+    const [theirs, ours] = [sender, recipient].map(({ _id }) => calendars.get(_id).days);
+    return sharedHalfDays(theirs, ours).length > 0;
+  },
+};
+
+async function checkHistory(tx, me, toId, now) {
+  const requests = await tx.db.requests.between(me._id, toId);
+  const live = requests.find((request) => request.livePair);
+  const standing = standingOf(me, live, now);
+  if (standing.state !== 'none') {
+    const { state, ...whereToGo } = standing;
+    throw new Refusal(REFUSAL_BY_STANDING[state], whereToGo);
+  }
+  const allowedAt = askAgainAt(me, requests, now);
+  if (allowedAt) throw new Refusal('ask_later', { askAgainAt: allowedAt });
+  if (live) await settle(tx, live, 'expired');
+}
+
+async function countRequest(tx, me, now) {
+  const { leftToday, resetsAt } = requestAllowanceOf(me, now);
+  if (leftToday === 0) throw new Refusal('limit_requests');
+  const requestsToday = withOneMore(me.tallies.requestsToday, now, resetsAt);
+  const requests = spendRate(me.tallies.requests, tx.rates.requests, now);
+  await tx.db.riderWrites.saveTallies([{ _id: me._id, requestsToday, requests }]);
+}
+
+export async function sendRequest(world, caller, { toId, note, ride, clientId }) {
+  if (toId === caller._id) throw Refusal.ofField('toId', 'You cannot ask yourself.');
+
+  // The tier's limits are checked last, so that the Paywall opens only where paying would help.
+  async function create(tx, me, recipient, clientKey) {
+    const now = tx.clock.now();
+    await checkHistory(tx, me, toId, now);
+    if (!(await MAY_ASK[recipient.whoCanAsk](tx, me, recipient))) {
+      throw new Refusal('not_taking_requests');
+    }
+    if (ride) await checkRide(tx, ride, 'ride.');
+    if (note && !perksOf(me, now).note) throw new Refusal('limit_note');
+    await countRequest(tx, me, now);
+
+    const fields = { fromId: me._id, toId, note, ride, clientKey };
+    const request = await tx.db.requests.add({ ...fields, createdAt: now });
+    announceRequest(tx, request);
+    tx.afterCommit((outside) => mailIfAway(outside, recipient, 'request', me));
+    return request;
+  }
+
+  const { isNew, record, rider } = await actingAs(world, [caller._id, toId], async (tx, me, to) => {
+    requireVisible(me, to);
+    const made = await createOnce(tx.db.requests, me._id, clientId, (key) =>
+      create(tx, me, to, key),
+    );
+    if (made.record.toId !== toId) {
+      throw Refusal.ofField('clientId', 'That clientId was used for a request to another rider.');
+    }
+    return { ...made, rider: to };
+  });
+  const [answer] = await viewRequests(world, caller, [{ row: record, rider }]);
+  return { isNew, answer };
+}
+
+/** Runs `work` with both riders held, if the move is this caller's to make. */
+async function withOwnMove(world, caller, id, { by }, work) {
+  const found = await world.db.requests.byId(id);
+  if (found?.[by] !== caller._id) throw new Refusal('not_found');
+
+  return actingAs(world, [caller._id, otherRiderIn(found, caller)], async (tx, me, other) => {
+    requireVisible(me, other);
+    return work(tx, await tx.db.requests.byId(id), me, other);
+  });
+}
+
+function requirePending(request, now) {
+  if (stateAt(request, now) !== 'pending') throw new Refusal('not_pending');
+}
+
+export const acceptRequest = (world, caller, { id }) =>
+  withOwnMove(world, caller, id, MOVES.accept, async (tx, request, me, sender) => {
+    if (request.state === 'accepted') return { chatId: request.chatId };
+    requirePending(request, tx.clock.now());
+    const chatId = await openDirectChat(tx, request);
+    await settle(tx, request, MOVES.accept.to, { chatId });
+    tx.afterCommit((outside) => mailIfAway(outside, sender, 'acceptance', me));
+    return { chatId };
+  });
+
+const closingBy =
+  (move) =>
+  (world, caller, { id }) =>
+    withOwnMove(world, caller, id, move, (tx, request) => {
+      requirePending(request, tx.clock.now());
+      return settle(tx, request, move.to);
+    });
+
+export const declineRequest = closingBy(MOVES.decline);
+export const withdrawRequest = closingBy(MOVES.withdraw);
+
+/** Withdraws by `clientId`, for a sender who never heard whether their request arrived. */
+export async function recallRequest(world, caller, { clientId }) {
+  const sent = await world.db.requests.byClientKey(clientKeyOf(caller._id, clientId));
+  if (!sent) throw new Refusal('not_found');
+  if (sent.state !== 'withdrawn') await withdrawRequest(world, caller, { id: sent._id });
+}
+
+export async function expireRequests(world) {
+  for (const request of await world.db.requests.overdueAt(world.clock.now())) {
+    await settle(world, request, 'expired');
+  }
+}

@@ -1,0 +1,65 @@
+import { LIFETIMES, LIMITS, Refusal } from '../../../rules/index.js';
+import { renderPhoto } from '../../services/photoFiles.js';
+import { createOnce } from './creation.js';
+import { photoView, shownPhotoIds } from './riderViews.js';
+
+export async function removeDiscardedPhotos({ db, clock, photoFiles }) {
+  const ids = await db.photos.dueIds(clock.now());
+  await photoFiles.remove(ids);
+  await db.photos.remove(ids);
+}
+
+/** Removes the uploads that are not on the account's profile, but for the newest few. */
+async function keepNewestUploads(world, authId, count) {
+  const surplus = (await world.db.photos.looseIdsOf(authId)).slice(count);
+  if (surplus.length === 0) return;
+  await world.db.photos.discardLoose(surplus, world.clock.now());
+  await removeDiscardedPhotos(world);
+}
+
+export const discardUploads = (world, { authId }) => keepNewestUploads(world, authId, 0);
+
+export function uploadPhoto(world, { authId }, { photo, clientId }) {
+  const { db, clock } = world;
+
+  async function store(clientKey) {
+    const rendered = await renderPhoto(photo);
+    // The record comes first, so that the files of an upload that breaks off are swept as well.
+    // Its key comes last, so that a retry never gets a photo without files.
+    const discardAt = new Date(+clock.now() + LIFETIMES.loosePhoto);
+    const record = await db.photos.add({ authId, discardAt });
+    await world.photoFiles.write(record._id, rendered);
+    if (clientKey) await db.photos.setClientKey(record._id, clientKey);
+    await keepNewestUploads(world, authId, LIMITS.loosePhotos);
+    return record;
+  }
+
+  return world.locks.acquire(`photos:${authId}`, async () => {
+    const { isNew, record } = await createOnce(db.photos, authId, clientId, store);
+    return { isNew, answer: photoView(record._id) };
+  });
+}
+
+export async function readPhoto({ db, clock, photoFiles }, _visitor, { id, size }) {
+  const photo = await db.photos.kept(id, clock.now());
+  if (!photo) throw new Refusal('not_found');
+
+  if (!photo.discardAt) {
+    const owner = await db.riders.ofAccount(photo.authId);
+    if (owner?.status !== 'active' || !shownPhotoIds(owner).includes(id)) {
+      throw new Refusal('not_found');
+    }
+  }
+  return photoFiles.read(id, size);
+}
+
+/** Puts these uploads on the account's profile, and marks the photos they replace for removal. */
+export async function keepOnlyPhotos({ db, clock }, authId, photoIds) {
+  const keptIds = await db.photos.keptIdsAmong(authId, photoIds, clock.now());
+  const missingPhotoIds = photoIds.filter((id) => !keptIds.includes(id));
+  if (missingPhotoIds.length > 0) {
+    const message = 'A photo waited too long and is no longer there. Add it again.';
+    throw new Refusal('invalid', { message, fields: { photoIds: message }, missingPhotoIds });
+  }
+  await db.photos.putOnProfile(authId, photoIds, clock.now());
+}

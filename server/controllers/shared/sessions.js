@@ -1,0 +1,80 @@
+import { hash, randomBytes, randomInt } from 'node:crypto';
+
+import { drawPinOffset, HOUR, LIFETIMES, Refusal } from '../../../rules/index.js';
+import { inBatches } from '../../services/batches.js';
+import { discardUploads } from './photos.js';
+
+const RANDOM_STEPS = 2 ** 47;
+
+export const sessionIdOf = (token) => hash('sha256', token);
+
+/** Looks up sessions with their riders, one query for all the calls that arrive together. */
+export const createSessionLookup = (db) =>
+  inBatches(async (ids) => {
+    const sessions = await db.sessions.withUsers(ids);
+    return ids.map((id) => sessions.find((session) => session._id === id));
+  });
+
+export async function openSession({ db, clock }, { authId, email, role = 'rider' }) {
+  const token = randomBytes(32).toString('base64url');
+  await db.sessions.add({
+    _id: sessionIdOf(token),
+    authId,
+    email,
+    role,
+    lastUsedAt: clock.now(),
+    pinOffset: drawPinOffset(() => randomInt(RANDOM_STEPS) / RANDOM_STEPS),
+  });
+  return token;
+}
+
+/** The token's session. Its `rider` is undefined before onboarding. */
+export async function requireSession(world, token) {
+  const found = typeof token === 'string' && (await world.lookUpSession(sessionIdOf(token)));
+  const now = world.clock.now();
+  if (!found || now - found.lastUsedAt >= LIFETIMES.idleSession) throw new Refusal('signed_out');
+
+  const { users, ...session } = found;
+  const [user] = users;
+  if (user?.suspended && session.role === 'rider') throw new Refusal('signed_out');
+  if (now - session.lastUsedAt >= HOUR) {
+    await world.db.sessions.noteUse(session._id, now);
+  }
+  return { ...session, rider: user?.status === 'active' ? user : undefined };
+}
+
+export async function requireAccount(world, token) {
+  const session = await requireSession(world, token);
+  if (session.role !== 'rider') throw new Refusal('signed_out');
+  return session;
+}
+
+export async function requireRiderSession(world, token) {
+  const session = await requireAccount(world, token);
+  if (!session.rider) throw new Refusal('onboarding_needed');
+  return session;
+}
+
+export const isModerator = ({ settings }, email) => settings.moderatorEmails.includes(email);
+
+export async function requireModerator(world, token) {
+  const session = await requireSession(world, token);
+  if (session.role !== 'moderator' || !isModerator(world, session.email)) {
+    throw new Refusal('not_moderator');
+  }
+  return session;
+}
+
+export async function signOut(world, { _id, authId, role, rider }) {
+  const { db, live } = world;
+  // Whoever leaves without a profile leaves no photos behind.
+  if (!rider && role === 'rider') await discardUploads(world, { authId });
+  if (rider && role === 'rider') await db.pins.removeLive(rider._id);
+  await db.sessions.remove(_id);
+  live.dropSession(_id);
+}
+
+export async function endSessionsOf({ db, live }, rider) {
+  await db.sessions.removeOfRider(rider);
+  live.dropRider(rider._id);
+}

@@ -1,0 +1,42 @@
+import { DAY, LIFETIMES, todayIn } from '../../../rules/index.js';
+import { zoneNamed } from '../../services/zones.js';
+import { inTransaction } from './transactions.js';
+
+// Every deadline is checked when it is read. These only remove what nobody can reach any more.
+
+const ago = (now, lifetime) => new Date(now - lifetime);
+
+export const dropStalePositions = ({ db, clock }) => db.pins.removeStale(clock.now());
+
+export async function dropPastMarks(world) {
+  const now = world.clock.now();
+  const latestToday = todayIn(zoneNamed('+14:00'), now);
+  const resortIds = await world.db.marks.resortIdsBefore(latestToday);
+  const resorts = await world.catalogue.including(resortIds);
+  for (const id of resortIds) {
+    const today = todayIn(resorts.get(id), now);
+    await inTransaction(world, (tx) => tx.db.riderWrites.dropMarksBefore(id, today));
+  }
+}
+
+export async function dropExpiredRecords({ db, clock }) {
+  const now = clock.now();
+  await db.sessions.removeUnusedSince(ago(now, LIFETIMES.idleSession));
+  await db.codes.removeExpired(now);
+  await db.throttles.removeExpired(now);
+  await db.notices.removeMadeBy(ago(now, LIFETIMES.notice));
+}
+
+export async function forgetDeletedRiders(world) {
+  const { db, clock } = world;
+  const idsOf = (riders) => riders.map(({ _id }) => _id);
+  // A day early, so that nothing outlasts its 30 days between two runs.
+  const lately = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.evidence - DAY));
+  await db.reports.forgetAccused(idsOf(lately));
+  await db.requests.removeInvolving(idsOf(lately));
+
+  const longAgo = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.deletedAccountTrace));
+  await db.appleLinks.removeOfAccounts(longAgo.map(({ authId }) => authId));
+  await db.blocks.removeAgainst(idsOf(longAgo));
+  await inTransaction(world, (tx) => tx.db.riderWrites.dropTraces(idsOf(longAgo)));
+}
