@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
-import { findChromium } from '../scripts/lib/chromium.js';
+import { launchOptions } from '../scripts/lib/chromium.js';
 import { buildWebIfStale } from '../scripts/lib/webApp.js';
 import { startTestServer } from '../server/tests/support/testServer.js';
 import { openPhone } from './support/phone.js';
@@ -37,7 +37,7 @@ async function shotsFor(rider) {
 buildWebIfStale();
 await mkdir(FOLDER, { recursive: true });
 const server = await startTestServer({ now: MONDAY_MORNING, samples: true });
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(launchOptions());
 try {
   const rider = await server.signIn('woman@example.com');
   for (const { name, ...phone } of await shotsFor(rider)) {

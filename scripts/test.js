@@ -18,6 +18,7 @@ const STEPS = {
 
 async function runStep(script, totals) {
   announce(`npm run ${script}`);
+  const startedAt = performance.now();
   const child = spawn('npm', ['run', '--silent', script], NPM_OPTIONS);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -31,7 +32,8 @@ async function runStep(script, totals) {
   const count = (line) => Number((line && stripVTControlCharacters(output).match(line)?.[1]) ?? 0);
   // A step that fails outside any test, as lint does, counts as one failure.
   const failed = status === 0 ? 0 : Math.max(count(totals.failed), 1);
-  return { script, passed: count(totals.passed), failed };
+  const seconds = Math.round((performance.now() - startedAt) / 1000);
+  return { script, passed: count(totals.passed), failed, seconds };
 }
 
 installIfStale();
@@ -45,6 +47,8 @@ for (const [script, totals] of Object.entries(STEPS)) results.push(await runStep
 
 const total = (outcome) => results.reduce((sum, result) => sum + result[outcome], 0);
 console.log();
-for (const { script, failed } of results) console.log(`${failed ? '✖' : '✔'} ${script}`);
+for (const { script, failed, seconds } of results) {
+  console.log(`${failed ? '✖' : '✔'} ${script}, ${seconds} s`);
+}
 console.log(`${total('passed')} passed, ${total('failed')} failed`);
 process.exitCode = total('failed') ? 1 : 0;

@@ -5,7 +5,7 @@ import AsyncLock from 'async-lock';
 import { createRosters } from './controllers/calendar/rosters.js';
 import { createDelivery } from './controllers/chats/delivery.js';
 import { createAfterMarkSave } from './controllers/find/afterMarkSaves.js';
-import { createPinScan } from './controllers/nearby/map.js';
+import { createPinScan } from './controllers/nearby/mapClusters.js';
 import { createPairLookup } from './controllers/requests/requestStates.js';
 import { createSessionLookup } from './controllers/shared/sessions.js';
 import { openDeployment } from './migrations/index.js';

@@ -10,8 +10,8 @@ async function twoTurns() {
 
 /**
  * Turns a function over many items into a function over one. One batch runs at a time, and calls
- * made meanwhile form the next. A call never joins a batch that has begun, so no answer is older
- * than its question. `handleAll` returns a result or an Error for each item, in order.
+ * made meanwhile form the next. A call never joins a batch that has begun, so it sees every write
+ * that was made before it. `handleAll` returns a result or an Error for each item, in order.
  * Before each batch it awaits `gather`, by default just the calls that have already arrived.
  */
 export function inBatches(handleAll, gather = twoTurns) {

@@ -24,7 +24,7 @@ function useSocket(token) {
   }, [token]);
 }
 
-/** Follows the phone, not the profile: two devices in different zones must not take turns. */
+/** Runs when the phone's zone changes, not the profile's, or two devices would overwrite each other. */
 function useTimeZoneInStep(ready) {
   const [{ timeZone }] = useCalendars();
   const online = useOnline();

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { http } from '../api/http';
 import { useIsFocused } from '../services/navigation';
 
-// Tabs and stacked screens stay mounted. These rest while hidden and refetch on coming back.
+// Tabs and stacked screens stay mounted. Their queries pause while hidden and refetch on coming back.
 
 export function useScreenQuery(options) {
   return useQuery({ ...options, subscribed: useIsFocused() });

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import palette from './palette.json';
@@ -68,14 +68,12 @@ export const useNarrow = () => useWindowDimensions().width < 375;
 
 export const useGutter = () => (useNarrow() ? space.lg : space.xxl);
 
-// react-native-web's useColorScheme subscribes anew at each render, and so can miss a change.
-function onSchemeChange(listener) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// Read once and then followed. In Chromium, asking for the scheme as it changes swallows the event,
+// and useColorScheme asks at every render.
+const useScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ scheme: colorScheme }));
 
-export const useTheme = () =>
-  THEMES[useSyncExternalStore(onSchemeChange, Appearance.getColorScheme)] ?? THEMES.light;
+export const useTheme = () => THEMES[useScheme().scheme] ?? THEMES.light;
 
 /** Makes a hook that gives a style sheet for the current scheme. Each sheet is built once. */
 export function createStyles(stylesFor) {

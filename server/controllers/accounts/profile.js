@@ -100,7 +100,7 @@ function genderChange(me, gender, now) {
     const days = LIFETIMES.genderChangeWait / DAY;
     throw tooSoon(allowedAt, now, `You can change your gender once in ${days} days.`);
   }
-  // "Women only" is offered to women. Whoever loses it is left closed, never open.
+  // "Women only" is offered to women. A rider who loses it gets "nobody", the safer choice.
   const losesWomenOnly = me.whoCanAsk === 'women' && gender !== 'woman';
   return { genderChangedAt: now, ...(losesWomenOnly && { whoCanAsk: 'nobody' }) };
 }

@@ -32,7 +32,8 @@ function rankPage(me, roster, { date, limit, cursor, ...filters }, now) {
 export async function findRiders(world, me, { resortId = me.homeResortId, ...query }) {
   const resort = await requireResort(world, resortId);
 
-  // A draft tells whose standings to fetch while the roster is checked. A change seldom moves it.
+  // Ranking the unchecked roster first lets the standings be fetched while the roster is checked.
+  // If the roster has changed, the page is ranked again.
   const unchecked = await world.rosters.unchecked(resort);
   const draft = rankPage(me, unchecked, query, world.clock.now());
   const [roster, draftStandings] = await Promise.all([

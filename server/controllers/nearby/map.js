@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { metresBetween, perksOf, Refusal, snapToCell } from '../../../rules/index.js';
 import { cutPage, mapPage, pageOfList, positionOf } from '../../models/pages.js';
-import { inBatches } from '../../services/batches.js';
 import { findResort } from '../shared/resorts.js';
 import { cardTextOf } from '../shared/riderViews.js';
 import { unlistedFor, withVisibleRiders } from '../shared/visibility.js';
@@ -65,13 +64,6 @@ async function nearestRiders(world, me, origin, after = START, count) {
     if (riders.length >= count || reach === Infinity) return riders.slice(0, count);
   }
 }
-
-/** Reads every pin that shows, once for all the calls that come together. */
-export const createPinScan = ({ db, clock }) =>
-  inBatches(async (callers) => {
-    const pins = await db.pins.allShown(clock.now());
-    return callers.map(() => pins);
-  });
 
 async function ridersInClusters(world, me, origin, clusters, after = START) {
   const wanted = new Set(clusters.split(',').map(Number));

@@ -1,3 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { inBatches } from '../../services/batches.js';
+
 // The map is cut into square rings around the viewer, each twice as wide as the last, and each ring
 // into cells. So clusters are fine nearby and coarse far away, and the world has under a thousand.
 
@@ -31,4 +35,20 @@ export function clustersOf(pins, origin, unlistedIds) {
     }
   }
   return [...clusters.values()];
+}
+
+/**
+ * Reads every pin that shows, once for all the calls that come together. It rests between two scans
+ * for as long as one took, so that other calls keep most of the process.
+ */
+export function createPinScan({ db, clock }) {
+  let restUntil = 0;
+
+  async function scan(callers) {
+    const startedAt = performance.now();
+    const pins = await db.pins.allShown(clock.now());
+    restUntil = 2 * performance.now() - startedAt;
+    return callers.map(() => pins);
+  }
+  return inBatches(scan, () => sleep(Math.max(0, restUntil - performance.now())));
 }

@@ -18,7 +18,7 @@ async function conversationIn({ db }, chat, accusedId, upToSeq = chat.lastSeq) {
   }));
 }
 
-// Each copies what was reported. None asks who may see whom: a block is no shield.
+// Each copies what was reported. None checks visibility, so reporting works across a block.
 const GATHER = {
   async user(world, me, { targetId, requestId }) {
     const { db, photoFiles } = world;

@@ -14,7 +14,7 @@ export function SelectBox({ label, text, placeholder = 'Choose', icon, invalid, 
     <Tappable
       aria-label={`${label}: ${text || placeholder}`}
       aria-haspopup="dialog"
-      style={[box.box, styles.select, invalid && box.invalid]}
+      style={[box.box, styles.select, largeText && styles.tight, invalid && box.invalid]}
       {...props}
     >
       {icon && !largeText && <Icon name={icon} size={22} />}
@@ -28,5 +28,6 @@ export function SelectBox({ label, text, placeholder = 'Choose', icon, invalid, 
 
 const styles = StyleSheet.create({
   select: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  tight: { gap: 0, paddingHorizontal: space.sm },
   text: { flex: 1 },
 });

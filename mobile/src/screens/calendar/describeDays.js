@@ -1,7 +1,7 @@
 import { savedMarkOn } from '../../api/marks';
 import { countsOn, partnersOn, someOf } from '../../components/calendar/turnout';
 
-/** All that each day of a resort's grid shows, as plain values, so that an unchanged day rests. */
+/** All that each day of a resort's grid shows, as plain values, so that an unchanged day is not rendered again. */
 export function describeDays({ dates, resortId, own, turnout }) {
   const nameOf = (plan) => own.resorts.find(({ id }) => id === plan.resortId)?.name;
   const isHere = (plan) => plan.resortId === resortId;
