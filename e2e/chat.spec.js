@@ -229,7 +229,7 @@ test('a profile stops offering the chat once the other rider has ended it', asyn
   const { ana, ben, chatId } = await anaAndBen(server);
   const { page } = await openPhone({ rider: ana, path: `/riders/${ben.id}` });
   await button(page, 'Open chat').waitFor();
-  await expect.poll(() => server.world.live.isConnected(ana.id)).toBe(true);
+  await expect.poll(() => server.world.live.isPresent(ana.id)).toBe(true);
 
   await ben.post(`/chats/${chatId}/end`);
   await expect(button(page, 'Request')).toBeDisabled();

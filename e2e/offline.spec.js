@@ -50,7 +50,7 @@ test('a write that cannot wait in the outbox says that it failed', async ({
     '/requests': ['Accept'],
     '/requests?box=outgoing': ['Withdraw', 'Withdraw'],
     '/rooms': ['Join Zermatt'],
-    '/chats/[id]/plan': ['Call off this ride', 'Call it off'],
+    '/chats/[id]/plan': ['Confirm ride'],
     '/events/[id]/edit': ['Save changes'],
     '/trips/[id]': ['Delete', 'Delete trip'],
     '/settings/blocked': ['Unblock Finn', 'Unblock'],

@@ -89,10 +89,12 @@ test('an alert that matches my filters waits while I am offline, and leads to th
   await server.settled();
   await signal.restore();
 
-  await button(page, /A matching rider is free at Zermatt on Saturday/).click();
+  await press(page, 'Back');
+  await press(page, 'News, 1 unread');
+  await press(page, /is free at Zermatt on Saturday/);
   await expect(page).toHaveURL(RegExp(`date=${dates[3]}`));
   await expect(shown(page, /^Eve, /)).toBeVisible();
-  await expect.poll(async () => (await rider.get('/notices')).items).toEqual([]);
+  await expect.poll(async () => (await rider.get('/notices')).unread).toBe(0);
 });
 
 test('a trial that is started from the Alerts lock switches alerts on', async ({ openPhone }) => {

@@ -92,13 +92,17 @@ test('a blocked rider can still be reported with their note, and unblocked', asy
   expect((await ana.call('GET', `/riders/${ben.id}`)).status).toBe(200);
 });
 
-test("a real server's mail switch is saved, and its terms are linked", async ({ openPhone }) => {
+test("a real server's mail switches are saved, and its terms are linked", async ({ openPhone }) => {
   const { page, context, rider, visit } = await openPhone({ path: '/settings/safety' });
   const termsUrl = new URL('/health', page.url()).href;
   const about = { ...(await rider.get('/about')), mails: true, termsUrl, privacyUrl: termsUrl };
   await page.route('**/about', (route) => route.fulfill({ json: about }));
   await visit('/settings');
 
+  await page.getByRole('switch', { name: /^Unread messages/ }).click();
+  await expect
+    .poll(async () => (await rider.get('/me')).mailKinds)
+    .toMatchObject({ messages: false, changes: true });
   await page.getByRole('switch', { name: /^Mails/ }).click();
   await expect.poll(async () => (await rider.get('/me')).mailsOn).toBe(false);
   await expect(page.getByRole('link', { name: 'Privacy policy' })).toBeVisible();

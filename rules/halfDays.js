@@ -62,3 +62,6 @@ export function supersedes(edit, earlier) {
   const lead = new Date(edit.editedAt) - new Date(earlier.editedAt);
   return lead ? lead > 0 : bitsOf(edit.slot) > bitsOf(earlier.slot);
 }
+
+export const tripCovers = (trip, { resortId, date }) =>
+  trip.resortId === resortId && trip.startDate <= date && date <= trip.endDate;

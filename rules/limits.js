@@ -17,6 +17,8 @@ export const LIMITS = {
   message: 2000,
   reportText: 1000,
   meetPoint: 120,
+  wearing: 60,
+  ridesPerPair: 30,
   search: 100,
   experienceYears: 90,
   choices: 30,
@@ -43,6 +45,7 @@ export const LIFETIMES = {
   position: 30 * MINUTE,
   event: 12 * HOUR,
   notice: 14 * DAY,
+  pastRide: 30 * DAY,
   evidence: 30 * DAY,
   deletedAccountTrace: 365 * DAY,
 };
@@ -54,5 +57,4 @@ export const RATES = {
   reports: { max: 30, per: HOUR },
   codesPerNetworkAddress: { max: 60, per: HOUR },
   wrongCodesPerAddress: { max: 20, per: DAY },
-  mails: { max: 1, per: HOUR },
 };

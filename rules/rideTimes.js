@@ -1,6 +1,7 @@
 import { shiftDay } from './days.js';
 import { sharedSlot } from './halfDays.js';
-import { todayIn, wallClockIn } from './zones.js';
+import { HOUR } from './limits.js';
+import { instantIn, todayIn, wallClockIn } from './zones.js';
 
 const MORNING_ENDS = '12:00';
 const AFTERNOON_ENDS = '17:00';
@@ -17,4 +18,23 @@ export function slotLeftOf({ date, slot }, resort, now) {
 export function nextRidingDay(resort, now) {
   const date = todayIn(resort, now);
   return slotLeftOf({ date, slot: 'all' }, resort, now) ? date : shiftDay(date, 1);
+}
+
+const AFTERNOON_RIDES_FROM = '11:00';
+const RIDE_LASTS = 3 * HOUR;
+
+export function timeFitsSlot({ slot, time }) {
+  if (!time || slot === 'all') return true;
+  return slot === 'am' ? time < MORNING_ENDS : time >= AFTERNOON_RIDES_FROM;
+}
+
+/** When a ride starts. One without a time starts at 9:00, or with its afternoon. */
+export const startOfRide = ({ date, slot, time }, resort) =>
+  instantIn(resort, { date, time: time ?? (slot === 'pm' ? MORNING_ENDS : '09:00') });
+
+/** A ride is over when its half-day is, or three hours after its time if that is later. */
+export function endOfRide(ride, resort) {
+  const time = ride.slot === 'am' ? MORNING_ENDS : AFTERNOON_ENDS;
+  const halfDayEnds = instantIn(resort, { date: ride.date, time });
+  return new Date(Math.max(halfDayEnds, +startOfRide(ride, resort) + RIDE_LASTS));
 }

@@ -6,6 +6,7 @@ export const GENDERS = ['woman', 'man', 'nonbinary', 'unspecified'];
 export const SLOTS = ['am', 'pm', 'all'];
 export const VISIBILITIES = ['live', 'fixed', 'hidden'];
 export const WHO_CAN_ASK = ['everyone', 'shared_half_day', 'women', 'nobody'];
+export const MAIL_KINDS = ['requests', 'changes', 'messages', 'reminders', 'alerts'];
 export const ROOM_TYPES = ['resort', 'pass'];
 export const REQUEST_BOXES = ['incoming', 'outgoing', 'closed'];
 export const REPORT_TARGETS = ['user', 'message', 'event'];
@@ -34,6 +35,7 @@ export const REPORT_REASONS = [
   'inappropriate',
   'underage',
   'unsafe',
+  'no_show',
   'other',
 ];
 

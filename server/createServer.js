@@ -77,6 +77,7 @@ export async function createServer({
     /** Returns the port, which the system chooses if `port` is 0. */
     async listen(port, host) {
       await once(http.listen(port, host), 'listening');
+      settings.publicUrl ??= `http://localhost:${http.address().port}`;
       stopJobs = startJobs(world);
       return http.address().port;
     },

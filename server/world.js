@@ -7,6 +7,7 @@ import { createDelivery } from './controllers/chats/delivery.js';
 import { createAfterMarkSave } from './controllers/find/afterMarkSaves.js';
 import { createPinScan } from './controllers/nearby/mapClusters.js';
 import { createPairLookup } from './controllers/requests/requestStates.js';
+import { createMailQueue } from './controllers/shared/mailQueue.js';
 import { createSessionLookup } from './controllers/shared/sessions.js';
 import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
@@ -45,6 +46,7 @@ export function createWorld({ secret, ...given }) {
   };
   return Object.assign(world, {
     rosters: createRosters(world),
+    mailQueue: createMailQueue(world),
     deliver: createDelivery(world),
     afterMarkSave: createAfterMarkSave(world),
   });

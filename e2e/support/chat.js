@@ -3,6 +3,8 @@ import { button } from './locators.js';
 
 export const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text });
 
+export const pinnedRide = (page) => page.getByRole('region', { name: 'Ride plan' });
+
 export const messageBox = (page) => page.getByRole('textbox', { name: 'Message' });
 
 export async function write(page, text) {

@@ -11,6 +11,8 @@ export const LISTS = {
   '/requests?box=outgoing': 'Dev, ',
   '/chats': 'Early start',
   '/chats/[id]': 'Early start',
+  '/coming-up': 'With Ben',
+  '/news': 'Cleo would like',
   '/rooms': 'Zermatt',
   '/nearby': STRANGER,
   '/nearby?view=events': 'Dawn patrol',
@@ -27,6 +29,7 @@ export const SCREENS = {
   '/riders/[id]': 'Rides at Zermatt',
   '/riders/[id]/request': 'Propose a ride',
   '/chats/[id]/plan': 'With Ben',
+  '/chats/[id]/propose': 'Ben then confirms it',
   '/events/[id]/edit': 'Meeting point',
   '/events/new': 'Host an event',
   '/trips/[id]/edit': 'Zermatt',
@@ -82,6 +85,12 @@ export async function setScene(server) {
     ana.put(`/blocks/${finn.id}`),
   ]);
   await stranger.post(`/events/${event.id}/join`);
+  await ben.put(`/chats/${chatId}/plan`, {
+    ...ride,
+    date: dates[0],
+    time: '13:30',
+    meetPoint: 'Sunnegga base',
+  });
   await (await ben.connect()).say(chatId, 'Early start, or a slow one?');
 
   const ids = { riders: stranger.id, chats: chatId, trips: trip.id, events: event.id };

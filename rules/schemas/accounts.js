@@ -3,7 +3,15 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
 import { PLAN_MONTHS } from '../tiers.js';
-import { ABILITIES, GENDERS, INTERESTS, SPORTS, VISIBILITIES, WHO_CAN_ASK } from '../vocabulary.js';
+import {
+  ABILITIES,
+  GENDERS,
+  INTERESTS,
+  MAIL_KINDS,
+  SPORTS,
+  VISIBILITIES,
+  WHO_CAN_ASK,
+} from '../vocabulary.js';
 import {
   choiceField,
   countryField,
@@ -88,6 +96,7 @@ export const profileChangeSchema = z
     alertsOn: z.boolean(),
     alertFilters: filtersSchema,
     mailsOn: z.boolean(),
+    mailKinds: z.partialRecord(z.enum(MAIL_KINDS), z.boolean()),
     usualWeek: z
       .array(slotField.nullable())
       .length(7, 'A usual week has seven days, Monday first.')
@@ -99,3 +108,5 @@ export const purchaseSchema = z.object({
   plan: choiceField(Object.keys(PLAN_MONTHS)),
   ...repeatable,
 });
+
+export const newsReadSchema = z.object({ upTo: instantField });

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
+import { timeFitsSlot } from '../rideTimes.js';
 import { ROOM_TYPES } from '../vocabulary.js';
 import {
   blankable,
   choiceField,
   clientIdField,
+  dayField,
   idField,
   lineField,
   orAsText,
@@ -17,6 +19,7 @@ import {
 import { rideSchema } from './requests.js';
 
 const counterField = (label) => wholeNumberField(label, { min: 0, max: Number.MAX_SAFE_INTEGER });
+const versionField = counterField('The version');
 const seqField = counterField('A message number');
 
 export const messageSchema = z.object({
@@ -34,11 +37,29 @@ export const historyQuery = pageQuery
 
 export const readPositionSchema = z.object({ seq: seqField });
 
-export const ridePlanSchema = rideSchema.extend({
-  time: z.preprocess((time) => time || null, timeField.nullable()).default(null),
-  meetPoint: blankable(lineField('The meeting point', { max: LIMITS.meetPoint })),
+export const ridePlanSchema = rideSchema
+  .extend({
+    time: z.preprocess((time) => time || null, timeField.nullable()).default(null),
+    meetPoint: blankable(lineField('The meeting point', { max: LIMITS.meetPoint })),
+    movedFrom: dayField.optional(),
+    version: versionField.optional().describe('Of the ride that I saw, or 0 if I saw none'),
+  })
+  .refine(timeFitsSlot, {
+    path: ['time'],
+    error: 'A morning ride starts before 12:00, and an afternoon ride from 11:00.',
+  });
+
+/** Without a date, a call is about the pair's next ride. */
+export const rideQuery = z.object({ date: dayField.optional() });
+
+export const planConfirmationSchema = rideQuery.extend({ version: versionField });
+
+export const callOffQuery = rideQuery.extend({
+  rideId: idField().optional().describe('In place of the date, which makes a late repeat harmless'),
 });
 
-export const planConfirmationSchema = z.object({ version: counterField('The version') });
+export const wearingSchema = rideQuery.extend({
+  wearing: blankable(lineField('What you wear', { max: LIMITS.wearing })),
+});
 
 export const roomSchema = z.object({ type: choiceField(ROOM_TYPES), refId: idField() });

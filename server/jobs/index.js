@@ -2,7 +2,9 @@ import { Cron } from 'croner';
 
 import { closePastEvents } from '../controllers/nearby/eventSeats.js';
 import { expireRequests } from '../controllers/requests/requests.js';
+import { sendDueMails } from '../controllers/shared/mailQueue.js';
 import { removeDiscardedPhotos } from '../controllers/shared/photos.js';
+import { queueReminders } from '../controllers/shared/reminders.js';
 import {
   dropExpiredRecords,
   dropPastMarks,
@@ -12,7 +14,8 @@ import {
 
 // Every process runs every job. Each change is conditional, so it and its event happen once.
 const SCHEDULE = {
-  '* * * * *': [expireRequests, closePastEvents, dropStalePositions],
+  '* * * * *': [expireRequests, closePastEvents, dropStalePositions, queueReminders],
+  '*/10 * * * * *': [sendDueMails],
   // Hourly, because it is always night at some resort.
   '7 * * * *': [dropPastMarks, removeDiscardedPhotos, dropExpiredRecords, forgetDeletedRiders],
 };
@@ -21,9 +24,13 @@ export const JOBS = Object.values(SCHEDULE).flat();
 
 /** Starts the schedule, and returns a function that stops it. */
 export function startJobs(world) {
+  world.mailQueue.open();
   const crons = Object.entries(SCHEDULE).map(
     ([pattern, jobs]) =>
       new Cron(pattern, () => jobs.forEach((job) => world.background.run(() => job(world)))),
   );
-  return () => crons.forEach((cron) => cron.stop());
+  return function stop() {
+    crons.forEach((cron) => cron.stop());
+    world.mailQueue.close();
+  };
 }

@@ -39,8 +39,12 @@ function schedulesOf(filter, from) {
 export const markQueries = (marks) => ({
   from: (userId, resortId, date) => marks.find({ userId, resortId, date: { $gte: date } }),
   ofRider: (userId) => marks.find({ userId }),
-  onDay: (userIds, resortId, date) =>
-    marks.find({ _id: { $in: userIds.map((id) => markIdOf(id, resortId, date)) } }),
+  /** The marks that the riders of these rides have on their days, cleared ones included. */
+  underRides(rides) {
+    const idsUnder = ({ memberIds, resortId, date }) =>
+      memberIds.map((id) => markIdOf(id, resortId, date));
+    return marks.find({ _id: { $in: rides.flatMap(idsUnder) } });
+  },
   resortIdsBefore: (date) => marks.distinct('resortId', { date: { $lt: date } }),
 
   schedulesOfRiders: async (ids, from) =>
@@ -64,11 +68,7 @@ export const tripQueries = (trips) => ({
   ofRider: (userId) => trips.find({ userId }),
   ownedBy: (userId, _id) => trips.findOne({ _id, userId }),
 
-  visitorIdsOn: (ids, resortId, date) =>
-    trips.distinct('userId', {
-      userId: { $in: ids },
-      ...overlapping({ resortId, startDate: date, endDate: date }),
-    }),
+  ofRiders: (ids) => trips.find({ userId: { $in: ids } }),
 
   /** `{ _id, trips }` for each rider with trips that overlap this one, by rider id. */
   visitorsDuring: (trip, { exceptIds, afterId = '', limit }) =>

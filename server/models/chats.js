@@ -18,11 +18,12 @@ export const Chat = recordSchema(
     // Each block or suspension that holds the chat. It is on no list while there is one.
     frozenBy: [String],
     endedBy: orNull(String),
-    plan: orNull(Object),
     lastMessage: orNull(Object),
     unread: byRiderId,
     readSeq: byRiderId,
     lastSentAt: byRiderId,
+    // The last message for which a mail to that rider was queued.
+    mailedSeq: byRiderId,
   },
   [wherePresent('pair', { unique: true }), [{ memberIds: 1, activeAt: -1, _id: -1 }]],
 );
@@ -31,7 +32,7 @@ const NOT_FROZEN = { 'frozenBy.0': { $exists: false } };
 
 export const roomIdOf = (type, refId) => `${type}-${refId}`;
 
-const ROW_FIELDS = { pair: 0, readSeq: 0, lastSentAt: 0 };
+const ROW_FIELDS = { pair: 0, readSeq: 0, lastSentAt: 0, mailedSeq: 0 };
 
 const openOf = (memberIds) => ({ memberIds, endedBy: null, ...NOT_FROZEN });
 
@@ -45,9 +46,7 @@ export const chatQueries = (chats) => ({
   directOf: (riderId) => chats.find(directOf(riderId)),
   everyoneInChatsOf: (riderId) => chats.distinct('memberIds', directOf(riderId)),
   everyoneInOpenChatsOf: (riderId) => chats.distinct('memberIds', openOf(riderId)),
-  plannedBy: (riderIds) => chats.find({ ...openOf({ $in: riderIds }), plan: { $ne: null } }),
-  forDelivery: (ids) =>
-    chats.find({ _id: { $in: ids } }, { projection: { lastMessage: 0, plan: 0 } }),
+  forDelivery: (ids) => chats.find({ _id: { $in: ids } }, { projection: { lastMessage: 0 } }),
 
   /** A rider's direct chats and joined rooms, latest first. */
   pageOf(rider, page) {
@@ -90,13 +89,15 @@ export const chatQueries = (chats) => ({
   /** Stores what new messages have changed in these chats. */
   saveDeliveries: (changed) =>
     chats.bulkWrite(
-      changed.map(({ _id, lastSeq, activeAt, lastMessage = null, lastSentAt, unread }) => {
-        const $set = { lastSeq, activeAt, lastMessage, lastSentAt, unread };
-        return { updateOne: { filter: { _id }, update: { $set } } };
-      }),
+      changed.map(
+        ({ _id, lastSeq, activeAt, lastMessage = null, lastSentAt, unread, mailedSeq }) => {
+          const $set = { lastSeq, activeAt, lastMessage, lastSentAt, unread, mailedSeq };
+          return { updateOne: { filter: { _id }, update: { $set } } };
+        },
+      ),
     ),
 
-  end: (ids, endedBy) => chats.updateMany({ _id: { $in: ids } }, { $set: { endedBy, plan: null } }),
+  end: (ids, endedBy) => chats.updateMany({ _id: { $in: ids } }, { $set: { endedBy } }),
 
   freeze: (reason, riderId, withId) =>
     chats.updateMany(directOf(riderId, withId), { $addToSet: { frozenBy: reason } }),

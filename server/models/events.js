@@ -1,6 +1,6 @@
 import { LIFETIMES } from '../../rules/index.js';
 import { pageByDate } from './pages.js';
-import { enumOf, recordSchema, uniqueClientKey } from './record.js';
+import { enumOf, orNull, recordSchema, takeDueForReminder, uniqueClientKey } from './record.js';
 
 export const Event = recordSchema(
   'events',
@@ -15,12 +15,14 @@ export const Event = recordSchema(
     state: enumOf(['open', 'full', 'cancelled', 'past'], 'open'),
     attendeeIds: [String],
     hidden: Boolean,
+    remindAt: orNull(Date),
     clientKey: String,
   },
   [
     [{ resortId: 1, startsAt: 1, _id: 1 }],
     [{ attendeeIds: 1, startsAt: 1, _id: 1 }],
     [{ state: 1, startsAt: 1 }],
+    [{ remindAt: 1 }],
     uniqueClientKey,
   ],
 );
@@ -62,6 +64,7 @@ export function eventQueries(events) {
       events.find({ ...having, attendeeIds: riderId, state: { $in: RUNNING }, ...notPast(now) }),
 
     change: (_id, fields) => events.updateAndGet({ _id }, { $set: fields }),
+    takeDueForReminder: (now, limit) => takeDueForReminder(events, now, limit),
     changeAllHostedBy: (hostId, fields) => events.updateMany({ hostId }, { $set: fields }),
 
     /** Marks one event that has ended as past, and returns it. */

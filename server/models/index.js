@@ -9,6 +9,7 @@ import { Location, pinQueries } from './pins.js';
 import { Request, requestQueries } from './request.js';
 import { Resort, ResortList, resortListQueries, resortQueries } from './resort.js';
 import { riderWrites } from './riderWrites.js';
+import { Ride, rideQueries } from './rides.js';
 import { RosterLog, rosterLogQueries } from './rosterLog.js';
 import { Block, blockQueries, Report, reportQueries } from './safety.js';
 import {
@@ -40,6 +41,7 @@ const MODELS = {
   Request: [Request, 'requests', requestQueries],
   Resort: [Resort, 'resorts', resortQueries],
   ResortList: [ResortList, 'resortList', resortListQueries],
+  Ride: [Ride, 'rides', rideQueries],
   RosterLog: [RosterLog, 'rosterLog', rosterLogQueries],
   Session: [Session, 'sessions', sessionQueries],
   SignInCode: [SignInCode, 'codes', codeQueries],

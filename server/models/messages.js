@@ -12,6 +12,9 @@ export const Message = recordSchema(
     text: String,
     createdAt: Date,
     inRoom: Boolean,
+    // 'plan' for a line about a ride. Its text is a sentence without the sender's name.
+    kind: String,
+    wasNote: Boolean,
     // Each reason to withhold the message: 'moderator' or 'suspension'.
     hiddenBy: { type: [String], default: undefined },
   },

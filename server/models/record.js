@@ -33,3 +33,11 @@ export const pairOf = (oneId, otherId) =>
   oneId < otherId ? `${oneId}:${otherId}` : `${otherId}:${oneId}`;
 
 export const byId = (records) => new Map(records.map((record) => [record._id, record]));
+
+/** Records whose `remindAt` has come. It is cleared, so a transaction takes each only once. */
+export async function takeDueForReminder(table, now, limit) {
+  const due = await table.find({ remindAt: { $lte: now } }, { limit });
+  if (due.length === 0) return due;
+  await table.updateMany({ _id: { $in: due.map(({ _id }) => _id) } }, { $set: { remindAt: null } });
+  return due;
+}

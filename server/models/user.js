@@ -33,6 +33,8 @@ export const User = recordSchema(
     alertsOn: { type: Boolean, default: false },
     alertFilters: { type: Object, default: () => ({}) },
     mailsOn: { type: Boolean, default: true },
+    // A kind of mail is on unless it is false here.
+    mailKinds: Object,
     usualWeek: orNull(Object),
 
     proUntil: orNull(Date),

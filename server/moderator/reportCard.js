@@ -65,7 +65,7 @@ export function createReportCard(report, { onChange }) {
     });
   }
 
-  part('reason').textContent = report.reason;
+  part('reason').textContent = report.reason.replace('_', '-');
   part('createdAt').textContent = moment(report.createdAt);
   part('createdAt').dateTime = report.createdAt;
   part('subject').textContent = SUBJECTS[report.targetType];

@@ -4,6 +4,7 @@ import {
   ABILITIES,
   GENDERS,
   INTERESTS,
+  MAIL_KINDS,
   SLOTS,
   SPORTS,
   VISIBILITIES,
@@ -70,6 +71,7 @@ export const user = profile.extend({
   alertsOn: flag,
   alertFilters: z.record(text, z.union([z.array(text), count])),
   mailsOn: flag,
+  mailKinds: z.record(z.enum(MAIL_KINDS), flag),
   usualWeek: z.array(slot.nullable()).nullable(),
   tier: z.enum(['free', 'pro']),
   proUntil: instant.nullable(),
@@ -94,6 +96,8 @@ export const standing = shape({
   state: z.enum(['none', 'asked', 'waiting', 'chatting']),
   requestId: id.optional(),
   chatId: id.optional(),
+  ride: ride.optional(),
+  resort: resort.optional(),
 }).describe('asked: I asked them. waiting: they asked me.');
 
 export const message = shape({
@@ -102,8 +106,26 @@ export const message = shape({
   seq: count,
   clientId: text,
   sender: shape({ id, displayName: text }),
+  kind: z.literal('plan').optional(),
+  wasNote: z.literal(true).optional(),
   text,
   createdAt: instant,
+});
+
+export const plan = ride.extend({
+  id,
+  chatId: id,
+  resort,
+  time: text.nullable(),
+  startsAt: instant,
+  endsAt: instant,
+  meetPoint: text.nullable(),
+  wearing: shape({ mine: text.nullable(), theirs: text.nullable() }),
+  proposedBy: id,
+  confirmed: flag,
+  awaitsMe: flag,
+  version: count,
+  notFreeIds: z.array(id).describe('The riders who have cleared this half-day in their calendar'),
 });
 
 export const refusal = shape({

@@ -3,19 +3,16 @@ import { z } from 'zod';
 import {
   historyQuery,
   pageQuery,
-  planConfirmationSchema,
   readPositionSchema,
-  ridePlanSchema,
   ROOM_TYPES,
   roomSchema,
 } from '../../rules/index.js';
 import { listChats, showChat } from '../controllers/chats/chats.js';
 import { endConnection } from '../controllers/chats/connections.js';
 import { listMessages, markRead } from '../controllers/chats/history.js';
-import { cancelPlan, confirmPlan, proposePlan } from '../controllers/chats/ridePlans.js';
 import { joinRoom, leaveRoom, suggestRooms } from '../controllers/chats/rooms.js';
 import { countBadges } from '../controllers/requests/badges.js';
-import { card, count, flag, id, listOf, message, resort, ride, shape, text } from './answers.js';
+import { card, count, day, flag, id, listOf, message, plan, shape, text } from './answers.js';
 
 const chat = shape({
   id,
@@ -27,17 +24,6 @@ const chat = shape({
   lastMessage: message.nullable(),
   open: flag,
   planAwaitsMe: flag,
-});
-
-const plan = ride.extend({
-  resort,
-  time: text.nullable(),
-  meetPoint: text.nullable(),
-  proposedBy: id,
-  confirmed: flag,
-  version: count,
-  past: flag,
-  notFreeIds: z.array(id).describe('The riders who have cleared this half-day in their calendar'),
 });
 
 export const chatRoutes = {
@@ -53,8 +39,14 @@ export const chatRoutes = {
     run: listChats,
   },
   'GET /chats/:id': {
-    summary: 'One chat, with its ride plan and my read position',
-    answer: chat.extend({ plan: plan.nullable(), readSeq: count, endedByMe: flag }),
+    summary: 'One chat, with its rides to come and my read position',
+    answer: chat.extend({
+      plans: z.array(plan),
+      plan: plan.nullable(),
+      lastRide: shape({ resortId: id, date: day, meetPoint: text.nullable() }).nullable(),
+      readSeq: count,
+      endedByMe: flag,
+    }),
     run: showChat,
   },
   'GET /chats/:id/messages': {
@@ -70,19 +62,6 @@ export const chatRoutes = {
     run: markRead,
   },
   'POST /chats/:id/end': { summary: 'End the connection, for both riders', run: endConnection },
-  'PUT /chats/:id/plan': {
-    summary: 'Set or change the ride plan, for the other rider to confirm',
-    input: ridePlanSchema,
-    answer: plan,
-    run: proposePlan,
-  },
-  'POST /chats/:id/plan/confirm': {
-    summary: 'Confirm the version of the plan that I was shown',
-    input: planConfirmationSchema,
-    answer: plan,
-    run: confirmPlan,
-  },
-  'DELETE /chats/:id/plan': { summary: 'Call off the ride plan', run: cancelPlan },
   'POST /chats/:id/leave': { summary: 'Leave a room', run: leaveRoom },
   'POST /rooms/join': {
     summary: 'Join the room of a resort or pass',

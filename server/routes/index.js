@@ -11,6 +11,7 @@ import { noticeRoutes } from './notices.js';
 import { photoRoutes } from './photos.js';
 import { requestRoutes } from './requests.js';
 import { resortRoutes } from './resorts.js';
+import { rideRoutes } from './rides.js';
 import { safetyRoutes } from './safety.js';
 import { tripRoutes } from './trips.js';
 
@@ -19,6 +20,7 @@ const GROUPS = {
   Calendar: calendarRoutes,
   Requests: requestRoutes,
   Chats: chatRoutes,
+  Rides: rideRoutes,
   Photos: photoRoutes,
   Accounts: accountRoutes,
   Resorts: resortRoutes,
@@ -34,13 +36,14 @@ const GROUPS = {
 
 /**
  * Every call of the API. A route is for onboarded riders unless its `access` says otherwise.
- * `input` checks the query of a GET or else the body, and `answer` describes the reply (none: 204).
+ * `input` checks the query of a GET or DELETE or else the body, and `answer` describes the reply (none: 204).
  * A route that `creates` gets `{ isNew, answer }` from its controller, for 201 or 200.
  * With `itemsAreText`, the controller gives a page whose items are JSON text already.
  */
 export const ROUTES = Object.entries(GROUPS).flatMap(([group, routes]) =>
   Object.entries(routes).map(([name, route]) => {
     const [method, path] = name.split(' ');
-    return { name, group, method: method.toLowerCase(), path, access: 'rider', ...route };
+    const inQuery = method === 'GET' || method === 'DELETE';
+    return { name, group, inQuery, method: method.toLowerCase(), path, access: 'rider', ...route };
   }),
 );

@@ -27,9 +27,9 @@ const readJson = express.json({ limit: LIMITS.bodyBytes, type: () => true });
 
 const tokenOf = (request) => request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
-function inputReaderFor({ method, input, readBody = readJson }) {
+function inputReaderFor({ inQuery, input, readBody = readJson }) {
   if (!input) return () => ({});
-  if (method === 'get') return (request) => input.parse(request.query);
+  if (inQuery) return (request) => input.parse(request.query);
   const read = promisify(readBody);
   return async (request, response) => {
     await read(request, response);

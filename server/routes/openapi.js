@@ -14,14 +14,15 @@ const contentOf = (schema, io, type = 'application/json') => ({
   content: { [type]: { schema: jsonSchemaOf(schema, io) } },
 });
 
-function parametersOf({ method, path, input }) {
+function parametersOf(route) {
+  const { path, input } = route;
   const inPath = [...path.matchAll(PATH_PARAMETER)].map(([, name]) => ({
     name,
     in: 'path',
     required: true,
     schema: { type: 'string' },
   }));
-  const query = method === 'get' && input ? jsonSchemaOf(input, 'input').properties : {};
+  const query = route.inQuery && input ? jsonSchemaOf(input, 'input').properties : {};
   const inQuery = Object.entries(query).map(([name, schema]) => ({ name, in: 'query', schema }));
   return [...inPath, ...inQuery];
 }
@@ -41,9 +42,7 @@ const operationOf = (route) => ({
   security: route.access === 'public' ? [] : [{ session: [] }],
   parameters: parametersOf(route),
   requestBody:
-    route.method !== 'get' && route.input
-      ? contentOf(route.input, 'input', route.bodyType)
-      : undefined,
+    !route.inQuery && route.input ? contentOf(route.input, 'input', route.bodyType) : undefined,
   responses: responsesOf(route),
 });
 

@@ -72,6 +72,7 @@ const unlessRefused = (work) =>
 /** Adds the samples once, and keeps their days current. Returns what the start-up message names. */
 export async function seedSamples(world, onProgress) {
   if (world.settings.mode !== 'local') throw new Error('Samples are for local mode only.');
+  const startedAt = world.clock.now();
   const progress = world.connection.db.collection('sampleProgress');
   const done = (await progress.findOne()) ?? {};
   const record = (fields) => progress.updateOne({}, { $set: fields }, { upsert: true });
@@ -94,5 +95,6 @@ export async function seedSamples(world, onProgress) {
       await record({ [resort.id]: todayAt(resort) });
     }),
   );
+  await world.db.notices.dropMailsMadeSince(startedAt);
   return { resortNames: resorts.map(({ name }) => name), accounts: ACCOUNTS };
 }

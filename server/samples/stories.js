@@ -2,7 +2,7 @@ import { instantIn, nextMonday, shiftDay } from '../../rules/index.js';
 import { changeProfile } from '../controllers/accounts/profile.js';
 import { createTrip } from '../controllers/calendar/trips.js';
 import { sendMessage } from '../controllers/chats/delivery.js';
-import { proposePlan } from '../controllers/chats/ridePlans.js';
+import { confirmRide, proposeRide } from '../controllers/chats/rides.js';
 import { joinRoom } from '../controllers/chats/rooms.js';
 import { hostEvent, joinEvent } from '../controllers/nearby/events.js';
 import { acceptRequest, sendRequest } from '../controllers/requests/requests.js';
@@ -30,7 +30,7 @@ async function talk(world, chatId, speakers, lines) {
   return message;
 }
 
-/** Two requests to answer, one sent, and a chat with a ride to confirm. */
+/** Two requests to answer, one sent, and a chat with one ride to confirm and one confirmed. */
 export async function addRequestsAndChats(world, riders, today) {
   const accounts = riders.slice(0, ACCOUNTS.length);
   const locals = riders
@@ -54,7 +54,13 @@ export async function addRequestsAndChats(world, riders, today) {
     const { chatId } = await acceptRequest(world, account, await ask(partner, account));
     await talk(world, chatId, [partner, account], CHAT);
     const meeting = { time: '08:45', meetPoint: 'Bottom of the main gondola' };
-    await proposePlan(world, partner, { id: chatId, ...rideIn(1, 'am'), ...meeting });
+    await proposeRide(world, partner, { id: chatId, ...rideIn(1, 'am'), ...meeting });
+    const { version } = await proposeRide(world, account, {
+      id: chatId,
+      ...rideIn(5, 'all'),
+      ...meeting,
+    });
+    await confirmRide(world, partner, { id: chatId, version });
   }
 }
 

@@ -2,6 +2,9 @@ const riderChannel = (riderId) => `rider:${riderId}`;
 const sessionChannel = (sessionId) => `session:${sessionId}`;
 const roomChannel = (chatId) => `room:${chatId}`;
 
+/** Holds a rider's sockets whose app is in the foreground. */
+export const presenceChannel = (riderId) => `present:${riderId}`;
+
 export const channelsOf = ({ _id: sessionId, rider }) => [
   sessionChannel(sessionId),
   riderChannel(rider._id),
@@ -22,9 +25,9 @@ export const createLive = (io) => ({
   dropRider: (riderId) => io.in(riderChannel(riderId)).disconnectSockets(),
   dropSession: (sessionId) => io.in(sessionChannel(sessionId)).disconnectSockets(),
   /** False also when a process that has just died fails to answer. */
-  isConnected: (riderId) =>
+  isPresent: (riderId) =>
     io
-      .in(riderChannel(riderId))
+      .in(presenceChannel(riderId))
       .fetchSockets()
       .then(
         (sockets) => sockets.length > 0,

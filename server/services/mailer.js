@@ -2,7 +2,7 @@ import nodemailer from 'nodemailer';
 
 const PATIENCE_MS = 10_000;
 
-// A mailer is `{ send({ to, subject, text, headers }) }`. Mails are plain text only.
+// A mailer is `{ send({ to, subject, text, html, headers }) }`.
 
 /** Whether the mail server has refused the recipient for good, so that trying again is no use. */
 export const isAddressRejected = ({ command, responseCode }) =>
@@ -22,5 +22,6 @@ export function createSmtpMailer({ smtpUrl, from }) {
 }
 
 export const createTerminalMailer = (print) => ({
-  send: async ({ to, subject }) => print(`To ${to}: ${subject}`),
+  send: async ({ to, subject, text }) =>
+    print(`To ${to}: ${subject}\n${text.replace(/^|\n+/g, '\n    ')}\n`),
 });

@@ -2,9 +2,9 @@ import { messageSchema } from '../../rules/index.js';
 import { sendMessage } from '../controllers/chats/delivery.js';
 import { requireRiderSession } from '../controllers/shared/sessions.js';
 import { refusalFor } from '../middleware/refusals.js';
-import { channelsOf } from '../services/live.js';
+import { channelsOf, presenceChannel } from '../services/live.js';
 
-/** Every event that the app may send. `run` gives the acknowledgement. */
+/** The events that ask something of the server. `run` gives the acknowledgement. */
 export const SOCKET_EVENTS = {
   'message:send': {
     input: messageSchema,
@@ -25,6 +25,13 @@ function listen(world, socket, riderId) {
   }
 }
 
+/** A socket's app counts as in the foreground unless its handshake, or a later word, says `away`. */
+function followPresence(socket, riderId) {
+  const note = (word) => socket[word?.away ? 'leave' : 'join'](presenceChannel(riderId));
+  note(socket.handshake.auth);
+  socket.on('presence', note);
+}
+
 export function mountSockets(io, world) {
   const sessionOf = (socket) => requireRiderSession(world, socket.handshake.auth.token);
   const admitted = new WeakMap();
@@ -43,6 +50,7 @@ export function mountSockets(io, world) {
     const session = admitted.get(socket);
     admitted.delete(socket);
     socket.join(channelsOf(session));
+    followPresence(socket, session.rider._id);
     listen(world, socket, session.rider._id);
     // A session that ended during the handshake could not reach this socket yet.
     sessionOf(socket).catch(() => socket.disconnect());

@@ -87,7 +87,10 @@ const WALK = {
   'POST /chats/:id/leave': inChat(),
   'PUT /chats/:id/plan': inChat({ ...DAY_AT, slot: 'pm' }),
   'POST /chats/:id/plan/confirm': inChat({ version: plan.version }),
+  'PUT /chats/:id/plan/wearing': inChat({ wearing: 'Red' }),
+  'GET /chats/:id/plan.ics': inChat(),
   'DELETE /chats/:id/plan': inChat(),
+  'GET /me/rides': both(200),
   'POST /rooms/join': both(200, { body: ROOM }),
   'GET /rooms/suggested': both(200),
 
@@ -101,6 +104,7 @@ const WALK = {
   'POST /events': both(201, { body: EVENT }),
 
   'GET /notices': both(200),
+  'POST /notices/read': both(204, { body: { upTo: '2027-02-10T09:00:00Z' } }),
   'DELETE /notices/:id': both(204, on(notice)),
   'GET /billing/entitlement': both(200),
   'POST /billing/purchase': both(201, { body: { plan: 'monthly' } }),

@@ -28,14 +28,18 @@ const newcomerMarks = async (profile, day) => mark(await server.newRider(profile
 
 const alertsOf = async (rider) => (await rider.get('/notices')).items;
 
-test('a matching mark reaches a connected subscriber, and says where and when but not who', async () => {
+test('a matching mark reaches a connected subscriber, and says where and when, and leads to that rider', async () => {
   const subscriber = await newSubscriber();
   const socket = await subscriber.connect();
-  await newcomerMarks({}, { slot: 'all' });
+  const rider = await server.newRider();
+  await mark(rider, { slot: 'all' });
 
   const { id, createdAt, ...alert } = await socket.next('notice:new');
   assert.deepEqual(alert, {
     kind: 'alert',
+    read: false,
+    riderId: rider.id,
+    path: `/riders/${rider.id}?resortId=zermatt&date=2027-02-20`,
     resortId: 'zermatt',
     date: '2027-02-20',
     text: 'A matching rider is free at Zermatt on Saturday 20 February.',
@@ -120,4 +124,26 @@ test('saving a mark does not wait for its alerts', async (t) => {
   await markDays(await server.newRider(), { 0: 'am' });
   assert.equal(alertOn.mock.callCount(), 1);
   release();
+});
+
+test('no alert is spent on a rider who cannot be asked or a cleared mark, and a trip raises one', async () => {
+  const subscriber = await newSubscriber({ mailsOn: false });
+  const [closed, fickle] = await server.newRiders(2);
+  await closed.patch('/me', { whoCanAsk: 'nobody' });
+  await mark(closed);
+  await mark(fickle);
+  await mark(fickle, { slot: null });
+  assert.deepEqual(await alertsOf(subscriber), []);
+
+  const visitor = await server.newRider({ homeResortId: 'vail' });
+  await visitor.post('/trips', {
+    resortId: 'zermatt',
+    startDate: '2027-02-19',
+    endDate: '2027-02-21',
+  });
+  await server.settled();
+  assert.deepEqual(
+    (await alertsOf(subscriber)).map(({ riderId }) => riderId),
+    [visitor.id],
+  );
 });

@@ -127,7 +127,7 @@ test('two guests with a block between them keep their seats, unseen and uncounte
   assert.equal((await host.get(path)).going, 3);
 });
 
-test('a change and a cancellation wait for a guest who was offline', async () => {
+test('a cancellation waits for a guest who was offline, in place of an earlier change', async () => {
   const [host, guest, stranger] = await server.newRiders(3);
   const { id, path, title } = await hostedBy(host, {}, [guest]);
   await refused(guest.patch(path, { title: 'Mine now' }), 'not_found');
@@ -141,10 +141,7 @@ test('a change and a cancellation wait for a guest who was offline', async () =>
 
   assert.deepEqual(
     (await guest.get('/notices')).items.map(({ kind, eventId }) => [kind, eventId]),
-    [
-      ['event_changed', id],
-      ['event_cancelled', id],
-    ],
+    [['event_cancelled', id]],
   );
   assert.deepEqual((await host.get('/notices')).items, []);
   assert.equal((await guest.get(path)).state, 'cancelled');

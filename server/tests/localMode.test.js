@@ -21,7 +21,10 @@ test('any address signs in with 123456, and with nothing else', async () => {
   await refused(visitor.post('/auth/code', { email }), 'too_soon');
   await refused(visitor.post('/auth/verify', { email, code: '654321' }), 'wrong_code');
   assert.ok((await visitor.post('/auth/verify', { email, code: '123456' })).token);
-  assert.deepEqual(server.mails, []);
+  assert.deepEqual(
+    server.mails.filter(({ to }) => to === email),
+    [],
+  );
 });
 
 test('a call or socket that is proxied, or names another host, is refused', async () => {

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { DAY, HOUR } from '../../rules/index.js';
+import { DAY, HOUR, shiftDay } from '../../rules/index.js';
 import { RequestModel } from './support/requestModel.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -21,7 +21,11 @@ const WEIGHTS = {
   accept: 6,
   decline: 3,
   withdraw: 3,
-  say: 12,
+  say: 8,
+  propose: 7,
+  moveNext: 3,
+  confirmNext: 5,
+  callOffNext: 2,
   end: 2,
   block: 2,
   unblock: 5,
@@ -37,6 +41,7 @@ const step = fc.record({
   riders: fc.shuffledSubarray(EVERYONE, { minLength: 2, maxLength: 2 }),
   wait: fc.constantFrom(HOUR, DAY, 7 * DAY, 14 * DAY - 1),
   suspends: fc.boolean(),
+  daysAhead: fc.integer({ min: 2, max: 4 }),
 });
 
 async function setUp() {
@@ -55,7 +60,38 @@ async function play(steps, outcomes) {
   const chatId = (me, other) => chatIds[[me, other].sort()] ?? NO_SUCH_ID;
   const requestPath = (from, to) => `/requests/${requestIds[[from, to]] ?? NO_SUCH_ID}`;
 
+  const dateOf = (day) => shiftDay('2027-02-10', day);
+  const planPath = (me, other) => `/chats/${chatId(me, other)}/plan`;
+  const ridesWith = async (me, other) =>
+    (await riders[me].get('/me/rides')).items.filter((ride) => ride.chatId === chatId(me, other));
+  const put = (me, other, meetPoint, day, more) =>
+    riders[me].put(planPath(me, other), {
+      resortId: 'zermatt',
+      date: dateOf(day),
+      slot: 'all',
+      meetPoint,
+      ...more,
+    });
+
+  async function compareRides(me, other) {
+    if (model.gone.has(me) || !model.chatOf(me, other)) return;
+    assert.deepEqual(
+      (await ridesWith(me, other)).map((ride) => [ride.date, ride.meetPoint, ride.confirmed]),
+      model.ridesOf(me, other).map((ride) => [dateOf(ride.day), ride.meetPoint, ride.confirmed]),
+    );
+  }
+
   const REAL = {
+    propose: put,
+    async moveNext(me, other, meetPoint, day) {
+      const [next] = await ridesWith(me, other);
+      return put(me, other, meetPoint, day, { movedFrom: next?.date ?? dateOf(0) });
+    },
+    async confirmNext(me, other) {
+      const [next] = await ridesWith(me, other);
+      return riders[me].post(`${planPath(me, other)}/confirm`, { version: next?.version ?? 0 });
+    },
+    callOffNext: (me, other) => riders[me].delete(planPath(me, other)),
     async ask(me, other) {
       const request = await riders[me].post('/requests', { toId: riders[other].id });
       requestIds[[me, other]] = request.id;
@@ -107,6 +143,7 @@ async function play(steps, outcomes) {
       riders: [me, other],
       wait,
       suspends,
+      daysAhead,
     },
   ] of steps.entries()) {
     // Sessions end after 90 idle days, and a deleted rider's requests go after 30.
@@ -116,14 +153,16 @@ async function play(steps, outcomes) {
     if (action === 'leave' && model.gone.size === 0 && index > 25) await leave(me, other, suspends);
     if (!(action in REAL)) continue;
 
-    const expected = model[action](me, other, `message ${index}`);
-    const actual = await REAL[action](me, other, `message ${index}`).then(
+    const inputs = [me, other, `message ${index}`, Math.floor(model.now / DAY) + daysAhead];
+    const expected = model[action](...inputs);
+    const actual = await REAL[action](...inputs).then(
       (answer) => (heard.push(answer), 'ok'),
       (error) => (heard.push(error.message, { ...error }), error.code ?? error.message),
     );
     assert.equal(actual, expected, `step ${index}: ${me} ${action} ${other}`);
     outcomes.add(`${action} ${actual}`);
     if (actual === 'ok' && !model.gone.has(other)) await compareLists(other);
+    await Promise.all([compareRides(me, other), compareRides(other, me)]);
   }
 
   for (const me of EVERYONE) {
@@ -138,7 +177,9 @@ async function play(steps, outcomes) {
       const memberIds = { $all: [riders[me].id, riders[other].id] };
       const pair = [riders[me].id, riders[other].id].sort().join(':');
       const textsOf = (messages) =>
-        messages.filter((one) => one.chatId === chatId(me, other)).map(({ text }) => text);
+        messages
+          .filter((one) => !one.kind && one.chatId === chatId(me, other))
+          .map(({ text }) => text);
       const allowed = model.chatOf(me, other)?.texts ?? [];
 
       assert.equal(
@@ -175,6 +216,12 @@ test('random riders, with clock jumps, get exactly what a plain model of the rul
     'decline ok',
     'withdraw ok',
     'end ok',
+    'propose ok',
+    'propose chat_closed',
+    'moveNext ok',
+    'confirmNext ok',
+    'confirmNext plan_changed',
+    'callOffNext ok',
   ];
   assert.deepEqual(
     corners.filter((corner) => !outcomes.has(corner)),

@@ -33,7 +33,10 @@ async function assertWhole(dataDir, { now, token, email }) {
     assert.equal((await only('/find?date=2027-02-11')).slot, 'am');
     for (const path of ['/requests', '/trips', '/me/events', '/blocks', '/map']) await only(path);
     const chat = await only('/chats');
-    assert.equal((await only(`/chats/${chat.id}/messages`)).text, 'See you there');
+    await (await ann.connect()).say(chat.id, 'Still on?');
+    const texts = (await ann.get(`/chats/${chat.id}/messages`)).items.map(({ text }) => text);
+    assert.ok(texts.includes('See you there') && texts.at(-1) === 'Still on?', String(texts));
+    assert.equal((await only('/me/rides')).confirmed, true);
     assert.equal((await ann.get(`/chats/${chat.id}`)).plan.slot, 'am');
     const moderator = await server.signInModerator();
     assert.equal((await moderator.get('/moderation/reports')).items.length, 1);

@@ -88,11 +88,12 @@ test('when both have cause for an alert or a mail, the rider gets one', async ()
   await paid.patch('/me', { alertsOn: true });
   await markDays(paid, { 6: 'all' });
   await Promise.all(others.map((rider) => markDays(rider, { 6: 'am' })));
-  await Promise.all(others.map((rider) => rider.post('/requests', { toId: paid.id })));
+  await Promise.all((await oneOnEach()).map((rider) => rider.post('/requests', { toId: paid.id })));
+  await eventually(() => inbox.mailsTo(paid.email).some(({ text }) => /request/.test(text)));
 
   // A process finishes its background work before it stops.
   await Promise.all([east.stop(), west.stop()]);
-  assert.equal(await collection('notices').countDocuments({ riderId: paid.id }), 1);
+  assert.equal(await collection('notices').countDocuments({ riderId: paid.id, kind: 'alert' }), 1);
   assert.equal(inbox.mailsTo(paid.email).filter(({ text }) => /request/.test(text)).length, 1);
 });
 

@@ -104,22 +104,6 @@ export async function leaveRoom(chatId) {
   reviseRows(chatList.queryKey, (rows) => rows.filter((chat) => chat.id !== chatId));
 }
 
-function notePlan(chatId, plan) {
-  reviseChat(chatId, (chat) => ({ ...chat, plan, planAwaitsMe: false }));
-  return plan;
-}
-
-export const proposePlan = async (chatId, plan) =>
-  notePlan(chatId, await http.put(`/chats/${chatId}/plan`, plan));
-
-export const confirmPlan = async (chatId, { version }) =>
-  notePlan(chatId, await http.post(`/chats/${chatId}/plan/confirm`, { version }));
-
-export async function cancelPlan(chatId) {
-  await http.delete(`/chats/${chatId}/plan`);
-  notePlan(chatId, null);
-}
-
 onServerEvent('chat:read', notePosition);
 for (const name of ['message:removed', 'message:restored']) {
   onServerEvent(name, ({ chatId }) => refreshChat(chatId));

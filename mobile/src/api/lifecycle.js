@@ -15,7 +15,7 @@ import {
   useSessionStore,
 } from './session';
 import { queueSignOut, sendSignOuts, stopSendingSignOuts } from './signOuts';
-import { closeSocket, onSocketConnect, reconnectNow } from './socket';
+import { closeSocket, onSocketConnect, reconnectNow, sayPresence } from './socket';
 import { eraseStoredCache, keepCacheStored, restoreCache, storeCacheNow } from './storedCache';
 
 // An address keeps its account id through a deletion, so what is stored also names its rider.
@@ -72,6 +72,7 @@ export function launch() {
     useSessionStore.subscribe(({ session }, before) => !session && before.session && leave()),
     onOnlineChange((online) => (online ? catchUp() : markAllFailed())),
     onForegroundChange((foreground) => (foreground ? catchUp() : storeCacheNow())),
+    onForegroundChange(sayPresence),
     onSocketConnect(() => {
       queryClient.invalidateQueries();
       dispatchAll();

@@ -20,11 +20,11 @@ import './safety';
 import './chats';
 import './history';
 import './messages';
-import './news';
+import './rides';
 
 // Nearby
 import './events';
 import './map';
 
-// Notices
-import './notices';
+// News
+import './news';

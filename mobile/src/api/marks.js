@@ -1,4 +1,4 @@
-import { supersedes } from '@ski-buddy/rules';
+import { supersedes, tripCovers } from '@ski-buddy/rules';
 
 import { createAccountStore } from './accountStorage';
 import { serverNow } from './clock';
@@ -22,6 +22,9 @@ export const ownCalendarQuery = {
   queryFn: ({ signal }) => http.get('/me/calendar', { signal }),
   meta: { essential: true },
 };
+
+export const isOnMyTrip = (day) =>
+  queryClient.getQueryData(ownCalendarQuery.queryKey).trips.some((trip) => tripCovers(trip, day));
 
 /** Edits that the server did not keep, `{ date, why }`, until the rider has read about them. */
 export const useLostEdits = createAccountStore('lost-edits', { edits: [] });

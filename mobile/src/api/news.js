@@ -1,63 +1,76 @@
-import { raiseLocally } from '../services/push';
+import { NEWS_LOOKS } from '../config/labels';
+import { push, raiseLocally } from '../services/push';
 import { cachedMe } from './accounts';
-import { cachedChat, chatQuery, isInView } from './chats';
+import { reviseRows } from './cachedLists';
+import { cachedChat } from './chats';
 import { http } from './http';
-import { queryClient } from './queryClient';
-import { currentSession } from './session';
+import { defineOutbox } from './outbox';
+import { invalidate, queryClient } from './queryClient';
+import { reportFailure } from './reportFailure';
 import { onServerEvent } from './socket';
 
-// Turns what the socket says into notices. Fetching the chat also stores its plan for offline use.
+export const newsList = { queryKey: ['news'], path: '/notices', meta: { essential: true } };
 
-const fetchChat = (id) => queryClient.fetchQuery(chatQuery(id));
-
-async function ofRequest({ id, state, chatId, fromId }) {
-  const mine = fromId === cachedMe().id;
-  if (state === 'accepted' && mine) {
-    const { title } = await fetchChat(chatId);
-    return { title: `${title} accepted your request`, body: 'Say hello and make a plan.', chatId };
-  }
-  if (state !== 'pending' || mine) return null;
-  const { items } = await http.get('/requests', { params: { box: 'incoming', limit: 1 } });
-  // Never the note: a stranger's words stay folded until the rider opens them.
-  return (
-    items[0]?.id === id && {
-      title: `${items[0].rider.displayName} would like to ride with you`,
-      body: 'Open your requests to answer.',
-      href: '/requests?box=incoming',
-    }
-  );
-}
-
-async function ofMessage({ chatId, sender, text }) {
-  if (sender.id === cachedMe().id) return null;
-  const { type } = cachedChat(chatId) ?? (await fetchChat(chatId));
-  return type === 'direct' && { title: sender.displayName, body: text, chatId };
-}
-
-function planNews(before, plan) {
-  const mine = plan?.proposedBy === cachedMe().id;
-  if (!plan) return null;
-  if (!mine && !plan.confirmed && plan.version !== before?.version) return 'proposed a ride plan';
-  return mine && plan.confirmed && before?.confirmed === false && 'confirmed your ride plan';
-}
-
-async function ofChat({ id }) {
-  const before = cachedChat(id);
-  if (before?.type !== 'direct') return null;
-  const { title, plan } = await fetchChat(id);
-  const news = planNews(before.plan, plan);
-  return news && { title: `${title} ${news}`, body: 'Open the chat to see it.', chatId: id };
-}
-
-const raising = (describe) => async (event) => {
-  const session = currentSession();
-  // A notice is a courtesy. If its lookup fails, the badges still tell.
-  const { chatId, ...notice } = (await describe(event).catch(() => null)) || {};
-  if (notice.title && session === currentSession() && !isInView(chatId)) {
-    raiseLocally({ href: `/chats/${chatId}`, ...notice });
-  }
+export const pushPermissionQuery = {
+  queryKey: ['push-permission'],
+  queryFn: () => push.register(),
+  meta: { transient: true },
 };
 
-onServerEvent('request:update', raising(ofRequest));
-onServerEvent('message:new', raising(ofMessage));
-onServerEvent('chat:update', raising(ofChat));
+const refreshNews = () => invalidate(newsList.queryKey);
+
+const newsReadOutbox = defineOutbox('news-read', {
+  laneOf: () => 'news',
+  merge: (_waiting, added) => added,
+  send: ({ upTo }) => http.post('/notices/read', { upTo }),
+  expendable: true,
+  onSent: refreshNews,
+});
+
+/** Clears the bell on this phone at once, with or without signal. */
+export function markNewsRead(upTo) {
+  newsReadOutbox.add({ upTo }).catch(reportFailure);
+  const asRead = (page) => ({
+    ...page,
+    unread: 0,
+    items: page.items.map((notice) => ({ ...notice, read: true })),
+  });
+  queryClient.setQueryData(newsList.queryKey, (list) => ({
+    ...list,
+    pages: list.pages.map(asRead),
+  }));
+}
+
+export const dismissalOutbox = defineOutbox('dismissal', {
+  laneOf: ({ id }) => id,
+  send: ({ id }) => http.delete(`/notices/${id}`),
+  expendable: true,
+  onSent: (_answer, { id }) =>
+    reviseRows(newsList.queryKey, (rows) => rows.filter((notice) => notice.id !== id)),
+});
+
+onServerEvent('notice:update', refreshNews);
+
+onServerEvent('notice:new', ({ id, kind, text, path, riderId }) => {
+  refreshNews();
+  raiseLocally({
+    tag: id,
+    title: NEWS_LOOKS[kind].title,
+    body: text,
+    href: path ?? '/news',
+    riderId,
+  });
+});
+
+// A ride's lines and a request's note come with a notice of their own.
+onServerEvent('message:new', ({ chatId, sender, text, kind, wasNote }) => {
+  const isNews = sender.id !== cachedMe().id && kind !== 'plan' && !wasNote;
+  if (!isNews || cachedChat(chatId)?.type !== 'direct') return;
+  raiseLocally({
+    tag: chatId,
+    title: sender.displayName,
+    body: text,
+    href: `/chats/${chatId}`,
+    riderId: sender.id,
+  });
+});

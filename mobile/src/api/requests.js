@@ -1,16 +1,14 @@
-import { REQUEST_BOXES, SECOND } from '@ski-buddy/rules';
+import { REQUEST_BOXES } from '@ski-buddy/rules';
 
 import { reviseRows } from './cachedLists';
-import { Failure } from './failure';
 import { http } from './http';
 import { defineOutbox } from './outbox';
+import { holdUntil, undoDeadline } from './outbox/undo';
 import { invalidate } from './queryClient';
 import { onServerEvent } from './socket';
 import { noteStanding, refreshStandings } from './standings';
 
 export const REQUESTS_KEY = ['requests'];
-
-const UNDO_TIME = 6 * SECOND;
 
 export const requestBox = (box) => ({
   queryKey: [...REQUESTS_KEY, box],
@@ -50,12 +48,10 @@ export async function withdrawRequest(request) {
   settleLocally(request);
 }
 
-/** A decline waits here while it can be undone, so it also survives bad signal and a restart. */
 export const declineOutbox = defineOutbox('decline', {
   laneOf: ({ id }) => id,
   async send({ id, undoUntil }) {
-    const retryAfter = (undoUntil - Date.now()) / SECOND;
-    if (retryAfter > 0) throw new Failure({ code: 'too_soon', retryAfter });
+    holdUntil(undoUntil);
     return http.post(`/requests/${id}/decline`);
   },
   onSent: (_answer, request) => settleLocally(request),
@@ -64,7 +60,7 @@ export const declineOutbox = defineOutbox('decline', {
 });
 
 export const declineRequest = ({ id, rider }) =>
-  declineOutbox.add({ id, rider: { id: rider.id }, undoUntil: Date.now() + UNDO_TIME });
+  declineOutbox.add({ id, rider: { id: rider.id }, undoUntil: undoDeadline() });
 
 /** Says whether it was in time. */
 export function undoDecline(requestId) {

@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 
 import { SERVER_URL } from '../config/serverUrl';
 import { createSignal } from '../utils/signal';
-import { isOnline, noteAnswer, noteSilence } from './connectivity';
+import { isForeground, isOnline, noteAnswer, noteSilence } from './connectivity';
 import { Failure, unreachable } from './failure';
 import { CALL_TIMEOUT } from './http';
 import { expireToken } from './session';
@@ -37,7 +37,7 @@ function retryIfTurnedAway() {
 export function openSocket(token) {
   socket = io(SERVER_URL, {
     ...BACKOFF,
-    auth: { token },
+    auth: { token, away: !isForeground() },
     transports: ['websocket'],
     timeout: CALL_TIMEOUT,
     forceNew: true,
@@ -56,6 +56,13 @@ export function openSocket(token) {
     noteSilence();
     retryIfTurnedAway();
   });
+}
+
+/** The server mails a rider's news while none of their apps is in the foreground. */
+export function sayPresence() {
+  if (!socket) return;
+  socket.auth.away = !isForeground();
+  socket.emit('presence', { away: socket.auth.away });
 }
 
 export function closeSocket() {

@@ -9,7 +9,7 @@ import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 /** A row of a menu or a list. `start` and `end` replace the icon tile and the chevron. */
-export function ListRow({ title, detail, icon, tone, start, end, ...props }) {
+export function ListRow({ title, detail, icon, tone, start, end, children, ...props }) {
   const Box = props.onPress ? Tappable : View;
   // Large text needs the tile's room.
   const tile = !useLargeText() && icon && <IconTile icon={icon} tone={tone} size={40} />;
@@ -26,6 +26,7 @@ export function ListRow({ title, detail, icon, tone, start, end, ...props }) {
             {detail}
           </Words>
         ) : null}
+        {children}
       </Column>
       {end === undefined ? chevron : end}
     </Box>

@@ -55,7 +55,20 @@ export const REPORT_REASON_LABELS = {
   inappropriate: 'Inappropriate content',
   underage: 'Under 18',
   unsafe: 'Unsafe behaviour',
+  no_show: 'Did not show up',
   other: 'Something else',
+};
+
+export const NEWS_LOOKS = {
+  request: { title: 'New request', icon: 'inbox-outline', tone: 'warm' },
+  acceptance: { title: 'Request accepted', icon: 'chat-outline', tone: 'good' },
+  ride_proposed: { title: 'Ride proposed', icon: 'calendar-plus', tone: 'warm' },
+  ride_confirmed: { title: 'Ride confirmed', icon: 'calendar-check', tone: 'good' },
+  ride_changed: { title: 'Ride changed', icon: 'pencil-outline', tone: 'caution' },
+  ride_off: { title: 'Ride called off', icon: 'calendar-remove-outline', tone: 'alarm' },
+  event_changed: { title: 'Event changed', icon: 'pencil-outline', tone: 'caution' },
+  event_cancelled: { title: 'Event cancelled', icon: 'calendar-remove-outline', tone: 'alarm' },
+  alert: { title: 'Someone to ride with', icon: 'bell-outline', tone: 'pro' },
 };
 
 /** A table of labels as the `{ value, label }` options that chips and pickers take. */

@@ -13,7 +13,6 @@ import {
 } from '../api/chats';
 import { readAhead } from '../api/history';
 import { discardUnsent, messageOutbox, useDrafts } from '../api/messages';
-import { useDateIn } from '../context/time';
 import { useAction } from './useAction';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 
@@ -39,21 +38,11 @@ export function useChatsAhead() {
   }, [firstPage]);
 }
 
-/**
- * Until the chat itself is known, its row of the list stands in for it, without a `plan`. `today`
- * is the date where the plan is, and a stored plan becomes `past` by it even without signal.
- */
+/** Until the chat itself is known, its row of the list stands in for it. */
 export function useChat(id) {
   const { data, error, refetch, isFetchedAfterMount } = useScreenQuery(chatQuery(id));
   const chat = data ?? (error?.code === 'not_found' ? undefined : cachedChat(id));
-  const today = useDateIn(chat?.plan?.resort);
-  return {
-    data: chat?.plan?.date < today ? { ...chat, plan: { ...chat.plan, past: true } } : chat,
-    today,
-    error,
-    refetch,
-    isFresh: isFetchedAfterMount && !error,
-  };
+  return { data: chat, error, refetch, isFresh: isFetchedAfterMount && !error };
 }
 
 export const useSuggestedRooms = () => useScreenQuery(suggestedRoomsQuery).data?.items ?? [];

@@ -7,7 +7,10 @@ export const push = {
   /** Resolves to whether notifications are permitted. In-app ones need no permission. */
   register: async () => ({ granted: true }),
 
-  /** Calls back with each `{ title, body, href }`, and returns the way to stop. */
+  /**
+   * Calls back with each `{ title, body, href, tag, riderId }`, and returns the way to stop. One
+   * with a `tag` takes the place of the last with that tag.
+   */
   onNotification: notifications.subscribe,
 };
 

@@ -1,20 +1,37 @@
 import { SECOND } from '@ski-buddy/rules';
 import Toast from 'react-native-toast-message';
 
-let current = null;
+const FEEDBACK = { tag: 'feedback', duration: 4 * SECOND };
 
-/** Shows what is left of the current toast, in the host that is now on top. */
+// The first is the one on screen.
+let queue = [];
+let timer;
+
+/** Shows the current toast in the host that is now on top. */
 export function resumeToast() {
-  const visibilityTime = current?.until - Date.now();
-  if (visibilityTime > 0) Toast.show({ type: 'card', visibilityTime, props: current.card });
+  if (queue.length > 0) Toast.show({ type: 'card', autoHide: false, props: queue[0] });
 }
 
-export function showToast({ duration = 4 * SECOND, ...card }) {
-  current = { card, until: Date.now() + duration };
+function setQueue(next) {
+  const [before] = queue;
+  queue = next;
+  if (queue[0] === before) return;
+  clearTimeout(timer);
+  if (queue.length === 0) return Toast.hide();
+  timer = setTimeout(hideToast, queue[0].duration);
   resumeToast();
 }
 
-export function hideToast() {
-  current = null;
-  Toast.hide();
+/** Answers what the rider just did, at once. News that it interrupts comes back after it. */
+export const showToast = (card) =>
+  setQueue([{ ...FEEDBACK, ...card }, ...queue.filter(({ tag }) => tag !== FEEDBACK.tag)]);
+
+/** Waits its turn, or takes the place of the toast with its `tag`. */
+export function queueToast(card) {
+  const older = card.tag && queue.find(({ tag }) => tag === card.tag);
+  setQueue(older ? queue.map((queued) => (queued === older ? card : queued)) : [...queue, card]);
 }
+
+export const hideToast = () => setQueue(queue.slice(1));
+
+export const dropToasts = (matches) => setQueue(queue.filter((card) => !matches(card)));

@@ -156,6 +156,7 @@ export async function changeProfile(world, caller, input) {
       ...(changesGender && genderChange(me, asked.gender, now)),
       ...visibilityChange(me, onMap, now),
       ...asked,
+      ...(asked.mailKinds && { mailKinds: { ...me.mailKinds, ...asked.mailKinds } }),
     };
     const after = { ...me, ...change };
     checkSettings(me, after, change, now);

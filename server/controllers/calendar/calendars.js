@@ -1,4 +1,4 @@
-import { freeDaysOf, mayMarkAt, todayIn } from '../../../rules/index.js';
+import { freeDaysOf, mayMarkAt, shiftDay, todayIn } from '../../../rules/index.js';
 import { zoneNamed } from '../../services/zones.js';
 
 const byDate = (one, other) => (one.date > other.date) - (one.date < other.date);
@@ -75,3 +75,26 @@ export function commonGroundOf(me, rider, calendars) {
     interests: inBoth(me.interests, rider.interests),
   };
 }
+
+/** The runs of days that a trip shares with others to its resort. */
+export function overlapsWith(trip, others) {
+  const overlaps = [];
+  for (const other of others.toSorted((one, next) => one.startDate.localeCompare(next.startDate))) {
+    const startDate = other.startDate > trip.startDate ? other.startDate : trip.startDate;
+    const endDate = other.endDate < trip.endDate ? other.endDate : trip.endDate;
+    if (startDate > endDate) continue;
+    const last = overlaps.at(-1);
+    if (!last || startDate > shiftDay(last.endDate, 1)) overlaps.push({ startDate, endDate });
+    else if (endDate > last.endDate) last.endDate = endDate;
+  }
+  return overlaps;
+}
+
+/** Each run of days on which two riders are on trips to the same resort. */
+export const sharedTripsOf = (mine, theirs) =>
+  mine.flatMap(({ resortId, ...trip }) =>
+    overlapsWith(
+      trip,
+      theirs.filter((other) => other.resortId === resortId),
+    ).map((run) => ({ resortId, ...run })),
+  );

@@ -4,11 +4,13 @@ import {
   perksOf,
   Refusal,
   todayIn,
+  tripCovers,
   tripSchema,
+  windowFrom,
 } from '../../../rules/index.js';
 import { pageOfList } from '../../models/pages.js';
 import { createOnce } from '../shared/creation.js';
-import { requireResort, resortView } from '../shared/resorts.js';
+import { findResort, requireResort, resortView } from '../shared/resorts.js';
 import { actingAs } from '../shared/transactions.js';
 
 function statusOf({ startDate, endDate }, today) {
@@ -56,9 +58,17 @@ function checkRoomForOneMore(trips, me, now) {
   if (current.length >= perksOf(me, now).trips) throw new Refusal('limit_trips');
 }
 
-function announce(tx, me, resortIds) {
-  for (const resortId of new Set(resortIds))
-    tx.live.tell([me._id], 'calendar:update', { resortId });
+/** Tells my devices of a trip that is new, changed or gone, and treats its days like saved marks. */
+async function announce(tx, rider, before, after) {
+  for (const resortId of new Set([before, after].flatMap((trip) => trip?.resortId ?? []))) {
+    const resort = await findResort(tx, resortId);
+    const slotIn = (trip, date) => (trip && tripCovers(trip, { resortId, date }) ? 'all' : null);
+    const changes = windowFrom(todayIn(resort, tx.clock.now()))
+      .map((date) => ({ date, slot: slotIn(after, date), was: slotIn(before, date) }))
+      .filter(({ slot, was }) => slot !== was);
+    tx.live.tell([rider._id], 'calendar:update', { resortId });
+    tx.afterCommit((outside) => outside.afterMarkSave({ rider, resort, changes }));
+  }
 }
 
 export const listTrips = async (world, me, page) => pageOfList(await loadTrips(world, me), page);
@@ -71,7 +81,7 @@ export const createTrip = (world, { _id }, { clientId, ...fields }) =>
     const { isNew, record } = await createOnce(tx.db.trips, _id, clientId, async (clientKey) => {
       await checkDates(tx, fields);
       checkRoomForOneMore(await viewTrips(tx, me, records), me, tx.clock.now());
-      announce(tx, me, [fields.resortId]);
+      await announce(tx, me, null, fields);
       return tx.db.riderWrites.addTrip({ ...fields, userId: _id, clientKey });
     });
     const trips = await viewTrips(tx, me, isNew ? [...records, record] : records);
@@ -88,7 +98,7 @@ export const changeTrip = (world, { _id }, { id, ...change }) =>
     if (trip.status === 'past') checkRoomForOneMore(trips, me, tx.clock.now());
 
     await tx.db.riderWrites.changeTrip(await tx.db.trips.ownedBy(_id, id), fields);
-    announce(tx, me, [trip.resortId, fields.resortId]);
+    await announce(tx, me, trip, fields);
     return showTrip(tx, me, { id });
   });
 
@@ -97,5 +107,5 @@ export const deleteTrip = (world, { _id }, { id }) =>
     const trip = await tx.db.trips.ownedBy(_id, id);
     if (!trip) throw new Refusal('not_found');
     await tx.db.riderWrites.removeTrip(trip);
-    announce(tx, me, [trip.resortId]);
+    await announce(tx, me, trip, null);
   });

@@ -3,12 +3,10 @@ import { canSee, loadRiders } from '../shared/visibility.js';
 import { isDirect, isOpen, partnerIdIn, requireChat } from './chatAccess.js';
 import { messageView } from './delivery.js';
 import { readSeqOf } from './history.js';
-import { viewPlan } from './ridePlans.js';
+import { awaits, ridesIn, ridesToComeOf, viewRides } from './rideViews.js';
 import { roomTitleOf } from './rooms.js';
 
-const awaitsMe = (me, plan) => Boolean(plan) && !plan.confirmed && plan.proposedBy !== me._id;
-
-async function viewChats(world, me, chats) {
+async function viewChats(world, me, chats, rides) {
   const now = world.clock.now();
   const rooms = chats.filter((chat) => !isDirect(chat));
   const roomDigests = await world.db.messages.digestRooms(me, rooms);
@@ -36,19 +34,36 @@ async function viewChats(world, me, chats) {
       unread,
       lastMessage: lastMessage && messageView(lastMessage, riders.get(lastMessage.senderId)),
       open: isOpen(chat),
-      planAwaitsMe: awaitsMe(me, chat.plan),
+      planAwaitsMe: rides.some((ride) => ride.chatId === chat._id && awaits(me, ride)),
     };
   }
   return chats.map(viewChat);
 }
 
 export async function listChats(world, me, page) {
-  const { items, nextCursor } = await world.db.chats.pageOf(me, page);
-  return { items: await viewChats(world, me, items), nextCursor };
+  const [{ items, nextCursor }, rides] = await Promise.all([
+    world.db.chats.pageOf(me, page),
+    ridesToComeOf(world, [me._id]),
+  ]);
+  return { items: await viewChats(world, me, items, rides), nextCursor };
 }
 
 export async function showChat(world, me, { id }) {
-  const chat = await requireChat(world, me, id);
-  const [[row], plan] = await Promise.all([viewChats(world, me, [chat]), viewPlan(world, chat)]);
-  return { ...row, plan, readSeq: readSeqOf(me, chat), endedByMe: chat.endedBy === me._id };
+  const [chat, { toCome, over }] = await Promise.all([
+    requireChat(world, me, id),
+    ridesIn(world, [id]),
+  ]);
+  const [[row], plans] = await Promise.all([
+    viewChats(world, me, [chat], toCome),
+    viewRides(world, me, toCome),
+  ]);
+  const last = over.findLast(({ confirmed }) => confirmed);
+  return {
+    ...row,
+    plans,
+    plan: plans[0] ?? null,
+    lastRide: last ? { resortId: last.resortId, date: last.date, meetPoint: last.meetPoint } : null,
+    readSeq: readSeqOf(me, chat),
+    endedByMe: chat.endedBy === me._id,
+  };
 }

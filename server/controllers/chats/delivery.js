@@ -1,34 +1,29 @@
 import { Refusal, SECOND, spendRate } from '../../../rules/index.js';
 import { messageIdOf } from '../../models/messages.js';
-import { byId } from '../../models/record.js';
+import { byId, newId } from '../../models/record.js';
 import { inBatches } from '../../services/batches.js';
+import { tellNews } from '../shared/news.js';
 import { nameOf } from '../shared/riderViews.js';
 import { inTransaction } from '../shared/transactions.js';
 import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.js';
 
 const RETRY_FOR_MS = SECOND;
 
-export const messageView = ({ _id, chatId, seq, clientId, senderId, text, createdAt }, sender) => ({
-  id: _id,
-  chatId,
-  seq,
-  clientId,
-  sender: { id: senderId, displayName: nameOf(sender) },
-  text,
-  createdAt,
+export const messageView = (message, sender) => ({
+  id: message._id,
+  chatId: message.chatId,
+  seq: message.seq,
+  clientId: message.clientId,
+  sender: { id: message.senderId, displayName: nameOf(sender) },
+  kind: message.kind,
+  wasNote: message.wasNote,
+  text: message.kind === 'plan' ? `${nameOf(sender)} ${message.text}` : message.text,
+  createdAt: message.createdAt,
 });
 
-/** Checks one message, numbers it, and notes its effects on the batch's chats and senders. */
-function admit(tx, draft, { senders, chats, stored, fresh }) {
+/** Numbers a message, notes it on this copy of its chat, and tells the members. */
+function appendTo(tx, chat, sender, draft) {
   const now = tx.clock.now();
-  const sender = senders.get(draft.senderId);
-  const chat = chats.get(draft.chatId);
-  if (sender?.status !== 'active') throw new Refusal('signed_out');
-  if (!isMember(sender, chat)) throw new Refusal('not_found');
-  if (stored.has(draft._id)) return messageView(stored.get(draft._id), sender);
-  if (!isOpen(chat)) throw new Refusal('chat_closed');
-  sender.tallies.messages = spendRate(sender.tallies.messages, tx.rates.messages, now);
-
   chat.lastSeq += 1;
   chat.activeAt = now;
   const message = { ...draft, seq: chat.lastSeq, createdAt: now };
@@ -40,12 +35,45 @@ function admit(tx, draft, { senders, chats, stored, fresh }) {
   } else {
     message.inRoom = true;
   }
+  tellChat(tx, chat, sender, 'message:new', messageView(message, sender));
+  return message;
+}
+
+/** Stores a message that the server writes for a rider, with the change that it tells of. */
+export async function postMessage(tx, chat, sender, { clientId = newId(), ...content }) {
+  const draft = { ...content, clientId, chatId: chat._id, senderId: sender._id };
+  const message = appendTo(tx, chat, sender, { ...draft, _id: messageIdOf(draft) });
+  await tx.db.chats.saveDeliveries([chat]);
+  await tx.db.messages.addAll([message]);
+}
+
+/** The news of a direct message, unless its reader has yet to read the last one that was news. */
+function newsOf(chat, sender) {
+  const riderId = isDirect(chat) && partnerIdIn(chat, sender);
+  if (!riderId || chat.mailedSeq[riderId] > (chat.readSeq[riderId] ?? 0)) return [];
+  chat.mailedSeq[riderId] = chat.lastSeq;
+  const text = `${sender.displayName} has written to you.`;
+  return [
+    { riderId, kind: 'message', topic: chat._id, chatId: chat._id, aboutId: sender._id, text },
+  ];
+}
+
+/** Checks one message, and notes its effects on the batch. */
+function admit(tx, draft, { senders, chats, stored, fresh, news }) {
+  const now = tx.clock.now();
+  const sender = senders.get(draft.senderId);
+  const chat = chats.get(draft.chatId);
+  if (sender?.status !== 'active') throw new Refusal('signed_out');
+  if (!isMember(sender, chat)) throw new Refusal('not_found');
+  if (stored.has(draft._id)) return messageView(stored.get(draft._id), sender);
+  if (!isOpen(chat)) throw new Refusal('chat_closed');
+  sender.tallies.messages = spendRate(sender.tallies.messages, tx.rates.messages, now);
+
+  const message = appendTo(tx, chat, sender, draft);
   stored.set(message._id, message);
   fresh.push(message);
-
-  const view = messageView(message, sender);
-  tellChat(tx, chat, sender, 'message:new', view);
-  return view;
+  news.push(...newsOf(chat, sender));
+  return messageView(message, sender);
 }
 
 const idsOf = (messages, field) => [...new Set(messages.map((message) => message[field]))];
@@ -54,11 +82,11 @@ async function storeAll(tx, drafts) {
   const senders = byId(await tx.db.riders.forDelivery(idsOf(drafts, 'senderId')));
   const chats = byId(await tx.db.chats.forDelivery(idsOf(drafts, 'chatId')));
   const stored = byId(await tx.db.messages.byIds(idsOf(drafts, '_id')));
-  const fresh = [];
+  const [fresh, news] = [[], []];
 
   const results = drafts.map((draft) => {
     try {
-      return admit(tx, draft, { senders, chats, stored, fresh });
+      return admit(tx, draft, { senders, chats, stored, fresh, news });
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;
@@ -72,6 +100,7 @@ async function storeAll(tx, drafts) {
     idsOf(fresh, 'senderId').map((_id) => ({ _id, messages: senders.get(_id).tallies.messages })),
   );
   await tx.db.messages.addAll(fresh);
+  await tellNews(tx, news);
   return results;
 }
 

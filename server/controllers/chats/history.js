@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cutPage, positionOf } from '../../models/pages.js';
+import { readNewsOfChat } from '../shared/news.js';
 import { actingAs } from '../shared/transactions.js';
 import { loadRiders } from '../shared/visibility.js';
 import { isDirect, requireChat } from './chatAccess.js';
@@ -35,6 +36,7 @@ export const readSeqOf = (me, chat) =>
 async function saveDirectPosition(tx, me, chat, seq) {
   const unread = seq < chat.lastSeq ? await tx.db.messages.countUnread(chat._id, me._id, seq) : 0;
   await tx.db.chats.saveReadPosition(chat._id, me._id, seq, unread);
+  if (unread === 0) await readNewsOfChat(tx, me, chat._id);
   return unread;
 }
 

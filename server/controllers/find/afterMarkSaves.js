@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { inBatches } from '../../services/batches.js';
-import { flagPlansOn } from '../chats/ridePlans.js';
+import { flagRidesOn } from '../chats/rides.js';
 import { sendAlerts } from './alerts.js';
 
 const GATHER_MS = 250;
@@ -13,7 +13,7 @@ const GATHER_MS = 250;
 export const createAfterMarkSave = (world) =>
   inBatches(
     async (saves) => {
-      await Promise.all([flagPlansOn(world, saves), sendAlerts(world, saves)]);
+      await Promise.all([flagRidesOn(world, saves), sendAlerts(world, saves)]);
       return [];
     },
     () => sleep(GATHER_MS),

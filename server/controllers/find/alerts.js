@@ -1,38 +1,76 @@
-import { format } from 'date-fns/format';
-
 import {
   dailyReset,
+  endOfRide,
   fortnightOf,
-  noonOf,
+  MINUTE,
   slotLeftOf,
   usedOf,
   withOneMore,
 } from '../../../rules/index.js';
 import { zoneOf } from '../../services/zones.js';
-import { postNotices } from '../shared/notices.js';
+import { couldAsk } from '../requests/requests.js';
+import { retractNews, tellNews } from '../shared/news.js';
 import { inTransaction } from '../shared/transactions.js';
-import { canSee } from '../shared/visibility.js';
+import { dayWords } from '../shared/words.js';
 import { matcherFor } from './filters.js';
 
-/** Each day on which a save made its rider free for a half-day that is new, and not yet over. */
-const newsIn = (saves, today, now) =>
-  saves
+const REFUND_WITHIN = 10 * MINUTE;
+
+/** Each day on which a save made its rider free for a half-day that is new, still marked and not over. */
+function newsIn(saves, { table, today }, now) {
+  const bitsOf = (date, slot) => fortnightOf([{ date, slot }], today);
+  return saves
     .flatMap(({ rider, resort, changes }) =>
       changes.map(({ date, slot, was }) => {
-        const [after, before] = [slotLeftOf({ date, slot }, resort, now), was].map((one) =>
-          fortnightOf([{ date, slot: one }], today),
-        );
-        return { rider, date, bits: after & ~before };
+        const left = slotLeftOf({ date, slot }, resort, now);
+        const stillFree = table.get(rider._id)?.fortnight ?? 0;
+        return {
+          rider,
+          date,
+          slot: left,
+          bits: bitsOf(date, left) & ~bitsOf(date, was) & stillFree,
+        };
       }),
     )
     .filter(({ bits }) => bits !== 0);
+}
+
+/** Takes back the alerts for days that are cleared again. One that reached nobody is not counted. */
+async function retractClearedAlerts(world, resort, saves, { table, today }) {
+  const isCleared = ({ aboutId, date }) =>
+    date >= today && !(fortnightOf([{ date, slot: 'all' }], today) & table.get(aboutId)?.fortnight);
+  const alerts = await world.db.notices.alertsAbout(saves.map(({ rider }) => rider._id));
+  const cleared = alerts.filter((alert) => alert.resortId === resort.id && isCleared(alert));
+  if (cleared.length === 0) return;
+
+  await inTransaction(world, async (tx) => {
+    for (const { _id } of cleared) await retractNews(tx, { _id });
+    const unheard = cleared.filter(
+      ({ read, mailed, wasPresent }) => !read && !mailed && !wasPresent,
+    );
+    const spentToday = unheard.filter(
+      ({ createdAt }) => tx.clock.now() - createdAt < REFUND_WITHIN,
+    );
+    await tx.db.riderWrites.saveTallies(
+      spentToday.map(({ riderId }) => ({ _id: riderId, alerts: null })),
+    );
+  });
+}
+
+/** The first of these matches whose rider the subscriber could ask. */
+async function firstAskable(tx, subscriber, matches) {
+  for (const match of matches) {
+    if (await couldAsk(tx, subscriber, await tx.db.riders.byId(match.rider._id))) return match;
+  }
+}
 
 async function alertAt(world, resort, saves) {
-  const { table, today } = await world.rosters.current(resort);
+  const roster = await world.rosters.current(resort);
+  await retractClearedAlerts(world, resort, saves, roster);
   const now = world.clock.now();
-  const news = newsIn(saves, today, now);
+  const news = newsIn(saves, roster, now);
   const anyBits = news.reduce((all, { bits }) => all | bits, 0);
-  const concerned = [...table.subscribers].filter(({ fortnight }) => fortnight & anyBits);
+  const concerned = [...roster.table.subscribers].filter(({ fortnight }) => fortnight & anyBits);
   if (concerned.length === 0) return;
 
   const concernedIds = concerned.map(({ id }) => id);
@@ -51,9 +89,11 @@ async function alertAt(world, resort, saves) {
 async function alertOnceEach(tx, resort, matches) {
   const now = tx.clock.now();
   const subscribers = await tx.db.riders.byIds([...matches.keys()]);
-  const alerts = subscribers
-    .map((to) => ({ to, match: matches.get(to._id).find(({ rider }) => canSee(to, rider)) }))
-    .filter(({ to, match }) => match && usedOf(to.tallies.alerts, now) === 0);
+  const alerts = [];
+  for (const to of subscribers.filter(({ tallies }) => usedOf(tallies.alerts, now) === 0)) {
+    const match = await firstAskable(tx, to, matches.get(to._id));
+    if (match) alerts.push({ to, match });
+  }
   if (alerts.length === 0) return;
 
   await tx.db.riderWrites.saveTallies(
@@ -66,15 +106,16 @@ async function alertOnceEach(tx, resort, matches) {
       ),
     })),
   );
-  await postNotices(
+  await tellNews(
     tx,
-    alerts.map(({ to, match: { rider, date } }) => ({
+    alerts.map(({ to, match: { rider, date, slot } }) => ({
       riderId: to._id,
       kind: 'alert',
       aboutId: rider._id,
       resortId: resort.id,
       date,
-      text: `A matching rider is free at ${resort.name} on ${format(noonOf(date), 'EEEE d MMMM')}.`,
+      text: `A matching rider is free at ${resort.name} on ${dayWords(date)}.`,
+      mailUntil: endOfRide({ date, slot }, resort),
     })),
   );
 }

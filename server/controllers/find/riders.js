@@ -1,6 +1,6 @@
 import { sharedHalfDays, todayIn } from '../../../rules/index.js';
-import { commonGroundOf, loadCalendars } from '../calendar/calendars.js';
-import { askAgainAt, standingOf } from '../requests/requestStates.js';
+import { commonGroundOf, loadCalendars, sharedTripsOf } from '../calendar/calendars.js';
+import { askAgainAt, resortsOfRequests, standingView } from '../requests/requestStates.js';
 import { resortView } from '../shared/resorts.js';
 import { profileOf } from '../shared/riderViews.js';
 import { loadRiders, requireVisible } from '../shared/visibility.js';
@@ -16,11 +16,12 @@ export async function showRider(world, me, { id }) {
 
   const [mine, theirs] = [calendars.get(me._id).days, calendars.get(id).days];
   const commonGround = commonGroundOf(me, rider, calendars);
+  const sharedTrips = sharedTripsOf(calendars.get(me._id).trips, calendars.get(id).trips);
   const resortIds = [
     ...new Set([
       rider.homeResortId,
       ...commonGround.resortIds,
-      ...theirs.map((day) => day.resortId),
+      ...[...theirs, ...sharedTrips].map(({ resortId }) => resortId),
     ]),
   ];
   const resorts = await world.catalogue.including(resortIds);
@@ -31,11 +32,13 @@ export async function showRider(world, me, { id }) {
     calendar: theirs,
     myCalendar: mine,
     sharedHalfDays: sharedHalfDays(mine, theirs),
+    sharedTrips,
     commonGround,
     resorts: resortIds.map((resortId) => resortView(resorts.get(resortId), now)),
-    standing: standingOf(
+    standing: standingView(
       me,
       requests.find((request) => request.livePair),
+      await resortsOfRequests(world, requests),
       now,
     ),
     askAgainAt: askAgainAt(me, requests, now),

@@ -1,23 +1,11 @@
 import { z } from 'zod';
 
-import { Refusal, shiftDay } from '../../../rules/index.js';
+import { Refusal } from '../../../rules/index.js';
 import { cutPage, positionOf } from '../../models/pages.js';
+import { overlapsWith } from '../calendar/calendars.js';
 import { standingsWith } from '../requests/requestStates.js';
 import { cardTextOf } from '../shared/riderViews.js';
 import { unlistedFor, withVisibleRiders } from '../shared/visibility.js';
-
-/** The runs of days that a trip shares with these others, which come in order of their start. */
-function overlapsWith(trip, others) {
-  const overlaps = [];
-  for (const other of others) {
-    const startDate = other.startDate > trip.startDate ? other.startDate : trip.startDate;
-    const endDate = other.endDate < trip.endDate ? other.endDate : trip.endDate;
-    const last = overlaps.at(-1);
-    if (!last || startDate > shiftDay(last.endDate, 1)) overlaps.push({ startDate, endDate });
-    else if (endDate > last.endDate) last.endDate = endDate;
-  }
-  return overlaps;
-}
 
 /** The riders whose own trips to the resort overlap this one, with the dates in common. */
 export async function listTripVisitors(world, me, { id, limit, cursor }) {

@@ -1,4 +1,4 @@
-import { postNotices } from '../shared/notices.js';
+import { tellOfCancellation } from './eventNews.js';
 
 /** Saves a change to an event that is on, and tells everyone who had or has a seat. */
 export async function saveEvent({ db, live }, event, change) {
@@ -12,18 +12,8 @@ export async function saveEvent({ db, live }, event, change) {
   return { ...event, ...update };
 }
 
-export function noticeToGuests(tx, { _id, hostId, attendeeIds }, kind, text) {
-  const guestIds = attendeeIds.filter((id) => id !== hostId);
-  const notice = { kind, text, aboutId: hostId, eventId: _id };
-  return postNotices(
-    tx,
-    guestIds.map((riderId) => ({ ...notice, riderId })),
-  );
-}
-
 export async function callOff(tx, event) {
-  const name = event.hidden ? 'An event that you joined' : `“${event.title}”`;
-  await noticeToGuests(tx, event, 'event_cancelled', `${name} was cancelled.`);
+  await tellOfCancellation(tx, event);
   return saveEvent(tx, event, { state: 'cancelled' });
 }
 

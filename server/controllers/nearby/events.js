@@ -3,15 +3,18 @@ import {
   hostAgainAt,
   LIMITS,
   Refusal,
+  todayIn,
   weeklyReset,
   withOneMore,
 } from '../../../rules/index.js';
 import { isOn } from '../../models/events.js';
 import { zoneOf } from '../../services/zones.js';
 import { createOnce } from '../shared/creation.js';
-import { requireResort } from '../shared/resorts.js';
+import { reminderTimeFor } from '../shared/reminders.js';
+import { findResort, requireResort } from '../shared/resorts.js';
 import { actingAs } from '../shared/transactions.js';
-import { callOff, giveUpSeat, noticeToGuests, saveEvent } from './eventSeats.js';
+import { tellOfEdit } from './eventNews.js';
+import { callOff, giveUpSeat, saveEvent } from './eventSeats.js';
 import { mayAttend, requireEvent, viewEvent } from './eventViews.js';
 
 async function checkDetails(tx, host, { resortId, startsAt, womenOnly }) {
@@ -24,6 +27,11 @@ async function checkDetails(tx, host, { resortId, startsAt, womenOnly }) {
   if (!mayAttend(host, { womenOnly })) {
     throw new Refusal('women_only', { message: 'Only women can host women-only events.' });
   }
+}
+
+async function reminderOf(tx, { resortId, startsAt }) {
+  const resort = await findResort(tx, resortId);
+  return { remindAt: reminderTimeFor(resort, todayIn(resort, startsAt), tx.clock.now()) };
 }
 
 async function countHosting(tx, me) {
@@ -42,7 +50,12 @@ export async function hostEvent(world, caller, { clientId, ...input }) {
       await checkDetails(tx, me, details);
       await countHosting(tx, me);
       const seats = { hostId: me._id, attendeeIds: [me._id] };
-      return tx.db.events.add({ ...details, ...seats, clientKey });
+      return tx.db.events.add({
+        ...details,
+        ...seats,
+        ...(await reminderOf(tx, details)),
+        clientKey,
+      });
     }),
   );
   return { isNew, answer: await viewEvent(world, caller, record) };
@@ -112,6 +125,7 @@ export const changeEvent = (world, caller, { id, ...input }) =>
     const change = Object.fromEntries(differing);
     await checkDetails(tx, me, change);
     await checkSeats(tx, event, change);
-    await noticeToGuests(tx, event, 'event_changed', `“${event.title}” has changed.`);
-    return saveEvent(tx, event, change);
+    const edited = { ...event, ...change };
+    await tellOfEdit(tx, event, edited);
+    return saveEvent(tx, event, { ...change, ...(await reminderOf(tx, edited)) });
   });

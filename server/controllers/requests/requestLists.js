@@ -4,7 +4,7 @@ import { commonGroundOf, loadCalendars } from '../calendar/calendars.js';
 import { resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
 import { withVisibleRiders } from '../shared/visibility.js';
-import { expiryOf, otherRiderIn, stateSeenBy } from './requestStates.js';
+import { expiryOf, otherRiderIn, resortsOfRequests, stateSeenBy } from './requestStates.js';
 
 export function requestAllowanceOf(me, now) {
   const tally = me.tallies.requestsToday;
@@ -21,7 +21,10 @@ export async function viewRequests(world, me, entries) {
   const now = world.clock.now();
   const [calendars, resorts] = await Promise.all([
     loadCalendars(world, [me, ...entries.map(({ rider }) => rider)]),
-    world.catalogue.including(entries.flatMap(({ row }) => row.ride?.resortId ?? [])),
+    resortsOfRequests(
+      world,
+      entries.map(({ row }) => row),
+    ),
   ]);
 
   return entries.map(({ row: request, rider }) => ({

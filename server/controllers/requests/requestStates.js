@@ -1,6 +1,8 @@
 import { LIFETIMES, LIMITS } from '../../../rules/index.js';
 import { pairOf } from '../../models/record.js';
 import { inBatches } from '../../services/batches.js';
+import { retractNews } from '../shared/news.js';
+import { resortView } from '../shared/resorts.js';
 
 /** Only a pending request moves. Time makes the fourth move, to `expired`. */
 export const MOVES = {
@@ -36,7 +38,9 @@ export function announceRequest({ live, clock }, request) {
 /** Ends a pending request and tells both riders. Does nothing if it has already ended. */
 export async function settle(world, { _id }, state, fields) {
   const settled = await world.db.requests.settle(_id, state, fields);
-  if (settled) announceRequest(world, settled);
+  if (!settled) return;
+  announceRequest(world, settled);
+  await retractNews(world, { riderId: settled.toId, requestId: _id });
 }
 
 /** Where I stand with a rider, from our pending or connected request if there is one. */
@@ -46,6 +50,20 @@ export function standingOf(me, request, now) {
   if (state !== 'pending') return NO_STANDING;
   return { state: request.fromId === me._id ? 'asked' : 'waiting', requestId: request._id };
 }
+
+/** A standing as the app gets it. A request that waits for me has the ride that Accept agrees to. */
+export function standingView(me, request, resorts, now) {
+  const standing = standingOf(me, request, now);
+  if (standing.state !== 'waiting' || !request.ride) return standing;
+  return {
+    ...standing,
+    ride: request.ride,
+    resort: resortView(resorts.get(request.ride.resortId), now),
+  };
+}
+
+export const resortsOfRequests = ({ catalogue }, requests) =>
+  catalogue.including(requests.flatMap(({ ride }) => ride?.resortId ?? []));
 
 /** Looks up the pending or connected requests of pairs, one query for the calls that come together. */
 export const createPairLookup = (db) =>
@@ -58,10 +76,11 @@ export const createPairLookup = (db) =>
 export async function standingsWith(world, me, riderIds) {
   const requests = await world.lookUpPairs(riderIds.map((id) => pairOf(me._id, id)));
   const now = world.clock.now();
+  const resorts = await resortsOfRequests(world, requests);
   const standings = new Map(
     requests
       .filter(({ fromId, toId }) => fromId === me._id || toId === me._id)
-      .map((request) => [otherRiderIn(request, me), standingOf(me, request, now)]),
+      .map((request) => [otherRiderIn(request, me), standingView(me, request, resorts, now)]),
   );
   return (id) => standings.get(id) ?? NO_STANDING;
 }

@@ -1,16 +1,26 @@
-import { perksOf, Refusal, sharedHalfDays, spendRate, withOneMore } from '../../../rules/index.js';
+import {
+  endOfRide,
+  perksOf,
+  Refusal,
+  sharedHalfDays,
+  spendRate,
+  withOneMore,
+} from '../../../rules/index.js';
 import { clientKeyOf } from '../../models/record.js';
 import { readCalendars } from '../calendar/calendars.js';
 import { openDirectChat } from '../chats/connections.js';
-import { checkRide } from '../chats/ridePlans.js';
+import { checkRide } from '../chats/rides.js';
+import { rideWords } from '../chats/rideWords.js';
 import { createOnce } from '../shared/creation.js';
-import { mailIfAway } from '../shared/mails.js';
+import { tellNews } from '../shared/news.js';
+import { findResort } from '../shared/resorts.js';
 import { actingAs } from '../shared/transactions.js';
-import { requireVisible } from '../shared/visibility.js';
+import { canSee, requireVisible } from '../shared/visibility.js';
 import { requestAllowanceOf, viewRequests } from './requestLists.js';
 import {
   announceRequest,
   askAgainAt,
+  expiryOf,
   MOVES,
   otherRiderIn,
   settle,
@@ -48,6 +58,33 @@ async function checkHistory(tx, me, toId, now) {
   if (live) await settle(tx, live, 'expired');
 }
 
+/** Whether a request from the one to the other would get past who they are and their history. */
+export async function couldAsk(tx, sender, recipient) {
+  const now = tx.clock.now();
+  const requests = await tx.db.requests.between(sender._id, recipient._id);
+  const isFree = requests.every(
+    (request) => !request.livePair || stateAt(request, now) === 'expired',
+  );
+  return (
+    canSee(sender, recipient) &&
+    isFree &&
+    !askAgainAt(sender, requests, now) &&
+    MAY_ASK[recipient.whoCanAsk](tx, sender, recipient)
+  );
+}
+
+// Never the note: a stranger's words reach a rider only when they choose to open them.
+async function tellOfRequest(tx, sender, request) {
+  const { _id: requestId, toId: riderId, ride } = request;
+  const resort = ride && (await findResort(tx, ride.resortId));
+  const when = ride ? ` on ${rideWords({ ...ride, resort })}` : '';
+  const text = `${sender.displayName} would like to ride with you${when}.`;
+  const mailUntil = ride ? endOfRide(ride, resort) : expiryOf(request);
+  await tellNews(tx, [
+    { riderId, kind: 'request', text, aboutId: sender._id, requestId, mailUntil },
+  ]);
+}
+
 async function countRequest(tx, me, now) {
   const { leftToday, resetsAt } = requestAllowanceOf(me, now);
   if (leftToday === 0) throw new Refusal('limit_requests');
@@ -66,14 +103,14 @@ export async function sendRequest(world, caller, { toId, note, ride, clientId })
     if (!(await MAY_ASK[recipient.whoCanAsk](tx, me, recipient))) {
       throw new Refusal('not_taking_requests');
     }
-    if (ride) await checkRide(tx, ride, 'ride.');
+    if (ride) await checkRide(tx, [me._id, toId], ride, 'ride.');
     if (note && !perksOf(me, now).note) throw new Refusal('limit_note');
     await countRequest(tx, me, now);
 
     const fields = { fromId: me._id, toId, note, ride, clientKey };
     const request = await tx.db.requests.add({ ...fields, createdAt: now });
     announceRequest(tx, request);
-    tx.afterCommit((outside) => mailIfAway(outside, recipient, 'request', me));
+    await tellOfRequest(tx, me, request);
     return request;
   }
 
@@ -110,9 +147,12 @@ export const acceptRequest = (world, caller, { id }) =>
   withOwnMove(world, caller, id, MOVES.accept, async (tx, request, me, sender) => {
     if (request.state === 'accepted') return { chatId: request.chatId };
     requirePending(request, tx.clock.now());
-    const chatId = await openDirectChat(tx, request);
+    const { chatId, ride } = await openDirectChat(tx, request, sender, me);
     await settle(tx, request, MOVES.accept.to, { chatId });
-    tx.afterCommit((outside) => mailIfAway(outside, sender, 'acceptance', me));
+    const text = `${me.displayName} accepted your request${ride ? ` for ${rideWords(ride)}` : ''}.`;
+    await tellNews(tx, [
+      { riderId: sender._id, kind: 'acceptance', text, aboutId: me._id, chatId },
+    ]);
     return { chatId };
   });
 

@@ -1,7 +1,9 @@
 import { endConnections, thawChats } from '../chats/connections.js';
+import { endRidesQuietly } from '../chats/rides.js';
 import { leaveEvents } from '../nearby/eventSeats.js';
 import { removePin, resetPin } from '../nearby/pins.js';
 import { otherRiderIn } from '../requests/requestStates.js';
+import { retractNews } from '../shared/news.js';
 import { removeDiscardedPhotos } from '../shared/photos.js';
 import { endSessionsOf } from '../shared/sessions.js';
 import { actingAs } from '../shared/transactions.js';
@@ -26,8 +28,9 @@ async function takeOutOfView(tx, rider) {
   await tellThoseAround(tx, rider, 'rider:gone', { id: rider._id });
   await endSessionsOf(tx, rider);
   await tx.db.requests.voidPending(rider._id);
-  await tx.db.notices.removeAlertsAbout(rider._id);
+  await endRidesQuietly(tx, rider);
   await leaveEvents(tx, rider._id);
+  await retractNews(tx, { aboutId: rider._id }, {});
   await removePin(tx, rider);
 }
 
@@ -56,14 +59,12 @@ async function erase(tx, me) {
   const { db } = tx;
   const { _id, authId, trialUsed, hiddenIds, firstId = _id } = me;
   const deletedAt = tx.clock.now();
-  // First, because notices quote an event's title, and that may hold the rider's name.
-  await db.events.changeAllHostedBy(_id, { title: 'Event by a deleted user', meetPoint: '' });
-  await db.notices.removeAbout(_id);
   await takeOutOfView(tx, me);
+  await db.events.changeAllHostedBy(_id, { title: 'Event by a deleted user', meetPoint: '' });
   await endConnections(tx, me, await db.chats.directOf(_id));
 
   await db.entitlements.removeOf(_id);
-  await db.notices.removeFor(_id);
+  await db.notices.remove({ riderId: _id });
   await db.blocks.removeBy(_id);
   await db.photos.discardAllOf(authId, deletedAt);
   const trace = { _id, authId, firstId, trialUsed, hiddenIds, status: 'deleted', deletedAt };

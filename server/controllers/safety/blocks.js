@@ -1,7 +1,9 @@
 import { Refusal } from '../../../rules/index.js';
 import { mapPage } from '../../models/pages.js';
 import { thawChats } from '../chats/connections.js';
+import { endRidesQuietly } from '../chats/rides.js';
 import { leaveEvents } from '../nearby/eventSeats.js';
+import { retractNews } from '../shared/news.js';
 import { nameOf } from '../shared/riderViews.js';
 import { actingAs } from '../shared/transactions.js';
 import { loadRiders } from '../shared/visibility.js';
@@ -15,15 +17,17 @@ const bothWays = (oneId, otherId) => [
 export async function blockRider(world, { _id: blockerId }, { riderId: blockedId }) {
   if (blockedId === blockerId) throw Refusal.ofField('riderId', 'You cannot block yourself.');
 
-  const { successorId } = await actingAs(world, [blockerId, blockedId], async (tx, _me, rider) => {
+  const { successorId } = await actingAs(world, [blockerId, blockedId], async (tx, me, rider) => {
     if (!rider) throw new Refusal('not_found');
     await tx.db.blocks.add(blockerId, blockedId, tx.clock.now());
     await tx.db.riderWrites.setHidden(bothWays(blockerId, blockedId), true);
     await tx.db.requests.voidPending(blockerId, blockedId);
     await tx.db.chats.freeze(`block:${blockerId}`, blockerId, blockedId);
 
+    await endRidesQuietly(tx, me, blockedId);
     for (const [id, otherId] of bothWays(blockerId, blockedId)) {
       await leaveEvents(tx, id, { hostId: otherId });
+      await retractNews(tx, { riderId: id, aboutId: otherId }, { kind: 'ride_off' });
       tx.live.tell([id], 'rider:gone', { id: otherId });
     }
     return rider;

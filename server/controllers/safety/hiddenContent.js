@@ -1,5 +1,8 @@
 import { eventStateAt } from '../../models/events.js';
+import { messageIdOf } from '../../models/messages.js';
 import { announceChat, isDirect, tellChat } from '../chats/chatAccess.js';
+import { noteClientIdOf } from '../chats/connections.js';
+import { tellOfHiding } from '../nearby/eventNews.js';
 import { announceRequest } from '../requests/requestStates.js';
 
 async function refreshDigest(tx, chat) {
@@ -22,7 +25,7 @@ async function setMessageHidden(tx, { targetId }, hidden) {
 
 async function setEventHidden(tx, { targetId }, hidden) {
   const event = await tx.db.events.change(targetId, { hidden });
-  if (hidden) await tx.db.notices.removeOfEvent(targetId);
+  await tellOfHiding(tx, event);
   const state = hidden ? 'cancelled' : eventStateAt(event, tx.clock.now());
   tx.live.tell(event.attendeeIds, 'event:update', { id: targetId, state });
 }
@@ -30,6 +33,13 @@ async function setEventHidden(tx, { targetId }, hidden) {
 async function setNoteHidden(tx, { requestId }, noteHidden) {
   const request = await tx.db.requests.setNoteHidden(requestId, noteHidden);
   if (request?.state === 'pending') announceRequest(tx, request);
+  if (!request?.chatId) return;
+  const targetId = messageIdOf({
+    senderId: request.fromId,
+    chatId: request.chatId,
+    clientId: noteClientIdOf(request),
+  });
+  if (await tx.db.messages.byId(targetId)) await setMessageHidden(tx, { targetId }, noteHidden);
 }
 
 async function setPhotosHidden(tx, { targetId }, _hidden, holders) {

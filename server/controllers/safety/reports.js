@@ -18,6 +18,12 @@ async function conversationIn({ db }, chat, accusedId, upToSeq = chat.lastSeq) {
   }));
 }
 
+async function meetPointsBy({ db }, chat, riderId) {
+  const rides = await db.rides.inChats([chat._id]);
+  const theirs = rides.filter(({ proposedBy, meetPoint }) => proposedBy === riderId && meetPoint);
+  return theirs.map(({ meetPoint }) => meetPoint).join('; ') || undefined;
+}
+
 // Each copies what was reported. None checks visibility, so reporting works across a block.
 const GATHER = {
   async user(world, me, { targetId, requestId }) {
@@ -34,7 +40,7 @@ const GATHER = {
       photoIds,
       photos: photos.map((bytes) => `data:image/jpeg;base64,${bytes.toString('base64')}`),
       note: request?.note ?? undefined,
-      meetPoint: (chat?.plan?.proposedBy === targetId && chat.plan.meetPoint) || undefined,
+      meetPoint: chat ? await meetPointsBy(world, chat, targetId) : undefined,
       conversation: chat ? await conversationIn(world, chat, targetId) : [],
     };
   },

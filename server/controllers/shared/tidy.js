@@ -22,6 +22,7 @@ export async function dropPastMarks(world) {
 export async function dropExpiredRecords({ db, clock }) {
   const now = clock.now();
   await db.sessions.removeUnusedSince(ago(now, LIFETIMES.idleSession));
+  await db.rides.removeBefore(todayIn(zoneNamed('UTC'), ago(now, LIFETIMES.pastRide)));
   await db.codes.removeExpired(now);
   await db.throttles.removeExpired(now);
   await db.notices.removeMadeBy(ago(now, LIFETIMES.notice));

@@ -1,4 +1,4 @@
-import { DAY } from '../../../rules/index.js';
+import { DAY, HOUR } from '../../../rules/index.js';
 
 const FORTNIGHT = 14 * DAY;
 const pairOf = (a, b) => [a, b].sort().join();
@@ -45,7 +45,7 @@ export class RequestModel {
     if (!this.isPending(request)) return 'not_pending';
     request.state = state;
     if (state === 'accepted') {
-      const earlier = this.chatOf(actor, other) ?? { texts: [], endings: [] };
+      const earlier = this.chatOf(actor, other) ?? { texts: [], endings: [], rides: [] };
       this.chats.set(pairOf(actor, other), { ...earlier, open: true });
     }
     return 'ok';
@@ -67,9 +67,47 @@ export class RequestModel {
     const chat = this.chatOf(me, other);
     if (!chat || this.isFrozen(me, other)) return 'not_found';
     if (chat.open) chat.endings.push({ by: me, at: this.now });
-    chat.open = false;
+    Object.assign(chat, { open: false, rides: [] });
     return 'ok';
   }
+
+  /** Each ride is all day, on a day counted from the start. That was 10:00, and a day ends at 17:00. */
+  ridesOf = (a, b) =>
+    (this.chatOf(a, b)?.rides ?? [])
+      .filter(({ day }) => this.now < day * DAY + 7 * HOUR)
+      .sort((one, other) => one.day - other.day);
+
+  reviseRides(me, other, revise) {
+    const chat = this.chatOf(me, other);
+    if (!chat || this.isFrozen(me, other)) return 'not_found';
+    if (!chat.open || this.gone.has(other)) return 'chat_closed';
+    const revised = revise(this.ridesOf(me, other));
+    if (typeof revised === 'string') return revised;
+    chat.rides = revised;
+    return 'ok';
+  }
+
+  propose = (me, other, meetPoint, day) =>
+    this.reviseRides(me, other, (rides) => [
+      ...rides.filter((ride) => ride.day !== day),
+      { day, meetPoint, by: me, confirmed: false },
+    ]);
+
+  moveNext = (me, other, meetPoint, day) =>
+    this.reviseRides(me, other, ([next, ...rest]) => {
+      if (!next) return 'plan_changed';
+      return rest.some((ride) => ride.day === day)
+        ? 'invalid'
+        : [...rest, { day, meetPoint, by: me, confirmed: false }];
+    });
+
+  confirmNext = (me, other) =>
+    this.reviseRides(me, other, ([next, ...rest]) => {
+      if (!next) return 'plan_changed';
+      return next.by === me ? 'invalid' : [{ ...next, confirmed: true }, ...rest];
+    });
+
+  callOffNext = (me, other) => this.reviseRides(me, other, (rides) => rides.slice(1));
 
   closePending(me, involves) {
     for (const request of this.requests.filter(this.isPending).filter(involves)) {
@@ -78,6 +116,7 @@ export class RequestModel {
   }
 
   block(me, other) {
+    this.chatOf(me, other)?.rides.splice(0);
     this.blocks.add(`${me}>${other}`);
     this.closePending(me, ({ from, to }) => pairOf(from, to) === pairOf(me, other));
     return 'ok';
@@ -90,6 +129,7 @@ export class RequestModel {
 
   remove(me, how) {
     this.gone.set(me, how);
+    for (const [pair, chat] of this.chats) if (pair.includes(me)) chat.rides = [];
     this.closePending(me, ({ from, to }) => from === me || to === me);
     return 'ok';
   }

@@ -26,7 +26,8 @@ export const ridersFree = (riders) =>
 export const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
 /** What else there is to say of one of my days, beside its date and slot. */
-export const dayDetails = ({ riders, partnerNames, tripTo, markedAt }) => [
+export const dayDetails = ({ rideWords, riders, partnerNames, tripTo, markedAt }) => [
+  rideWords,
   ridersFree(riders),
   partnerNames && `including ${partnerNames}`,
   tripTo && `trip to ${tripTo}`,

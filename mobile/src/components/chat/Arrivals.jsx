@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { announce, Words } from '..';
+import { attributed } from './messageWords';
 
 /** Tells a screen reader of each message that arrives. The list cannot: it recycles its rows. */
 export function Arrivals({ newest, meId }) {
@@ -9,7 +10,7 @@ export function Arrivals({ newest, meId }) {
   const arrival = newest?.seq > heard && newest.sender.id !== meId ? newest : null;
 
   useEffect(() => {
-    if (arrival) announce(`${arrival.sender.displayName}: ${arrival.text}`);
+    if (arrival) announce(attributed(arrival));
   }, [arrival]);
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Card, Column, CountDot, Row, Words } from '..';
 import { useLargeText } from '../../theme';
 import { dayAndMonth, relativeDay, timeOfInstant } from '../../utils/dates';
+import { attributed } from './messageWords';
 
 export const CHAT_ICONS = { direct: 'account', resort: 'image-filter-hdr', pass: 'ticket-outline' };
 export const ROOM_KINDS = { resort: 'Resort room', pass: 'Pass room' };
@@ -12,9 +13,8 @@ function previewOf({ type, lastMessage, open }, meId, draft) {
   if (draft && open) return `Draft: ${draft}`;
   if (!lastMessage)
     return ROOM_KINDS[type] ?? (open ? 'You are connected. Say hello.' : 'No messages');
-  const { sender, text } = lastMessage;
-  if (sender.id === meId) return `You: ${text}`;
-  return type === 'direct' ? text : `${sender.displayName}: ${text}`;
+  const mine = lastMessage.sender.id === meId;
+  return mine || type !== 'direct' ? attributed(lastMessage, mine) : lastMessage.text;
 }
 
 function whenOf({ createdAt }, today) {
@@ -25,7 +25,7 @@ function whenOf({ createdAt }, today) {
 function flagOf({ open, planAwaitsMe }, unsent) {
   if (!open) return { label: 'Closed', icon: 'lock-outline' };
   if (unsent) return { label: 'Message not sent yet', icon: 'cloud-off-outline', tone: 'caution' };
-  return planAwaitsMe && { label: 'Plan to confirm', icon: 'calendar-check', tone: 'warm' };
+  return planAwaitsMe && { label: 'Ride to confirm', icon: 'calendar-check', tone: 'warm' };
 }
 
 export function ChatRow({ chat, meId, today, draft, unsent, onPress }) {

@@ -1,11 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Button, Column, Problem, RoundButton, Row, Words } from '..';
+import { Button, Column, Icon, Problem, RoundButton, Row, Words } from '..';
 import { createStyles } from '../../theme';
 import { longDay, relativeDay, timeOfInstant } from '../../utils/dates';
 import { dotted } from '../../utils/words';
 import { Bubble } from './Bubble';
+import { isRideLine } from './messageWords';
+
+const SENT = { mine: true, statusIcon: 'check', statusLabel: 'Sent by you' };
 
 const UNSENT = {
   sending: { status: 'Sending', statusIcon: 'clock-outline' },
@@ -27,11 +30,26 @@ function Divider({ label, loud }) {
   );
 }
 
+function RideLine({ text }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.rideLine}>
+      <Icon name="calendar-month-outline" size={18} color="actionInk" />
+      <Words variant="small">{text}</Words>
+    </Row>
+  );
+}
+
 function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inRoom, onOptions }) {
   const styles = useStyles();
   const { text, sender, createdAt } = message;
   const divider = dotted(startsUnread && 'New messages', day && relativeDay(day, today, longDay));
   const bubble = { text, linked: !inRoom, pointed: startsRun, status: timeOfInstant(createdAt) };
+  const body = isRideLine(message) ? (
+    <RideLine text={text} />
+  ) : (
+    <Bubble {...bubble} {...(mine && SENT)} />
+  );
   return (
     <Column gap="xs" testID="message" style={startsRun ? styles.run : styles.inRun}>
       {divider ? <Divider label={divider} loud={startsUnread} /> : null}
@@ -41,10 +59,10 @@ function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inR
         </Words>
       )}
       {mine ? (
-        <Bubble {...bubble} mine statusIcon="check" statusLabel="Sent by you" />
+        body
       ) : (
         <View style={styles.incoming}>
-          <Bubble {...bubble} />
+          {body}
           <RoundButton
             variant="plain"
             icon="dots-horizontal"
@@ -83,7 +101,15 @@ export function UnsentRow({ item: { id, state, payload, failure }, onRetry, onDi
   );
 }
 
-const useStyles = createStyles(({ colors, space }) => ({
+const useStyles = createStyles(({ colors, corners, space }) => ({
+  rideLine: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.md,
+    backgroundColor: colors.actionWash,
+  },
   run: { paddingTop: space.md },
   inRun: { paddingTop: space.xs },
   divider: { paddingVertical: space.sm },

@@ -4,13 +4,14 @@ import { ResortSheet } from '../ResortSheet';
 import { BoundField } from './fields';
 import { SelectBox } from './SelectBox';
 
-function ResortBox({ label, value, onChange, invalid, resort, finder, suggested }) {
+function ResortBox({ label, value, onChange, onPick, invalid, resort, finder, suggested }) {
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState(null);
   const shown = [picked, resort].find((known) => known?.id === value);
 
   function handlePick(next) {
     setPicked(next);
+    onPick?.(next.id);
     onChange(next.id);
   }
 

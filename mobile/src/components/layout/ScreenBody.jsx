@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -15,7 +16,7 @@ export function ScreenBody({ top, list, bottomSpace, onRefresh, children, ...scr
   const content = (
     <>
       {top}
-      {children ? (
+      {Children.toArray(children).length > 0 ? (
         <View
           style={{ flexGrow: 1, gap: space.lg, paddingHorizontal: gutter, paddingBottom: space.lg }}
         >

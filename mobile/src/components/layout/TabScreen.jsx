@@ -4,12 +4,27 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../context/account';
+import { useUnread } from '../../context/unread';
 import { createStyles, sizes, space, useGutter } from '../../theme';
 import { Avatar } from '../Avatar';
+import { RoundButton } from '../RoundButton';
 import { Tappable } from '../Tappable';
 import { Band } from './Band';
 import { ScreenBody } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
+
+function NewsButton() {
+  const { news } = useUnread();
+  return (
+    <RoundButton
+      variant="band"
+      icon="bell-outline"
+      label={news ? `News, ${news} unread` : 'News'}
+      count={news}
+      onPress={() => router.push('/news')}
+    />
+  );
+}
 
 function SettingsButton() {
   const styles = useStyles();
@@ -34,6 +49,7 @@ export function TabScreen({ overline, title, actions, band, overlap, notes, ...b
   const buttons = (
     <>
       {actions}
+      <NewsButton />
       <SettingsButton />
     </>
   );

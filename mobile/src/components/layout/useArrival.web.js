@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
 
+import { useUnread } from '../../context/unread';
 import { useIsFocused } from '../../services/navigation';
+import { dotted } from '../../utils/words';
 
 /**
  * Props for a screen's frame. Arriving names the browser's tab and moves focus into the screen;
@@ -11,9 +13,11 @@ export function useArrival(title) {
   const frame = useRef(null);
   const lastFocused = useRef(null);
 
+  const { news, chats } = useUnread();
+  const count = news + chats > 0 ? `(${news + chats}) ` : '';
   useEffect(() => {
-    if (current) document.title = title ? `${title} · Ski Buddy` : 'Ski Buddy';
-  }, [current, title]);
+    if (current) document.title = count + dotted(title, 'Ski Buddy');
+  }, [current, count, title]);
 
   useEffect(() => {
     if (!current || frame.current.contains(document.activeElement)) return;

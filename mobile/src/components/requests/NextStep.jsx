@@ -2,6 +2,7 @@ import { dayOf, MINUTE } from '@ski-buddy/rules';
 
 import { Button, Column, Words } from '..';
 import { dayAndMonth, timeOfInstant } from '../../utils/dates';
+import { ProposedRide } from './ProposedRide';
 
 function stepFor(rider, ride, steps) {
   const { id, displayName: name, standing, askAgainAt } = rider;
@@ -48,16 +49,25 @@ export function NextStep({ rider, ride, steps, compact, style }) {
   const { whom, status, urgent, ...step } = stepFor(rider, ride, steps);
   const busy = steps.busyIds.includes(rider.id);
 
+  const proposed = rider.standing.ride && <ProposedRide {...rider.standing} />;
+
   if (compact) {
-    return (
+    const button = (
       <Button
         compact
         variant={urgent ? 'primary' : 'outline'}
         aria-label={`${step.label} ${whom}`}
         busy={busy}
-        style={style}
+        style={!proposed && style}
         {...step}
       />
+    );
+    if (!proposed) return button;
+    return (
+      <Column gap="sm" style={{ width: '100%' }}>
+        {proposed}
+        {button}
+      </Column>
     );
   }
   return (
@@ -67,6 +77,7 @@ export function NextStep({ rider, ride, steps, compact, style }) {
           {status}
         </Words>
       )}
+      {proposed}
       <Button busy={busy} {...step} />
     </Column>
   );

@@ -1,12 +1,10 @@
-import { slotLeftOf } from '@ski-buddy/rules';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, Column, HalfDayTile, RiderIdentity, Row, Words } from '..';
+import { Badge, Button, Card, RiderIdentity, Row, Words } from '..';
 import { INTEREST_LABELS } from '../../config/labels';
-import { useDateIn, useMinute } from '../../context/time';
 import { createStyles } from '../../theme';
 import { counted, dotted } from '../../utils/words';
-import { whenIs } from './rideWords';
+import { ProposedRide } from './ProposedRide';
 
 function commonWords({ resortIds, passIds, dates, interests }, passes) {
   return dotted(
@@ -14,24 +12,6 @@ function commonWords({ resortIds, passIds, dates, interests }, passes) {
     resortIds.length > 0 && counted(resortIds.length, 'resort'),
     ...passIds.map((id) => passes.find((pass) => pass.id === id)?.name),
     ...interests.map((interest) => INTEREST_LABELS[interest]),
-  );
-}
-
-function ProposedRide({ ride, resort }) {
-  const now = useMinute();
-  const today = useDateIn(resort);
-  const isOver = resort && !slotLeftOf(ride, resort, now);
-  const styles = useStyles();
-  return (
-    <Row gap="md" style={styles.ride}>
-      <HalfDayTile slot={ride.slot} size="small" />
-      <Column grow>
-        <Words variant="label">{whenIs(ride, today)}</Words>
-        <Words variant="small" color="inkSoft">
-          {dotted(resort?.name, isOver && 'This half-day is over')}
-        </Words>
-      </Column>
-    </Row>
   );
 }
 
@@ -72,8 +52,7 @@ export function RequestCard({ request, status, passes, end, onOpenRider, onUnfol
   );
 }
 
-const useStyles = createStyles(({ colors, corners, space }) => ({
+const useStyles = createStyles(({ colors, space }) => ({
   status: { marginTop: 2 },
-  ride: { padding: space.md, borderRadius: corners.md, backgroundColor: colors.page },
   note: { paddingLeft: space.md, borderLeftWidth: 3, borderColor: colors.actionEdge },
 }));

@@ -2,6 +2,7 @@ import { windowFrom } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { Chip, QueryState, Row, Section, TabScreen } from '../../components';
+import { ComingUp } from '../../components/calendar/ComingUp';
 import { MyResorts } from '../../components/calendar/MyResorts';
 import { ResortChip } from '../../components/calendar/ResortChip';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
@@ -9,11 +10,13 @@ import { TurnoutList } from '../../components/calendar/TurnoutList';
 import { useOwnCalendar, useTurnout } from '../../hooks/useCalendar';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useResortChoices } from '../../hooks/useResortChoices';
+import { useRides } from '../../hooks/useRides';
 import { useToday } from '../../hooks/useToday';
 import { openPaywall } from '../../utils/paywall';
 import { describeDays } from './describeDays';
 import { LostEdits } from './LostEdits';
 import { MyDays } from './MyDays';
+import { useComingUp } from './useComingUp';
 import { useMarkEditor } from './useMarkEditor';
 import { useUsualWeek } from './useUsualWeek';
 import { UsualWeekOffer } from './UsualWeekOffer';
@@ -30,8 +33,11 @@ export default function CalendarScreen() {
   const dates = windowFrom(today);
   const editor = useMarkEditor(resort.id);
   const usualWeek = useUsualWeek(resort.id, dates);
+  const rides = useRides().data;
+  const comingUp = useComingUp();
   const days =
-    own.data && describeDays({ dates, resortId: resort.id, own: own.data, turnout: turnout.data });
+    own.data &&
+    describeDays({ dates, resortId: resort.id, own: own.data, turnout: turnout.data, rides });
 
   const handlePick = ({ id }) => router.setParams({ resortId: id });
 
@@ -67,7 +73,7 @@ export default function CalendarScreen() {
           {days && <UsualWeekOffer editor={editor} days={days} usualWeek={usualWeek} />}
         </>
       }
-      onRefresh={() => Promise.all([own.refetch(), turnout.refetch()])}
+      onRefresh={() => Promise.all([own.refetch(), turnout.refetch(), comingUp.refetch()])}
     >
       <QueryState query={own}>
         {(data) => (
@@ -79,6 +85,7 @@ export default function CalendarScreen() {
           </>
         )}
       </QueryState>
+      {comingUp.data?.length > 0 && <ComingUp plans={comingUp.data} />}
       <Section
         title="Where the company is"
         hint={`Riders free at ${resort.name}. Pick a day to meet them.`}

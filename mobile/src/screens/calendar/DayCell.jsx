@@ -5,6 +5,7 @@ import { HalfDayTile, Icon, Words } from '../../components';
 import { DayButton } from '../../components/calendar/DayButton';
 import { DayNumber } from '../../components/calendar/DayNumber';
 import { dayDetails, ownSlotWords, SLOT_CHOICES, spoken } from '../../components/calendar/dayWords';
+import { RideMark } from '../../components/calendar/RideMark';
 import { createStyles } from '../../theme';
 import { longDay } from '../../utils/dates';
 import { useStrokeOn } from './useMarkEditor';
@@ -65,13 +66,16 @@ export const DayCell = memo(function DayCell({ editor, ...day }) {
       <DayNumber date={date} isToday={isToday} />
       <View>
         <HalfDayTile size="large" {...tileFor(slot, day)} />
+        {day.rideWords ? (
+          <RideMark photo={day.ridePhoto} confirmed={day.rideConfirmed} style={styles.ride} />
+        ) : null}
         {cornerIcon && (
           <View style={[styles.corner, mark.waiting && styles.waiting]}>
             <Icon name={cornerIcon} size={13} color={mark.waiting ? 'cautionInk' : 'brandInk'} />
           </View>
         )}
       </View>
-      <View style={[styles.count, !riders && styles.unseen]}>
+      <View style={[styles.count, (!riders || day.rideWords) && styles.unseen]}>
         <Icon name={partnerNames ? 'account-heart' : 'account'} size={13} color={countInk} />
         <Words variant="caption" color={countInk}>
           {riders > 999 ? '999+' : (riders ?? 0)}
@@ -94,6 +98,7 @@ const useStyles = createStyles(({ colors, corners }) => ({
     borderColor: colors.brandInk,
     backgroundColor: colors.panel,
   },
+  ride: { position: 'absolute', bottom: -19, alignSelf: 'center' },
   waiting: { borderColor: colors.cautionInk, backgroundColor: colors.cautionWash },
   count: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   // An empty count keeps its room, so that no row moves when the counts arrive.

@@ -1,8 +1,12 @@
 import { savedMarkOn } from '../../api/marks';
+import { spoken } from '../../components/calendar/dayWords';
 import { countsOn, partnersOn, someOf } from '../../components/calendar/turnout';
 
+const rideWordsOf = ({ confirmed, rider }) =>
+  `${confirmed ? 'confirmed' : 'proposed'} ride with ${rider.displayName}`;
+
 /** All that each day of a resort's grid shows, as plain values, so that an unchanged day is not rendered again. */
-export function describeDays({ dates, resortId, own, turnout }) {
+export function describeDays({ dates, resortId, own, turnout, rides = [] }) {
   const nameOf = (plan) => own.resorts.find(({ id }) => id === plan.resortId)?.name;
   const isHere = (plan) => plan.resortId === resortId;
 
@@ -12,6 +16,7 @@ export function describeDays({ dates, resortId, own, turnout }) {
       (day) => day.date === date && !day.visiting && !isHere(day),
     );
     const partners = partnersOn(turnout, date);
+    const riding = rides.filter((ride) => ride.date === date && !ride.callOff);
     return {
       date,
       isToday: date === dates[0],
@@ -22,6 +27,9 @@ export function describeDays({ dates, resortId, own, turnout }) {
       slotElsewhere: elsewhere[0]?.slot,
       riders: countsOn(turnout, date)?.riders,
       partnerNames: someOf(partners.map(({ displayName }) => displayName)),
+      rideWords: spoken(...riding.map(rideWordsOf)),
+      ridePhoto: riding[0]?.rider.photos[0],
+      rideConfirmed: riding[0]?.confirmed,
     };
   });
 }

@@ -3,8 +3,18 @@ import { selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import { markOn, queueMarks } from '../../api/marks';
+import { isOnMyTrip, markOn, queueMarks } from '../../api/marks';
+import { sameDay } from '../../components/requests/RideChoices';
+import { offerToCallOff } from '../../hooks/useRides';
 import { runBetween, setTo } from '../../utils/fortnight';
+
+/** Clearing a day of a trip leaves it free all day, so a ride then is not in question. */
+function saveMarks(resortId, days) {
+  queueMarks(resortId, days);
+  const isCleared = (ride) =>
+    days.some(({ date, slot }) => !slot && sameDay({ resortId, date }, ride));
+  offerToCallOff((ride) => isCleared(ride) && !isOnMyTrip(ride));
+}
 
 /**
  * Every way to change the marks at one resort. Its state is outside React, so that a day, the Undo
@@ -23,7 +33,7 @@ function createMarkEditor(resortId) {
     if (changed.length === 0) return 0;
     const before = changed.map(({ date }) => ({ date, slot: markOf(date) }));
     store.setState(({ steps }) => ({ steps: [...steps, before] }));
-    queueMarks(resortId, changed);
+    saveMarks(resortId, changed);
     selectionAsync();
     return changed.length;
   }
@@ -55,7 +65,7 @@ function createMarkEditor(resortId) {
       const { steps } = store.getState();
       const days = steps.at(-1).filter(({ date }) => date >= today);
       store.setState({ steps: steps.slice(0, -1) });
-      if (days.length > 0) queueMarks(resortId, days);
+      if (days.length > 0) saveMarks(resortId, days);
       selectionAsync();
     },
 

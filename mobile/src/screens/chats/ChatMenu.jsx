@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { confirm, goBack, MenuButton } from '../../components';
 import { safetyActions } from '../../components/safety/SafetyButton';
 import { useEndConnection, useLeaveRoom } from '../../hooks/useChats';
-import { tellFriend } from '../../hooks/useRidePlan';
+import { tellFriend, useRides } from '../../hooks/useRides';
 import { useSafety } from '../../hooks/useSafety';
+import { shortDay } from '../../utils/dates';
 
 const backToChats = () => goBack('/chats');
 
@@ -19,12 +20,13 @@ export function ChatMenu({ chat }) {
   const safety = useSafety({ onBlocked: () => router.dismissTo('/chats') });
   const ending = useEndConnection();
   const leaving = useLeaveRoom({ onSuccess: backToChats });
-  const { id, type, title, rider, open } = chat;
+  const { id, type, title, rider, open, lastRide } = chat;
+  const rides = useRides(id).data;
 
   async function handleEnd() {
     const sure = await confirm({
       title: `End your connection with ${title}?`,
-      message: `Neither of you can write here any more, and any ride plan is called off. ${title} cannot ask you again for ${LIFETIMES.askAgainWait / DAY} days.`,
+      message: `Neither of you can write here any more, and your rides are called off. ${title} cannot ask you again for ${LIFETIMES.askAgainWait / DAY} days.`,
       confirmLabel: 'End connection',
       icon: 'link-variant-off',
       danger: true,
@@ -52,7 +54,13 @@ export function ChatMenu({ chat }) {
           label: 'Tell a friend',
           icon: 'share-variant-outline',
           opensSystemSheet: true,
-          onPress: () => tellFriend(chat),
+          onPress: () => tellFriend(rider, rides),
+        },
+        lastRide && {
+          label: 'Report a no-show',
+          detail: `For your ride on ${shortDay(lastRide.date)}. ${title} is not told.`,
+          icon: 'calendar-remove-outline',
+          onPress: () => safety.report(rider, { reason: 'no_show' }),
         },
         open && {
           label: 'End connection',

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Callout, PushedScreen, QueryState, Spinner } from '../../components';
 import { CHAT_ICONS, ROOM_KINDS } from '../../components/chat/ChatRow';
-import { PinnedPlan } from '../../components/chat/PinnedPlan';
+import { PinnedRide } from '../../components/rides/PinnedRide';
+import { pathOfRide } from '../../components/rides/rideFacts';
 import { useChat } from '../../hooks/useChats';
-import { useConfirmPlan } from '../../hooks/useRidePlan';
+import { useConfirmRide, useRides } from '../../hooks/useRides';
 import { space, useGutter, useLargeText } from '../../theme';
 import { ChatFooter } from './ChatFooter';
 import { ChatMenu } from './ChatMenu';
@@ -16,7 +17,8 @@ import { useHistory } from './useHistory';
 function Chat({ id }) {
   const query = useChat(id);
   const history = useHistory(id);
-  const confirmation = useConfirmPlan(id);
+  const confirmation = useConfirmRide();
+  const rides = useRides(id).data;
   const conversation = useRef(null);
   const largeText = useLargeText();
   const gutter = useGutter();
@@ -30,7 +32,7 @@ function Chat({ id }) {
     );
   }
 
-  const { type, title, rider, open, plan } = chat;
+  const { type, title, rider, open, lastRide } = chat;
   return (
     <PushedScreen
       fill
@@ -41,13 +43,13 @@ function Chat({ id }) {
       actions={<ChatMenu chat={chat} />}
       footer={<ChatFooter chat={chat} onSent={() => conversation.current?.showLatest()} />}
     >
-      {type === 'direct' && open && plan !== undefined && (
-        <PinnedPlan
-          chat={chat}
-          today={query.today}
+      {type === 'direct' && open && rides && (
+        <PinnedRide
+          rides={rides}
+          again={Boolean(lastRide)}
           confirming={confirmation.isPending}
-          onOpen={() => router.push(`/chats/${id}/plan`)}
-          onConfirm={() => confirmation.mutate(plan)}
+          onOpen={() => router.push(rides[0] ? pathOfRide(rides[0]) : `/chats/${id}/propose`)}
+          onConfirm={() => confirmation.mutate(rides[0])}
         />
       )}
       {history.error && !history.messages && (

@@ -8,7 +8,7 @@ import { Opening } from '../../components/chat/Opening';
 import { safetyActions } from '../../components/safety/SafetyButton';
 import { useDateIn } from '../../context/time';
 import { useMe } from '../../hooks/useMe';
-import { tellFriend } from '../../hooks/useRidePlan';
+import { tellFriend, useRides } from '../../hooks/useRides';
 import { useSafety } from '../../hooks/useSafety';
 import { viewProfile } from './ChatMenu';
 import { discardMessage, retryMessage } from './useMessageDraft';
@@ -30,6 +30,7 @@ export function Conversation({ ref, chat, chatIsFresh, history }) {
   const me = useMe();
   const today = useDateIn();
   const safety = useSafety();
+  const rides = useRides(chat.id).data;
   const [atEnd, setAtEnd] = useState(true);
   const [chosen, setChosen] = useState(null);
   const unreadOnArrival = useReading({ chat, chatIsFresh, history, atEnd });
@@ -44,7 +45,7 @@ export function Conversation({ ref, chat, chatIsFresh, history }) {
       <MessageList
         ref={ref}
         rows={chatRows({ messages, unsent, hasOlder, meId: me.id, unreadOnArrival })}
-        opening={<Opening chat={chat} onTellFriend={() => tellFriend(chat)} />}
+        opening={<Opening chat={chat} onTellFriend={() => tellFriend(chat.rider, rides)} />}
         older={{ exist: hasOlder, loading: isLoadingOlder, onLoad: loadOlder }}
         unread={chat.unread}
         today={today}

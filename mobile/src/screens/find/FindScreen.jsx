@@ -18,7 +18,8 @@ import { useToday } from '../../hooks/useToday';
 import { longDay } from '../../utils/dates';
 import { FilterSheet } from './FilterSheet';
 import { NobodyFree } from './NobodyFree';
-import { useCountsBeside, useFilters, useRidersFree } from './useFind';
+import { TodaysRide } from './TodaysRide';
+import { useCountsBeside, useFilters, useRidersFree, useTodaysRides } from './useFind';
 
 export default function FindScreen() {
   const params = useLocalSearchParams();
@@ -28,6 +29,7 @@ export default function FindScreen() {
   const filters = useFilters();
   const steps = useNextSteps();
   const safety = useSafety();
+  const todaysRides = useTodaysRides();
 
   const { resort } = choices;
   const atHome = resort.id === homeResortId;
@@ -104,6 +106,9 @@ export default function FindScreen() {
   return (
     <>
       <TabScreen overline={longDay(ride.date)} title="Find riders" band={band} list={list}>
+        {todaysRides.map((todays) => (
+          <TodaysRide key={todays.id} ride={todays} />
+        ))}
         {note}
       </TabScreen>
       {filtering && (

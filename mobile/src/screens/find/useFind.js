@@ -1,11 +1,13 @@
-import { FREE_FILTERS, usesPaidFilters } from '@ski-buddy/rules';
+import { FREE_FILTERS, todayIn, usesPaidFilters } from '@ski-buddy/rules';
 import { useEffect } from 'react';
 
 import { meQuery } from '../../api/accounts';
 import { nearbyResortsQuery, ridersFreeList } from '../../api/find';
 import { useSavedFilters } from '../../api/preferences';
 import { invalidate } from '../../api/queryClient';
+import { useMinute } from '../../context/time';
 import { usePerks } from '../../hooks/useMe';
+import { useRides } from '../../hooks/useRides';
 import { usePagedList, useScreenQuery } from '../../hooks/useScreenQuery';
 
 const freeOnes = (filters) =>
@@ -59,4 +61,9 @@ export function useCountsBeside(riders, search, { data: counts, refetch }) {
     ...counts,
     days: counts.days.map((day) => (day.date === date ? { ...day, ...listed } : day)),
   };
+}
+
+export function useTodaysRides() {
+  const now = useMinute();
+  return (useRides().data ?? []).filter(({ date, resort }) => date <= todayIn(resort, now));
 }

@@ -31,14 +31,14 @@ const OUTCOMES = {
 };
 
 export default function ReportScreen() {
-  const { targetType, targetId, requestId, riderId, name } = useLocalSearchParams();
+  const { targetType, targetId, requestId, riderId, name, reason = '' } = useLocalSearchParams();
   const { title, evidence } = SUBJECTS[targetType] ?? SUBJECTS.user;
   const [blocking, setBlocking] = useState(false);
   const form = useSchemaForm(reportSchema, {
     targetType,
     targetId,
     requestId,
-    reason: '',
+    reason,
     text: '',
   });
   const allowLeaving = useLeaveGuard(Boolean(useWatch({ control: form.control, name: 'text' })));

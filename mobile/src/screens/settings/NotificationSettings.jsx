@@ -39,23 +39,67 @@ function AlertRows() {
   );
 }
 
-export function NotificationSettings({ serverMails }) {
+const MAILS = {
+  changes: {
+    icon: 'calendar-remove-outline',
+    title: 'Changes of plan',
+    detail: 'A ride or event is changed or called off',
+  },
+  requests: {
+    icon: 'inbox-outline',
+    title: 'Requests and rides',
+    detail: 'Someone asks, accepts, proposes or confirms',
+  },
+  messages: {
+    icon: 'chat-outline',
+    title: 'Unread messages',
+    detail: 'Once for each chat, without the words',
+  },
+  reminders: {
+    icon: 'clock-outline',
+    title: 'The evening before',
+    detail: "Tomorrow's rides and events",
+  },
+  alerts: { icon: 'bell-outline', title: 'Matching riders', detail: 'Your Pro alerts' },
+};
+
+function MailRows({ printed }) {
   const [mailsOn, setMailsOn] = useSetting('mailsOn');
+  const [kinds, setKinds] = useSetting('mailKinds');
+  return (
+    <RowGroup title="Mail">
+      <SwitchRow
+        icon="email-outline"
+        title="Mails"
+        detail={
+          printed
+            ? 'This server prints them in its terminal'
+            : 'For news that comes while the app is closed'
+        }
+        value={mailsOn}
+        onChange={setMailsOn}
+      />
+      {mailsOn &&
+        Object.entries(MAILS).map(([kind, row]) => (
+          <SwitchRow
+            key={kind}
+            {...row}
+            value={kinds[kind]}
+            onChange={(on) => setKinds({ ...kinds, [kind]: on })}
+          />
+        ))}
+    </RowGroup>
+  );
+}
+
+export function NotificationSettings({ mailIsPrinted }) {
   const denied = useNotificationsDenied();
   return (
     <>
       <RowGroup title="Notifications">
         <AlertRows />
-        {serverMails && (
-          <SwitchRow
-            icon="email-outline"
-            title="Mails"
-            detail="About requests that you miss while the app is closed."
-            value={mailsOn}
-            onChange={setMailsOn}
-          />
-        )}
       </RowGroup>
+      <MailRows printed={mailIsPrinted} />
       {denied && (
         <Callout
           tone="caution"

@@ -57,7 +57,7 @@ export default function SettingsScreen() {
         />
       </Card>
 
-      <NotificationSettings serverMails={about?.mails} />
+      <NotificationSettings mailIsPrinted={about?.mails === false} />
 
       <RowGroup title="Safety">
         <ListRow

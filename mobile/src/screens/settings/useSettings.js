@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { pushPermissionQuery } from '../../api/notices';
+import { pushPermissionQuery } from '../../api/news';
 import { useChangeMe, useMe } from '../../hooks/useMe';
 
 /** One field of the rider's record. A change shows at once, and goes back if it is not saved. */

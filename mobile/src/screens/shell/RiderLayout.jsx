@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
 
+import { UnreadContext } from '../../context/unread';
 import { useChatsAhead } from '../../hooks/useChats';
 import { useLocationSharing } from '../../hooks/useLocation';
-import { useMe } from '../../hooks/useMe';
+import { useBadges, useMe } from '../../hooks/useMe';
+import { useNews } from '../../hooks/useNews';
+import { useRidesAhead } from '../../hooks/useRides';
 import { useLapse } from './useLapse';
 import { useNoticeToasts } from './useNoticeToasts';
 import { useStackOptions } from './useStackOptions';
@@ -13,10 +16,14 @@ function RiderStack() {
   useLocationSharing();
   useNoticeToasts();
   useChatsAhead();
+  useRidesAhead();
+  const unread = { news: useNews().unread, chats: useBadges().chats };
   return (
-    <Stack screenOptions={useStackOptions()}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <UnreadContext value={unread}>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </UnreadContext>
   );
 }
 

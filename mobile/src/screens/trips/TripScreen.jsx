@@ -35,7 +35,7 @@ export default function TripScreen() {
         about={ride}
         safety={safety}
       >
-        <NextStep compact rider={rider} ride={ride} steps={steps} />
+        <NextStep compact rider={rider} ride={{ ...ride, slot: 'all' }} steps={steps} />
       </RiderRow>
     );
   }

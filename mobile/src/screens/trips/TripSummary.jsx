@@ -1,13 +1,20 @@
+import { tripCovers } from '@ski-buddy/rules';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Button, Callout, confirm, goBack, Row } from '../../components';
 import { TripCard } from '../../components/trips/TripCard';
+import { offerToCallOff } from '../../hooks/useRides';
 import { useDeleteTrip } from '../../hooks/useTrips';
 import { openPaywall } from '../../utils/paywall';
 
 export function TripSummary({ trip }) {
-  const removal = useDeleteTrip({ onSuccess: () => goBack('/trips') });
+  const removal = useDeleteTrip({
+    onSuccess() {
+      goBack('/trips');
+      offerToCallOff((ride) => tripCovers(trip, ride));
+    },
+  });
 
   async function handleDelete() {
     const sure = await confirm({

@@ -1,5 +1,7 @@
 import { queueMarks } from '../../api/marks';
 import { confirm } from '../../components';
+import { sameDay } from '../../components/requests/RideChoices';
+import { offerToCallOff } from '../../hooks/useRides';
 import { counted } from '../../utils/words';
 
 /** A trip leaves my marks at other resorts as they are, so I would seem to be in two places. */
@@ -27,4 +29,5 @@ export async function offerToClearMarks(trip, { calendar, resorts }) {
     const cleared = marksAt(resort).map(({ date }) => ({ date, slot: null }));
     queueMarks(resort.id, cleared);
   }
+  await offerToCallOff((ride) => clashes.some((day) => sameDay(day, ride)));
 }

@@ -1,1 +1,1 @@
-export { default } from '../../../../src/screens/chats/PlanScreen';
+export { default } from '../../../../src/screens/rides/RideScreen';

@@ -1,38 +1,35 @@
 import { View } from 'react-native';
 
-import { Button, Column, HalfDayTile, Icon, Row, Tappable, Words } from '..';
-import { createStyles, tones, useGutter, useLargeText } from '../../theme';
-import { dotted } from '../../utils/words';
+import { Button, Column, HalfDayTile, Icon, Tappable, Words } from '..';
+import { useDateIn } from '../../context/time';
+import { createStyles, useGutter, useLargeText } from '../../theme';
+import { counted, dotted } from '../../utils/words';
 import { whenIs } from '../requests/rideWords';
-import { dropoutWarning, planStatus } from './planWords';
+import { isMineToConfirm } from './rideFacts';
+import { RideStanding } from './RideStanding';
 
-function Status({ icon, tone, label }) {
-  const { ink } = tones[tone];
-  return (
-    <Row gap="xs">
-      <Icon name={icon} size={14} color={ink} />
-      <Words variant="caption" color={ink}>
-        {label}
-      </Words>
-    </Row>
-  );
-}
-
-function Summary({ chat, today, brief }) {
-  const { plan } = chat;
-  const warning = dropoutWarning(chat);
+function Summary({ ride, more, brief }) {
+  const when = whenIs(ride, useDateIn(ride.resort));
   return (
     <>
-      {!brief && <HalfDayTile slot={plan.slot} size="small" />}
+      {!brief && <HalfDayTile slot={ride.slot} size="small" />}
       <Column grow>
-        <Words variant="label">{whenIs(plan, today)}</Words>
+        <Words variant="label">{when}</Words>
         {!brief && (
-          <Words variant="small" color="inkSoft" numberOfLines={1}>
-            {dotted(plan.meetPoint, plan.resort.name)}
+          <Words
+            variant="small"
+            color="inkSoft"
+            numberOfLines={isMineToConfirm(ride) ? undefined : 1}
+          >
+            {dotted(ride.meetPoint, ride.resort.name)}
           </Words>
         )}
-        <Status {...planStatus(chat)} />
-        {warning && <Status icon="alert" tone="alarm" label={warning} />}
+        <RideStanding ride={ride} />
+        {more.length > 0 && (
+          <Words variant="caption" color="brandInk">
+            {dotted(counted(more.length, 'more ride'), more.some(isMineToConfirm) && 'to confirm')}
+          </Words>
+        )}
       </Column>
     </>
   );
@@ -54,14 +51,12 @@ function Invitation({ again, brief }) {
   );
 }
 
-/** The ride plan at the top of a chat, or the way to make one. */
-export function PinnedPlan({ chat, today, confirming, onOpen, onConfirm }) {
+/** A pair's next ride at the top of their chat, or the way to plan one. */
+export function PinnedRide({ rides: [next, ...more], again, confirming, onOpen, onConfirm }) {
   const styles = useStyles();
-  const { plan, planAwaitsMe } = chat;
-  const ahead = plan && !plan.past;
-  // Large text leaves no room for the place, so the plan is opened to be confirmed.
+  // Large text leaves no room for the place, so the ride is opened to be confirmed.
   const brief = useLargeText();
-  const toConfirm = ahead && planAwaitsMe && !brief;
+  const toConfirm = next && isMineToConfirm(next) && !brief;
   return (
     <View
       role="region"
@@ -69,10 +64,10 @@ export function PinnedPlan({ chat, today, confirming, onOpen, onConfirm }) {
       style={[styles.pin, { marginHorizontal: useGutter() }]}
     >
       <Tappable onPress={onOpen} style={styles.body}>
-        {ahead ? (
-          <Summary chat={chat} today={today} brief={brief} />
+        {next ? (
+          <Summary ride={next} more={more} brief={brief} />
         ) : (
-          <Invitation again={Boolean(plan)} brief={brief} />
+          <Invitation again={again} brief={brief} />
         )}
         {!toConfirm && <Icon name="chevron-right" size={22} color="inkSoft" />}
       </Tappable>

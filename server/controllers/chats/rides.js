@@ -1,0 +1,235 @@
+import {
+  LIMITS,
+  Refusal,
+  slotLeftOf,
+  spendRate,
+  startOfRide,
+  todayIn,
+  tripCovers,
+  WINDOW_DAYS,
+  windowFrom,
+} from '../../../rules/index.js';
+import { retractNews, tellNews } from '../shared/news.js';
+import { reminderTimeFor } from '../shared/reminders.js';
+import { findResort, requireResort } from '../shared/resorts.js';
+import { actingAs } from '../shared/transactions.js';
+import { dayWords } from '../shared/words.js';
+import { announceChat, isOpen, partnerIdIn, requireDirectChat } from './chatAccess.js';
+import { postMessage } from './delivery.js';
+import { rideOn, ridesIn, ridesToComeOf, sortRides, viewRides } from './rideViews.js';
+import { proposalWords, rideWords } from './rideWords.js';
+
+const WHEN_AND_WHERE = ['resortId', 'date', 'slot', 'time'];
+
+const agreeOn = (fields, ride, other) => fields.every((field) => ride?.[field] === other[field]);
+
+/** Refuses a ride that these two riders cannot plan. */
+export async function checkRide(tx, riderIds, ride, fieldPrefix = '') {
+  const now = tx.clock.now();
+  const refusal = (field, message) => Refusal.ofField(fieldPrefix + field, message);
+  const resort = await requireResort(tx, ride.resortId, `${fieldPrefix}resortId`);
+
+  const isInReach =
+    windowFrom(todayIn(resort, now)).includes(ride.date) ||
+    (await tx.db.trips.ofRiders(riderIds)).some((trip) => tripCovers(trip, ride));
+  if (!isInReach) {
+    throw refusal(
+      'date',
+      `Choose one of the next ${WINDOW_DAYS} days, or a day of a trip that one of you has to ${resort.name}.`,
+    );
+  }
+  if (!slotLeftOf(ride, resort, now))
+    throw refusal('slot', `That half-day is already over at ${resort.name}.`);
+  if (ride.time && startOfRide(ride, resort) <= now)
+    throw refusal('time', `That time has passed at ${resort.name}.`);
+}
+
+/** Writes a step into the chat, and gives the other rider the news. */
+async function tellStep(tx, { me, chat }, ride, kind, { full, forMail, neutralText }) {
+  await postMessage(tx, chat, me, { kind: 'plan', text: full });
+  const news = {
+    riderId: partnerIdIn(chat, me),
+    kind,
+    text: `${me.displayName} ${full}`,
+    ...(forMail && { mailText: `${me.displayName} ${forMail}` }),
+    ...(neutralText && { neutralText }),
+    aboutId: me._id,
+    chatId: chat._id,
+    rideId: ride._id,
+    mailUntil: ride.endsAt,
+  };
+  await tellNews(tx, [news]);
+}
+
+const withResort = async (tx, record) => (await sortRides(tx, [record])).toCome[0];
+
+/** Stores a ride, in place of `before` if that is given. */
+async function storeRide(tx, chat, before, fields) {
+  const resort = await findResort(tx, fields.resortId);
+  const record = {
+    ...fields,
+    // The number of the line that will tell of it.
+    version: chat.lastSeq + 1,
+    remindAt: reminderTimeFor(resort, fields.date, tx.clock.now()),
+  };
+  // A ride that is over may still hold the date.
+  if (before?.date !== fields.date) await tx.db.rides.removeOn(chat._id, fields.date);
+  const stored = before
+    ? await tx.db.rides.revise(before._id, record)
+    : await tx.db.rides.add({ ...record, chatId: chat._id, memberIds: chat.memberIds });
+  return withResort(tx, stored);
+}
+
+/** Runs `work` on `{ me, chat, rides }`. Every step writes to the chat, so two riders take turns. */
+async function withPair(world, caller, chatId, work) {
+  const ride = await actingAs(world, [caller._id], async (tx, me) => {
+    const chat = await requireDirectChat(tx, me, chatId);
+    if (!isOpen(chat)) throw new Refusal('chat_closed');
+    announceChat(tx, chat);
+    return work(tx, { me, chat, rides: (await ridesIn(tx, [chatId])).toCome });
+  });
+  return ride && (await viewRides(world, caller, [ride]))[0];
+}
+
+/** A line can hold a rider's own words, so it counts as one of their messages. */
+function countAsMessage(tx, { _id, tallies }) {
+  const messages = spendRate(tallies.messages, tx.rates.messages, tx.clock.now());
+  return tx.db.riderWrites.saveTallies([{ _id, messages }]);
+}
+
+export const proposeRide = (world, caller, { id, movedFrom, version, ...fields }) =>
+  withPair(world, caller, id, async (tx, pair) => {
+    const { me, chat, rides } = pair;
+    const onDate = rideOn(rides, fields.date);
+    const before = rideOn(rides, movedFrom ?? fields.date);
+    const isRepeat = agreeOn([...WHEN_AND_WHERE, 'meetPoint'], onDate, fields);
+    if (onDate && before && onDate !== before)
+      throw Refusal.ofField('date', 'You two already have a ride on that day.');
+    if (isRepeat) return onDate;
+
+    const isStale = version !== undefined && version !== (before?.version ?? 0);
+    if (isStale || (movedFrom && !before)) throw new Refusal('plan_changed');
+    if (!before && rides.length >= LIMITS.ridesPerPair) throw new Refusal('too_many_rides');
+    // The meeting point can still change once the ride has begun.
+    if (!agreeOn(WHEN_AND_WHERE, before, fields)) await checkRide(tx, chat.memberIds, fields);
+    await countAsMessage(tx, me);
+
+    const ride = await storeRide(tx, chat, before, {
+      ...fields,
+      proposedBy: me._id,
+      confirmed: false,
+    });
+    await tellStep(
+      tx,
+      pair,
+      ride,
+      before ? 'ride_changed' : 'ride_proposed',
+      proposalWords(before, ride),
+    );
+    return ride;
+  });
+
+/** The ride of a request that I accept, unless it is over by now. Returns it, if so. */
+export async function startWithRide(tx, { me, chat }, { fromId, ride: proposed }) {
+  const resort = proposed && (await findResort(tx, proposed.resortId));
+  if (!proposed || !slotLeftOf(proposed, resort, tx.clock.now())) return undefined;
+  const ride = await storeRide(tx, chat, null, {
+    ...proposed,
+    proposedBy: fromId,
+    confirmed: true,
+  });
+  await postMessage(tx, chat, me, { kind: 'plan', text: `confirmed ${rideWords(ride)}.` });
+  return ride;
+}
+
+/** The version makes sure that what I confirm is what I was shown. */
+export const confirmRide = (world, caller, { id, date, version }) =>
+  withPair(world, caller, id, async (tx, pair) => {
+    const seen = pair.rides.find(
+      (ride) => ride.version === version && ride.date === (date ?? ride.date),
+    );
+    if (!seen) throw new Refusal('plan_changed');
+    if (seen.proposedBy === pair.me._id)
+      throw Refusal.ofField('version', 'It is for the other rider to confirm your plan.');
+    if (seen.confirmed) return seen;
+
+    const ride = { ...seen, ...(await tx.db.rides.revise(seen._id, { confirmed: true })) };
+    await tellStep(tx, pair, ride, 'ride_confirmed', { full: `confirmed ${rideWords(ride)}.` });
+    return ride;
+  });
+
+/** What I wear is mine alone to say, so it needs no confirming. */
+export const sayWearing = (world, caller, { id, date, wearing }) =>
+  withPair(world, caller, id, async (tx, { me, chat, rides }) => {
+    const ride = rideOn(rides, date);
+    if (!ride) throw new Refusal('plan_changed');
+    if (wearing === (ride.wearing[me._id] ?? null)) return ride;
+
+    await countAsMessage(tx, me);
+    if (wearing)
+      await postMessage(tx, chat, me, {
+        kind: 'plan',
+        text: `will wear on ${dayWords(ride.date)}: ${wearing}`,
+      });
+    return {
+      ...ride,
+      ...(await tx.db.rides.revise(ride._id, { wearing: { ...ride.wearing, [me._id]: wearing } })),
+    };
+  });
+
+const offWords = (ride) => `Your ride on ${rideWords(ride)} is off.`;
+
+async function removeRide(tx, { _id: rideId, memberIds }) {
+  await tx.db.rides.remove(rideId);
+  for (const riderId of memberIds) await retractNews(tx, { riderId, rideId });
+}
+
+/** One rider calls a ride off in the open. */
+export async function dropRide(tx, pair, ride) {
+  await removeRide(tx, ride);
+  await tellStep(tx, pair, ride, 'ride_off', {
+    full: `called off ${rideWords(ride)}.`,
+    neutralText: offWords(ride),
+  });
+}
+
+export const callOffRide = (world, caller, { id, date, rideId }) =>
+  withPair(world, caller, id, async (tx, pair) => {
+    const ride = rideId ? pair.rides.find(({ _id }) => _id === rideId) : rideOn(pair.rides, date);
+    if (ride) await dropRide(tx, pair, ride);
+  });
+
+/**
+ * Ends a rider's rides, or only those with one partner, after a block, suspension or deletion. The
+ * partner gets the same words for all three, with no name and no cause.
+ */
+export async function endRidesQuietly(tx, rider, withId) {
+  const all = await ridesToComeOf(tx, [rider._id]);
+  const rides = all.filter(({ memberIds }) => !withId || memberIds.includes(withId));
+  for (const ride of rides) await removeRide(tx, ride);
+  await tellNews(
+    tx,
+    rides.map((ride) => ({
+      riderId: partnerIdIn(ride, rider),
+      kind: 'ride_off',
+      text: offWords(ride),
+      mailUntil: ride.endsAt,
+    })),
+  );
+}
+
+/** Tells both riders of each ride that falls on a changed day to look again. */
+export async function flagRidesOn(world, saves) {
+  const touches = (ride, { rider, resort, changes }) =>
+    ride.memberIds.includes(rider._id) &&
+    resort.id === ride.resortId &&
+    changes.some(({ date }) => date === ride.date);
+
+  for (const ride of await ridesToComeOf(
+    world,
+    saves.map(({ rider }) => rider._id),
+  )) {
+    if (saves.some((save) => touches(ride, save)))
+      announceChat(world, { ...ride, _id: ride.chatId });
+  }
+}

@@ -1,0 +1,37 @@
+import { MINUTE } from '../../../rules/index.js';
+import { inBatches } from '../../services/batches.js';
+import { mailNotices } from './newsMails.js';
+
+// Longer than the mailer waits for a server. A process that dies holds its mails no longer.
+const CLAIM_FOR = MINUTE;
+// Few, so that a long queue leaves the process to riders' calls.
+const RIDERS_AT_ONCE = 4;
+
+/** Works through the mails that are due. Every process does, and a claim gives each mail to one. */
+export function createMailQueue(world) {
+  const { db, clock } = world;
+  let isOpen = false;
+
+  async function mailRider(riderId) {
+    const now = clock.now();
+    const claimed = await db.notices.claimMails(riderId, now, new Date(+now + CLAIM_FOR));
+    if (claimed.length > 0) await mailNotices(world, riderId, claimed);
+  }
+
+  async function sendAllDue() {
+    while (isOpen) {
+      const riderIds = await db.notices.riderIdsWithMailDue(clock.now(), RIDERS_AT_ONCE);
+      if (riderIds.length === 0) break;
+      await Promise.all(riderIds.map(mailRider));
+    }
+    return [];
+  }
+
+  return {
+    sendDue: inBatches(sendAllDue),
+    open: () => void (isOpen = true),
+    close: () => void (isOpen = false),
+  };
+}
+
+export const sendDueMails = (world) => world.mailQueue.sendDue();

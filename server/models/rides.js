@@ -1,0 +1,37 @@
+import { SLOTS } from '../../rules/index.js';
+import { enumOf, orNull, recordSchema, takeDueForReminder } from './record.js';
+
+export const Ride = recordSchema(
+  'rides',
+  {
+    chatId: String,
+    memberIds: [String],
+    resortId: String,
+    date: String,
+    slot: enumOf(SLOTS),
+    time: orNull(String),
+    meetPoint: orNull(String),
+    // What each rider wears, by their id.
+    wearing: { type: Object, default: () => ({}) },
+    proposedBy: String,
+    confirmed: Boolean,
+    // Names one proposal, and is never used twice in a chat.
+    version: Number,
+    // Counts every revision, for calendar apps.
+    sequence: { type: Number, default: 0 },
+    remindAt: orNull(Date),
+  },
+  [[{ chatId: 1, date: 1 }, { unique: true }], [{ memberIds: 1, date: 1 }], [{ remindAt: 1 }]],
+);
+
+export const rideQueries = (rides) => ({
+  inChats: (chatIds) => rides.find({ chatId: { $in: chatIds } }),
+  ofRiders: (ids, from) => rides.find({ memberIds: { $in: ids }, date: { $gte: from } }),
+  confirmedOn: (riderId, date) => rides.find({ memberIds: riderId, date, confirmed: true }),
+  add: (fields) => rides.insertOne(fields),
+  revise: (_id, fields) => rides.updateAndGet({ _id }, { $set: fields, $inc: { sequence: 1 } }),
+  remove: (_id) => rides.deleteOne({ _id }),
+  removeOn: (chatId, date) => rides.deleteOne({ chatId, date }),
+  removeBefore: (date) => rides.deleteMany({ date: { $lt: date } }),
+  takeDueForReminder: (now, limit) => takeDueForReminder(rides, now, limit),
+});
