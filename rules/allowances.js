@@ -18,8 +18,8 @@ export const tooSoon = (until, now, message) =>
   new Refusal('too_soon', { message, retryAfter: Math.ceil((until - now) / SECOND) });
 
 /** One more use of a rate, or a `too_soon` refusal. */
-export function spendRate(tally, { max, per }, now) {
-  if (usedOf(tally, now) >= max) throw tooSoon(tally.resetAt, now);
+export function spendRate(tally, { max, per }, now, message) {
+  if (usedOf(tally, now) >= max) throw tooSoon(tally.resetAt, now, message);
   return withOneMore(tally, now, new Date(+now + per));
 }
 

@@ -37,6 +37,7 @@ export const ERRORS = {
   not_pending: [409, 'That request is no longer open.'],
   chat_closed: [409, 'This chat is closed.'],
   plan_changed: [409, 'The plan has changed. Have another look first.'],
+  report_changed: [409, 'Another moderator has acted on this. Have another look first.'],
   too_many_rides: [409, `You two can have ${LIMITS.ridesPerPair} rides planned at a time.`],
   too_many_rooms: [409, `You can be in ${LIMITS.rooms} rooms. Leave one to join another.`],
   event_full: [409, 'This event is full.'],

@@ -4,6 +4,7 @@ export * from './errors.js';
 export * from './geo.js';
 export * from './halfDays.js';
 export * from './limits.js';
+export * from './names.js';
 export * from './purge.js';
 export * from './rideTimes.js';
 export * from './schemas/accounts.js';

@@ -55,6 +55,9 @@ export const RATES = {
   messages: { max: 60, per: MINUTE },
   requests: { max: 60, per: HOUR },
   reports: { max: 30, per: HOUR },
+  listedPlaces: { max: 60, per: HOUR },
+  furtherPages: { max: 200, per: HOUR },
+  exports: { max: 5, per: HOUR },
   codesPerNetworkAddress: { max: 60, per: HOUR },
   wrongCodesPerAddress: { max: 20, per: DAY },
 };

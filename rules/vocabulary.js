@@ -11,7 +11,7 @@ export const ROOM_TYPES = ['resort', 'pass'];
 export const REQUEST_BOXES = ['incoming', 'outgoing', 'closed'];
 export const REPORT_TARGETS = ['user', 'message', 'event'];
 export const REPORT_STATES = ['open', 'dismissed', 'actioned'];
-export const MODERATOR_ACTIONS = ['dismiss', 'hide', 'suspend'];
+export const URGENT_REASONS = ['unsafe', 'underage'];
 
 export const INTERESTS = [
   'powder',

@@ -1,14 +1,12 @@
-import { createHmac } from 'node:crypto';
-
 import AsyncLock from 'async-lock';
 
 import { createRosters } from './controllers/calendar/rosters.js';
 import { createDelivery } from './controllers/chats/delivery.js';
 import { createAfterMarkSave } from './controllers/find/afterMarkSaves.js';
 import { createPinScan } from './controllers/nearby/mapClusters.js';
-import { createPairLookup } from './controllers/requests/requestStates.js';
 import { createMailQueue } from './controllers/shared/mailQueue.js';
 import { createSessionLookup } from './controllers/shared/sessions.js';
+import { createTieLookup } from './controllers/shared/visibility.js';
 import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
 import { openModels } from './models/index.js';
@@ -16,6 +14,7 @@ import { createRiderLookup, createScheduleLookup } from './models/riderCache.js'
 import { createApple } from './services/apple.js';
 import { createBackground } from './services/background.js';
 import { localStore, noStore } from './services/billing.js';
+import { keyedHashWith } from './services/identities.js';
 import { createPhotoFiles } from './services/photoFiles.js';
 
 /** Brings a database up to date, and returns its models and its secret. */
@@ -37,9 +36,9 @@ export function createWorld({ secret, ...given }) {
     apple: settings.apple && createApple(settings.apple, clock),
     background: createBackground(log),
     locks: new AsyncLock({ maxPending: Infinity }),
-    keyedHash: (value) => createHmac('sha256', secret).update(value).digest('hex').slice(0, 32),
+    keyedHash: keyedHashWith(secret),
     scanPins: createPinScan(given),
-    lookUpPairs: createPairLookup(db),
+    lookUpTies: createTieLookup(given),
     lookUpRiders: createRiderLookup(db),
     lookUpSchedules: createScheduleLookup(db),
     lookUpSession: createSessionLookup(db),

@@ -112,6 +112,6 @@ test('a rider marks a day, finds someone, asks, is accepted and chats', async ()
   await press('Send');
   await waitFor(async () => {
     const { items } = await callAs(stranger, 'GET', `/chats/${chatId}/messages`);
-    expect(items).toMatchObject([{ text: 'Sunnegga at nine?' }]);
+    expect(items).toMatchObject([{ kind: 'plan' }, { text: 'Sunnegga at nine?' }]);
   });
 });

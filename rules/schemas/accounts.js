@@ -2,6 +2,7 @@ import punycode from 'punycode.js';
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
+import { nameProblem } from '../names.js';
 import { PLAN_MONTHS } from '../tiers.js';
 import {
   ABILITIES,
@@ -84,7 +85,16 @@ export const profileSchema = z.object({
   experience: experienceField.nullish(),
 });
 
-export const newProfileSchema = profileSchema.extend({ birthDate: dayField, ...repeatable });
+export const newProfileSchema = profileSchema.extend({
+  // A stored name may break this rule, so a change is held to it only if the name is new.
+  displayName: profileSchema.shape.displayName.refine((name) => !nameProblem(name), {
+    error: ({ input }) => nameProblem(input),
+    when: ({ issues }) => issues.length === 0,
+  }),
+  birthDate: dayField,
+  whoCanAsk: choiceField(WHO_CAN_ASK).optional(),
+  ...repeatable,
+});
 
 export const profileChangeSchema = z
   .strictObject({

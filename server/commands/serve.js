@@ -13,10 +13,6 @@ export async function runServe(options) {
     onProgress: console.error,
   });
 
-  if (settings.moderatorEmails.length === 0) log.warn('nobody reads reports: set MODERATOR_EMAILS');
-  if (settings.publicUrl.startsWith('https:') && settings.trustProxy === undefined) {
-    log.warn("all riders share the proxy's allowance of sign-in codes: set TRUST_PROXY");
-  }
   const database = settings.mongodbUri ? 'MONGODB_URI' : embeddedUriFor(dataDir);
   log.info({ port, publicUrl: settings.publicUrl, database }, 'listening');
 }

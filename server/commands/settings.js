@@ -20,7 +20,7 @@ const OPTIONAL = z
   .object({
     MONGODB_URI: z.string().regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb://'),
     MODERATOR_EMAILS: z
-      .string()
+      .string(saying('must be the addresses of those who read reports'))
       .transform((list) =>
         list
           .split(/[\s,;]+/)
@@ -28,12 +28,16 @@ const OPTIONAL = z
           .map((typed) => emailField.safeParse(typed).data),
       )
       .refine(
-        (emails) => emails.every(Boolean),
+        (emails) => emails.length > 0 && emails.every(Boolean),
         'must be e-mail addresses with commas between them',
       ),
     CONTACT_EMAIL: address,
     TERMS_URL: webAddress('must be a web address'),
     PRIVACY_URL: webAddress('must be a web address'),
+    CHILD_SAFETY_URL: webAddress('must be a web address'),
+    DELETION_URL: webAddress('must be a web address'),
+    REVIEW_EMAIL: address.pipe(emailField),
+    REVIEW_CODE: z.string().regex(/^\d{6}$/, 'must be six digits'),
     LOG_LEVEL: z.enum(LOG_LEVELS, saying(`must be one of ${LOG_LEVELS.join(', ')}`)),
     APPLE_CLIENT_ID: z.string(),
     APPLE_TEAM_ID: z.string(),
@@ -63,7 +67,15 @@ const SERVE = OPTIONAL.extend({
     .transform((value) => (value === 'false' ? false : /^\d+$/.test(value) ? Number(value) : value))
     .refine(namesProxies, 'must be a count of proxies, or their addresses')
     .optional(),
-});
+  MODERATOR_EMAILS: OPTIONAL.shape.MODERATOR_EMAILS.unwrap(),
+}).refine(
+  ({ PUBLIC_URL, TRUST_PROXY }) => TRUST_PROXY !== undefined || !/^https:/i.test(PUBLIC_URL),
+  {
+    path: ['TRUST_PROXY'],
+    error:
+      'must say how many proxies are in front of an https address, or all riders share one allowance of sign-in codes',
+  },
+);
 
 const APPLE_KEYS = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
 
@@ -81,6 +93,8 @@ function readEnvironment(schema, environment) {
     const missing = ['APPLE_CLIENT_ID', ...APPLE_KEYS].filter((name) => !(name in given));
     problems.push(...missing.map((name) => `${name} is missing. Apple's keys go together.`));
   }
+  if ('REVIEW_EMAIL' in given !== 'REVIEW_CODE' in given)
+    problems.push('REVIEW_EMAIL and REVIEW_CODE go together.');
   if (problems.length > 0) throw new StartupError(problems.join('\n'));
   return data;
 }
@@ -89,6 +103,9 @@ const sharedSettings = (values) => ({
   mongodbUri: values.MONGODB_URI,
   termsUrl: values.TERMS_URL,
   privacyUrl: values.PRIVACY_URL,
+  childSafetyUrl: values.CHILD_SAFETY_URL,
+  deletionUrl: values.DELETION_URL,
+  review: values.REVIEW_EMAIL && { email: values.REVIEW_EMAIL, code: values.REVIEW_CODE },
   apple: values.APPLE_CLIENT_ID && {
     clientId: values.APPLE_CLIENT_ID,
     teamId: values.APPLE_TEAM_ID,

@@ -5,6 +5,7 @@ import { expireRequests } from '../controllers/requests/requests.js';
 import { sendDueMails } from '../controllers/shared/mailQueue.js';
 import { removeDiscardedPhotos } from '../controllers/shared/photos.js';
 import { queueReminders } from '../controllers/shared/reminders.js';
+import { mailModerators } from '../controllers/shared/reportQueue.js';
 import {
   dropExpiredRecords,
   dropPastMarks,
@@ -14,7 +15,13 @@ import {
 
 // Every process runs every job. Each change is conditional, so it and its event happen once.
 const SCHEDULE = {
-  '* * * * *': [expireRequests, closePastEvents, dropStalePositions, queueReminders],
+  '* * * * *': [
+    expireRequests,
+    closePastEvents,
+    dropStalePositions,
+    queueReminders,
+    mailModerators,
+  ],
   '*/10 * * * * *': [sendDueMails],
   // Hourly, because it is always night at some resort.
   '7 * * * *': [dropPastMarks, removeDiscardedPhotos, dropExpiredRecords, forgetDeletedRiders],

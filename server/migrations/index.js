@@ -5,6 +5,7 @@ import * as deployment from './001-deployment.js';
 import * as sharedSpots from './002-shared-spots.js';
 import * as unindexedStamps from './003-unindexed-stamps.js';
 import * as rides from './004-rides.js';
+import * as mailboxes from './005-mailboxes.js';
 
 // Each works on the driver's collections, never on the models, which will have moved on. Each is
 // safe to run twice, since one can be cut short, and two processes can start together.
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '002-shared-spots': sharedSpots,
   '003-unindexed-stamps': unindexedStamps,
   '004-rides': rides,
+  '005-mailboxes': mailboxes,
 };
 
 /** Brings the database up to this version, and refuses one that is ahead of it. */

@@ -34,8 +34,6 @@ export const roomIdOf = (type, refId) => `${type}-${refId}`;
 
 const ROW_FIELDS = { pair: 0, readSeq: 0, lastSentAt: 0, mailedSeq: 0 };
 
-const openOf = (memberIds) => ({ memberIds, endedBy: null, ...NOT_FROZEN });
-
 /** A rider's direct chats, or only that with one other rider. */
 const directOf = (riderId, withId) =>
   withId ? { pair: pairOf(riderId, withId) } : { memberIds: riderId };
@@ -45,7 +43,6 @@ export const chatQueries = (chats) => ({
   ofPair: (oneId, otherId) => chats.findOne(directOf(oneId, otherId)),
   directOf: (riderId) => chats.find(directOf(riderId)),
   everyoneInChatsOf: (riderId) => chats.distinct('memberIds', directOf(riderId)),
-  everyoneInOpenChatsOf: (riderId) => chats.distinct('memberIds', openOf(riderId)),
   forDelivery: (ids) => chats.find({ _id: { $in: ids } }, { projection: { lastMessage: 0 } }),
 
   /** A rider's direct chats and joined rooms, latest first. */

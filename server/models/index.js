@@ -1,17 +1,19 @@
+import { Block, blockQueries } from './blocks.js';
 import { Availability, markQueries, Trip, tripQueries } from './calendar.js';
 import { Chat, chatQueries } from './chats.js';
 import { Entitlement, entitlementQueries } from './entitlement.js';
 import { Event, eventQueries } from './events.js';
 import { Message, messageQueries } from './messages.js';
 import { Notice, noticeQueries } from './notice.js';
+import { personalDataQueries } from './personalData.js';
 import { Photo, photoQueries } from './photo.js';
 import { Location, pinQueries } from './pins.js';
+import { EvidencePhoto, evidencePhotoQueries, Report, reportQueries } from './reports.js';
 import { Request, requestQueries } from './request.js';
 import { Resort, ResortList, resortListQueries, resortQueries } from './resort.js';
 import { riderWrites } from './riderWrites.js';
 import { Ride, rideQueries } from './rides.js';
 import { RosterLog, rosterLogQueries } from './rosterLog.js';
-import { Block, blockQueries, Report, reportQueries } from './safety.js';
 import {
   AppleLink,
   appleLinkQueries,
@@ -33,6 +35,7 @@ const MODELS = {
   Chat: [Chat, 'chats', chatQueries],
   Entitlement: [Entitlement, 'entitlements', entitlementQueries],
   Event: [Event, 'events', eventQueries],
+  EvidencePhoto: [EvidencePhoto, 'evidencePhotos', evidencePhotoQueries],
   Location: [Location, 'pins', pinQueries],
   Message: [Message, 'messages', messageQueries],
   Notice: [Notice, 'notices', noticeQueries],
@@ -68,7 +71,7 @@ export async function openModels(connection) {
   await Promise.all(
     Object.entries(MODELS).map(([name, [schema]]) => connection.model(name, schema).init()),
   );
-  return queriesOf(MAKERS, connection);
+  return queriesOf({ ...MAKERS, personalData: personalDataQueries }, connection);
 }
 
 const IN_TRANSACTION = { ...MAKERS, riderWrites };

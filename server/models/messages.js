@@ -15,6 +15,8 @@ export const Message = recordSchema(
     // 'plan' for a line about a ride. Its text is a sentence without the sender's name.
     kind: String,
     wasNote: Boolean,
+    // The word filter matched, so readers open it themselves.
+    folded: Boolean,
     // Each reason to withhold the message: 'moderator' or 'suspension'.
     hiddenBy: { type: [String], default: undefined },
   },

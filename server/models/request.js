@@ -35,6 +35,8 @@ export const Request = recordSchema(
 
 const ROW_FIELDS = { livePair: 0, clientKey: 0 };
 
+const TIE_FIELDS = { fromId: 1, toId: 1, state: 1, createdAt: 1, chatId: 1, ride: 1 };
+
 const expiryCutoff = (now) => new Date(now - LIFETIMES.request);
 const stillPending = (now) => ({ state: 'pending', createdAt: { $gt: expiryCutoff(now) } });
 const overdue = (now) => ({ state: 'pending', createdAt: { $lte: expiryCutoff(now) } });
@@ -73,7 +75,14 @@ export const requestQueries = (requests) => ({
   byClientKey: (clientKey) => requests.findOne({ clientKey }),
   between: (oneId, otherId) => requests.find({ pair: pairOf(oneId, otherId) }),
   ofPairs: (pairs) => requests.find({ pair: { $in: pairs } }),
-  pendingOrConnected: (pairs) => requests.find({ livePair: { $in: pairs } }),
+  pendingOrConnected(riderIds, now) {
+    const live = { state: { $in: ['pending', 'accepted'] } };
+    const theirs = ['fromId', 'toId'].map((side) => ({ [side]: { $in: riderIds }, ...live }));
+    return requests.find(
+      { $or: theirs, endedBy: null, $nor: [overdue(now)] },
+      { projection: TIE_FIELDS },
+    );
+  },
   pendingOf: (riderId) => requests.find({ ...involving(riderId), state: 'pending' }),
   overdueAt: (now) => requests.find(overdue(now)),
   countIncoming: (riderId, now) => requests.count(BOXES.incoming(riderId, now)),

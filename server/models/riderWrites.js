@@ -1,6 +1,7 @@
 import { markIdOf } from './calendar.js';
 import { newId } from './record.js';
 import { rosterLogQueries } from './rosterLog.js';
+import { sameMailboxAs } from './user.js';
 
 /**
  * The one door for writes to a rider, a mark or a trip. Lists keep copies of riders, and Find keeps
@@ -99,6 +100,8 @@ const privateWrites = (users) => ({
         updateOne: { filter: { _id }, update: { [hidden ? '$addToSet' : '$pull']: { hiddenIds } } },
       })),
     ),
+
+  useTrial: (rider) => users.updateMany(sameMailboxAs(rider), { $set: { trialUsed: true } }),
 
   setRoomPosition: (_id, chatId, seq) =>
     users.updateOne({ _id }, { $set: { [`rooms.${chatId}`]: seq } }),

@@ -21,6 +21,8 @@ export class RosterTable {
   paidCount = 0;
   /** The listings of the paid riders who have alerts on. */
   subscribers = new Set();
+  /** The listings of the riders who limit who can ask them. */
+  guarded = new Set();
   #keys = [];
   #byId = new Map();
   #counts = new Int32Array(4 * WINDOW_DAYS);
@@ -30,7 +32,7 @@ export class RosterTable {
     for (const listing of inOrder) this.add(listing);
   }
 
-  rowOf(id) {
+  #rowOf(id) {
     const listing = this.get(id);
     return listing && firstAtOrAfter(this.#keys, keyOf(listing));
   }
@@ -39,10 +41,10 @@ export class RosterTable {
     return this.#byId.get(id);
   }
 
-  /** For each day, how many riders have each slot, with these rows left out. */
-  countSlotsWithout(rows) {
+  /** For each day, how many riders have each slot, with these listings left out. */
+  countSlotsWithout(listings) {
     const counts = this.#counts.slice();
-    for (const row of rows) tally(counts, this.fortnights[row], -1);
+    for (const { fortnight } of listings) tally(counts, fortnight, -1);
     return Array.from({ length: WINDOW_DAYS }, (_, day) => {
       const [, am, pm, all] = counts.subarray(4 * day);
       return { am, pm, all };
@@ -59,13 +61,15 @@ export class RosterTable {
     if (listing.pro) this.paidCount += 1;
     tally(this.#counts, listing.fortnight, 1);
     if (listing.getsAlerts) this.subscribers.add(listing);
+    if (listing.rider.whoCanAsk !== 'everyone') this.guarded.add(listing);
   }
 
   remove(id) {
-    const row = this.rowOf(id);
+    const row = this.#rowOf(id);
     if (row === undefined) return;
     tally(this.#counts, this.fortnights[row], -1);
     this.subscribers.delete(this.listings[row]);
+    this.guarded.delete(this.listings[row]);
     this.#byId.delete(id);
     if (row < this.paidCount) this.paidCount -= 1;
     for (const column of [this.#keys, this.listings, this.fortnights, this.interestBits]) {

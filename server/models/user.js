@@ -45,6 +45,7 @@ export const User = recordSchema(
     // Everyone on the other side of a block, in either direction, so no read needs a second query.
     hiddenIds: [String],
     hiddenPhotoIds: [String],
+    hiddenName: String,
     // The read position in each joined room, by chat id.
     rooms: { type: Object, default: () => ({}) },
     // Drawn anew by every transaction that concerns the rider. That makes those take turns, and
@@ -54,10 +55,16 @@ export const User = recordSchema(
     // These outlive a deletion, so that signing up again sheds neither blocks nor a suspension.
     suspended: Boolean,
     deletedAt: Date,
-    successorId: String,
+    // The same for all accounts of one mailbox, which are each other's kin.
+    mailboxId: String,
     firstId: String,
   },
-  [[{ authId: 1 }, { unique: true }], wherePresent('deletedAt')],
+  [
+    [{ authId: 1 }, { unique: true }],
+    [{ mailboxId: 1 }],
+    [{ whoCanAsk: 1, visibility: 1 }],
+    wherePresent('deletedAt'),
+  ],
 );
 
 /** All that a card, a profile or a filter needs. */
@@ -79,16 +86,43 @@ const PROFILE_FIELDS = {
   nationality: 1,
   languages: 1,
   experience: 1,
+  whoCanAsk: 1,
 };
 
-const SENDER_FIELDS = { status: 1, displayName: 1, hiddenIds: 1, rooms: 1, 'tallies.messages': 1 };
+const SENDER_FIELDS = {
+  status: 1,
+  displayName: 1,
+  hiddenIds: 1,
+  rooms: 1,
+  createdAt: 1,
+  firstId: 1,
+  'tallies.messages': 1,
+  'tallies.longTexts': 1,
+};
 const LISTING_FIELDS = { ...PROFILE_FIELDS, alertsOn: 1, alertFilters: 1 };
+
+export const sameMailboxAs = ({ authId, mailboxId }) => ({
+  $or: [{ authId }, { mailboxId: mailboxId ?? authId }],
+});
 
 /** Reads only. The writes are in riderWrites.js. */
 export const riderQueries = (users) => ({
   byId: (_id) => users.findOne({ _id }),
   byIds: (ids) => users.find({ _id: { $in: ids } }),
   ofAccount: (authId) => users.findOne({ authId }),
+  /** Every account of a mailbox, deleted ones included. */
+  kinOf: (rider) => users.find(sameMailboxAs(rider)),
+  /** By the start of their name, whatever its case and accents. */
+  named: (start, limit) =>
+    users.find(
+      { displayName: { $gte: start, $lt: `${start}\uffff` } },
+      { limit, collation: { locale: 'en', strength: 1 } },
+    ),
+  guardedOnMap: () =>
+    users.find(
+      { whoCanAsk: { $in: ['women', 'nobody'] }, visibility: { $ne: 'hidden' } },
+      { projection: { whoCanAsk: 1 } },
+    ),
   activeSamples: () => users.find({ sample: true, status: 'active' }),
   deletedBy: (instant) => users.find({ deletedAt: { $lte: instant } }),
   forDelivery: (ids) => users.find({ _id: { $in: ids } }, { projection: SENDER_FIELDS }),

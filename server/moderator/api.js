@@ -13,6 +13,11 @@ export function setToken(token) {
   session.dispatchEvent(new Event('change'));
 }
 
+function bodyOf(response) {
+  if (response.status === 204) return {};
+  return response.headers.get('content-type').startsWith('image/') ? response.blob() : response.json();
+}
+
 /** Resolves to the answer's body, and rejects with `{ code, message }`. */
 export async function call(method, path, body) {
   const token = sessionStorage.getItem(TOKEN_KEY);
@@ -21,7 +26,7 @@ export async function call(method, path, body) {
     headers: token ? { authorization: `Bearer ${token}` } : {},
     body: JSON.stringify(body),
   })
-    .then((response) => (response.status === 204 ? {} : response.json()))
+    .then(bodyOf)
     .catch(() => ({ error: NO_ANSWER }));
 
   if (!answer.error) return answer;

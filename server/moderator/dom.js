@@ -23,3 +23,6 @@ export async function attempt(area, problem, work) {
 const moments = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
 
 export const moment = (instant) => moments.format(new Date(instant));
+
+
+export const counted = (count, thing) => `${count} ${thing}${count === 1 ? '' : 's'}`;

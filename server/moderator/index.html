@@ -52,6 +52,16 @@
           <button class="chip" value="actioned">Actioned</button>
           <button class="chip" value="dismissed">Dismissed</button>
         </div>
+        <details>
+          <summary>Look up a rider</summary>
+          <form role="search">
+            <label for="query">Name or address</label>
+            <input id="query" type="search" required aria-describedby="look-up-problem" />
+            <button>Look up</button>
+          </form>
+          <p id="look-up-problem" class="problem" role="alert"></p>
+          <ol id="found"></ol>
+        </details>
         <div class="row">
           <p id="summary" class="soft" role="status"></p>
           <button id="refresh">Refresh</button>
@@ -85,7 +95,7 @@
           </div>
           <div>
             <h2><span data-part="subject"></span> <bdi data-part="accused"></bdi></h2>
-            <p class="soft" data-part="otherReports"></p>
+            <p class="soft" data-part="record"></p>
           </div>
           <dl data-part="evidence"></dl>
           <div class="row" data-part="actions"></div>

@@ -1,3 +1,5 @@
+import './lookUp.js';
+
 import { call, isSignedIn, session, setToken } from './api.js';
 import { byId } from './dom.js';
 import { closeQueue, openQueue } from './queue.js';

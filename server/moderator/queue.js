@@ -1,5 +1,5 @@
 import { call } from './api.js';
-import { attempt, byId } from './dom.js';
+import { attempt, byId, counted } from './dom.js';
 import { createReportCard } from './reportCard.js';
 
 const [list, summary, problem, more] = ['reports', 'summary', 'queue-problem', 'more'].map(byId);
@@ -8,24 +8,30 @@ const chips = [...byId('states').children];
 // The list that is showing. An answer for an earlier one is dropped.
 let shown = null;
 
-function summaryOf({ state, cards, cursor }) {
-  if (cards.length === 0) return `No ${state} reports.`;
-  const count = `${cards.length} ${state} ${cards.length === 1 ? 'report' : 'reports'}`;
-  return `${count}${cursor ? ' so far' : ''}, ${state === 'open' ? 'oldest' : 'newest'} first.`;
+const RECOUNT_EVERY_MS = 30_000;
+
+function showCount({ openCount }) {
+  summary.textContent = openCount ? `${counted(openCount, 'open report')}.` : 'No open reports.';
 }
+
+// The next action or refresh says so if the server is gone.
+const recount = () => shown && call('GET', '/moderation/reports?limit=1').then(showCount, () => {});
 
 /** Adds the next page, and returns its cards. */
 async function loadPage(view) {
-  const query = new URLSearchParams({ state: view.state, cursor: view.cursor });
-  const { items, nextCursor } = await call('GET', `/moderation/reports?${query}`);
+  const query = new URLSearchParams({ ...view.filter, cursor: view.cursor });
+  const { items, nextCursor, openCount } = await call('GET', `/moderation/reports?${query}`);
   if (view !== shown) return [];
 
-  const onChange = ({ accused }) => view.cards.forEach((card) => card.showStanding(accused));
-  const added = items.map((report) => createReportCard(report, { onChange }));
+  function onChange({ accused }) {
+    view.cards.forEach((card) => card.showStanding(accused));
+    recount();
+  }
+  const added = items.filter(({ id }) => !view.cards.some((card) => card.id === id)).map((report) => createReportCard(report, { onChange }));
   view.cards.push(...added);
   view.cursor = nextCursor;
   list.append(...added.map((card) => card.item));
-  summary.textContent = summaryOf(view);
+  showCount({ openCount });
   more.hidden = !nextCursor;
   return added;
 }
@@ -33,14 +39,16 @@ async function loadPage(view) {
 export function closeQueue() {
   shown = null;
   list.replaceChildren();
+  byId('found').replaceChildren();
   more.hidden = true;
   problem.textContent = '';
 }
 
-export async function openQueue(state = 'open') {
+/** `filter` holds a `state` or a `riderId`. */
+export async function openQueue(filter = { state: 'open' }) {
   closeQueue();
-  const view = (shown = { state, cards: [], cursor: '' });
-  for (const chip of chips) chip.ariaPressed = String(chip.value === state);
+  const view = (shown = { filter, cards: [], cursor: '' });
+  for (const chip of chips) chip.ariaPressed = String(chip.value === filter.state);
   summary.textContent = 'Loading…';
   try {
     await loadPage(view);
@@ -51,9 +59,10 @@ export async function openQueue(state = 'open') {
   }
 }
 
-for (const chip of chips) chip.addEventListener('click', () => openQueue(chip.value));
+for (const chip of chips) chip.addEventListener('click', () => openQueue({ state: chip.value }));
 
-byId('refresh').addEventListener('click', () => openQueue(shown.state));
+byId('refresh').addEventListener('click', () => openQueue(shown.filter));
+setInterval(recount, RECOUNT_EVERY_MS);
 
 more.addEventListener('click', () =>
   attempt(more, problem, async () => (await loadPage(shown))[0]?.focus()),

@@ -19,6 +19,8 @@
 }
 
 .badge.suspended,
+.badge[data-reason='unsafe'],
+.badge[data-reason='underage'],
 button[value='suspend']:not(.undo) {
   border-color: var(--alarmInk);
   background: var(--alarmWash);
@@ -92,4 +94,9 @@ summary {
 .log:has(li) {
   padding-top: 12px;
   border-top: 1px solid var(--hairline);
+}
+
+
+#found li {
+  margin-top: 16px;
 }

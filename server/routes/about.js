@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { checkHealth, showAbout } from '../controllers/accounts/about.js';
+import { showPolicy } from '../controllers/accounts/policies.js';
 import { flag, shape, text } from './answers.js';
 
 export const aboutRoutes = {
@@ -9,6 +10,12 @@ export const aboutRoutes = {
     access: 'public',
     answer: shape({ status: z.literal('ok') }),
     run: checkHealth,
+  },
+  'GET /policies/:name': {
+    summary: 'A page for people: `rules`, `privacy`, `child-safety` or `deletion`',
+    access: 'public',
+    send: (response, { url, html }) => (url ? response.redirect(url) : response.send(html)),
+    run: showPolicy,
   },
   'GET /about': {
     summary: 'How this server is set up, and its data credits',

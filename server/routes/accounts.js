@@ -5,11 +5,12 @@ import {
   newProfileSchema,
   profileChangeSchema,
 } from '../../rules/index.js';
+import { exportData } from '../controllers/accounts/dataExport.js';
 import { changeProfile, createProfile, showMe } from '../controllers/accounts/profile.js';
 import { sendCode, signInWithApple, signInWithCode } from '../controllers/accounts/signIn.js';
 import { deleteAccount } from '../controllers/safety/accountStatus.js';
 import { signOut } from '../controllers/shared/sessions.js';
-import { id, shape, text, user } from './answers.js';
+import { id, instant, shape, text, user } from './answers.js';
 
 const signedIn = shape({ token: text, accountId: id, user: user.nullable() });
 
@@ -44,6 +45,11 @@ export const accountRoutes = {
     run: createProfile,
   },
   'GET /me': { summary: 'My record', answer: user, run: showMe },
+  'GET /me/export': {
+    summary: 'Everything that is stored about me',
+    answer: shape({ exportedAt: instant }).loose(),
+    run: exportData,
+  },
   'PATCH /me': {
     summary: 'Change my profile or settings',
     input: profileChangeSchema,

@@ -77,6 +77,7 @@ export const user = profile.extend({
   proUntil: instant.nullable(),
   trialUsed: flag,
   hostAgainAt: instant.nullable().describe('Set while this week’s free event is used'),
+  hiddenPhotos: count.describe('How many of my photos a moderator has hidden'),
   sample: flag,
   createdAt: instant,
 });
@@ -94,6 +95,7 @@ export const commonGround = shape({
 
 export const standing = shape({
   state: z.enum(['none', 'asked', 'waiting', 'chatting']),
+  closed: z.literal(true).optional().describe('They take no request from me'),
   requestId: id.optional(),
   chatId: id.optional(),
   ride: ride.optional(),
@@ -108,6 +110,7 @@ export const message = shape({
   sender: shape({ id, displayName: text }),
   kind: z.literal('plan').optional(),
   wasNote: z.literal(true).optional(),
+  folded: z.literal(true).optional().describe('It may be offensive. Show it only when asked'),
   text,
   createdAt: instant,
 });

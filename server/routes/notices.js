@@ -4,6 +4,7 @@ import { newsReadSchema, pageQuery } from '../../rules/index.js';
 import { dismissNotice, listNews, readNews } from '../controllers/shared/news.js';
 import { NEWS_KINDS } from '../controllers/shared/newsKinds.js';
 import { checkUnsubscribeLink, unsubscribe } from '../controllers/shared/unsubscribe.js';
+import { plainPage } from '../services/plainPage.js';
 import { count, day, flag, id, instant, listOf, shape, text } from './answers.js';
 
 const notice = shape({
@@ -19,11 +20,7 @@ const notice = shape({
   createdAt: instant,
 });
 
-const sendPage = (body) => (response) =>
-  response.send(`<!doctype html><html lang="en"><title>Ski Buddy mails</title>
-<meta name="viewport" content="width=device-width"><meta name="color-scheme" content="light dark">
-<main style="font: 1.1rem/1.5 system-ui; max-width: 26rem; margin: 15vh auto; padding: 0 1.5rem">
-<h1>Ski Buddy mails</h1>${body}</main>`);
+const sendPage = (body) => (response) => response.send(plainPage('Ski Buddy mails', body));
 
 export const noticeRoutes = {
   'GET /notices': {

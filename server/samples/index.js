@@ -1,9 +1,9 @@
 import { DAY, metresBetween, Refusal, todayIn, windowFrom } from '../../rules/index.js';
 import { createProfile } from '../controllers/accounts/profile.js';
-import { authIdOf } from '../controllers/accounts/signIn.js';
 import { saveAvailability } from '../controllers/calendar/availability.js';
 import { uploadPhoto } from '../controllers/shared/photos.js';
 import { findResort, searchPlaces } from '../controllers/shared/resorts.js';
+import { authIdOf } from '../services/identities.js';
 import { drawPicture } from './pictures.js';
 import { ACCOUNTS, RESORT_IDS, SAMPLE_RIDERS, sampleSlot } from './riders.js';
 import { addEvents, addRequestsAndChats, addResortLife, addTrips } from './stories.js';

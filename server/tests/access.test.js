@@ -17,6 +17,8 @@ const NEVER_SENT = [owner.email, owner.accountId, owner.user.birthDate, owner.us
 const DAY_AT = { resortId: 'zermatt', date: TOMORROW };
 
 // What a stranger and a blocked rider get. Nobody and a suspended rider get 401 unless it is open.
+// A rider whom the owner shuts out gets what a stranger does, but meets her only `inCompany`.
+const inCompany = true;
 const both = (status, rest) => ({ stranger: status, blocked: status, ...rest });
 const open = (status, rest) => both(status, { nobody: status, suspended: status, ...rest });
 const hiddenByBlock = (status, rest) => ({ stranger: status, blocked: 404, ...rest });
@@ -38,7 +40,11 @@ const WALK = {
   'GET /unsubscribe/:riderId/:key': open(404, onOwner),
   'POST /unsubscribe/:riderId/:key': open(404, onOwner),
   'POST /moderation/sign-in': open(400, wrongCode),
+  'GET /policies/:name': open(200, { params: { name: 'privacy' } }),
   'GET /moderation/reports': both(403),
+  'POST /moderation/reports': both(403, { body: { riderId: owner.id } }),
+  'GET /moderation/riders': both(403, { query: { q: 'Olga' } }),
+  'GET /moderation/photos/:id': both(403, on(owner.user.photos[0])),
   'PUT /moderation/reports/:id/:action': both(403, onReport),
   'DELETE /moderation/reports/:id/:action': both(403, onReport),
 
@@ -50,7 +56,7 @@ const WALK = {
   'GET /find': listsOwner({ query: DAY_AT }),
   'GET /find/days': both(200, { query: { resortId: 'zermatt' } }),
   'GET /find/nearby': both(200, { query: { ...DAY_AT, resortId: 'saas-fee' } }),
-  'GET /riders/:id': hiddenByBlock(200, onOwner),
+  'GET /riders/:id': hiddenByBlock(200, { ...onOwner, inCompany }),
   'GET /map': listsOwner(),
   'GET /map/clusters': both(403),
   'DELETE /photos': both(204),
@@ -79,9 +85,9 @@ const WALK = {
   'POST /requests/:id/withdraw': both(404, on(request)),
   'GET /me/badges': both(200),
 
-  'GET /chats': listsOwner(),
-  'GET /chats/:id': [inChat(), listsOwner(on({ id: roomId }))],
-  'GET /chats/:id/messages': [inChat(), listsOwner(on({ id: roomId }))],
+  'GET /chats': listsOwner({ inCompany }),
+  'GET /chats/:id': [inChat(), listsOwner({ ...on({ id: roomId }), inCompany })],
+  'GET /chats/:id/messages': [inChat(), listsOwner({ ...on({ id: roomId }), inCompany })],
   'POST /chats/:id/read': inChat({ seq: 1 }),
   'POST /chats/:id/end': inChat(),
   'POST /chats/:id/leave': inChat(),
@@ -98,8 +104,8 @@ const WALK = {
   'GET /events/:id': hiddenByBlock(200, on(event)),
   'PATCH /events/:id': both(404, { ...on(event), body: { title: 'Taken over' } }),
   'POST /events/:id/cancel': both(404, on(event)),
-  'POST /events/:id/join': hiddenByBlock(200, on(event)),
-  'GET /me/events': listsOwner(),
+  'POST /events/:id/join': hiddenByBlock(200, { ...on(event), inCompany }),
+  'GET /me/events': listsOwner({ inCompany }),
   'POST /events/:id/leave': hiddenByBlock(200, on(event)),
   'POST /events': both(201, { body: EVENT }),
 
@@ -109,6 +115,7 @@ const WALK = {
   'GET /billing/entitlement': both(200),
   'POST /billing/purchase': both(201, { body: { plan: 'monthly' } }),
   'GET /me': both(200),
+  'GET /me/export': both(200),
   'PATCH /me': both(200, { body: { experience: 3 } }),
   'POST /me': both(409, {
     body: { ...PROFILE, displayName: 'Again', photoIds: [owner.user.photos[0].id] },
@@ -119,7 +126,7 @@ const WALK = {
   'GET /blocks': both(200),
   'POST /reports': both(201, { body: { targetType: 'user', targetId: owner.id, reason: 'other' } }),
   'DELETE /blocks/:riderId': both(204, onOwner),
-  'POST /requests': hiddenByBlock(201, { body: { toId: owner.id } }),
+  'POST /requests': hiddenByBlock(201, { body: { toId: owner.id }, shutOut: 403 }),
   'PUT /blocks/:riderId': both(204, onOwner),
   'POST /auth/sign-out': both(204, { asSpare: true }),
   'DELETE /me': both(204),
@@ -187,10 +194,16 @@ for (const [name, steps] of Object.entries(WALK)) {
         const reply = JSON.stringify(body);
         const namesOwner = reply.includes(owner.id) || reply.includes(owner.displayName);
 
-        assert.equal(status, step[role] ?? 401, `as ${role}: ${reply}`);
+        const maySee = role === 'stranger' || (role === 'shutOut' && step.inCompany);
+
+        assert.equal(
+          status,
+          { shutOut: step.stranger, ...step }[role] ?? 401,
+          `as ${role}: ${reply}`,
+        );
         for (const secret of NEVER_SENT)
           assert.ok(!reply.includes(secret), `${role} got ${secret}`);
-        if (role !== 'stranger') assert.ok(!namesOwner, `${role} saw the owner: ${reply}`);
+        if (!maySee) assert.ok(!namesOwner, `${role} saw the owner: ${reply}`);
         else if (step.showsOwner) assert.ok(namesOwner, `the list proves nothing: ${reply}`);
       }
     }

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { ABILITIES, HOUR, SPORTS, usesPaidFilters } from '../../rules/index.js';
+import { ABILITIES, HOUR, SPORTS, usesPaidFilters, WHO_CAN_ASK } from '../../rules/index.js';
 import { refused } from './support/client.js';
 import { dateAt, isPaid, referenceDays, ZONES } from './support/findReference.js';
 import { allPages } from './support/riders.js';
@@ -87,6 +87,16 @@ const ACTIONS = {
     if (rider.blocked.delete(id)) return api.delete(`/blocks/${id}`);
     await api.put(`/blocks/${id}`);
     rider.blocked.add(id);
+    delete rider.askedUntil[id];
+    delete riders[other].askedUntil[rider.id];
+  },
+  async limitAsking(api, rider, { whoCanAsk }) {
+    if (whoCanAsk === 'women' && rider.gender !== 'woman') return;
+    rider.whoCanAsk = (await api.patch('/me', { whoCanAsk })).whoCanAsk;
+  },
+  async ask(api, rider, { other }, riders) {
+    const { status, body } = await api.call('POST', '/requests', { toId: riders[other].id });
+    if (status === 201) rider.askedUntil[riders[other].id] = new Date(body.expiresAt);
   },
   async editProfile(api, rider, { change }) {
     await api.patch('/me', change);
@@ -103,6 +113,8 @@ const WEIGHTS = {
   replaceTrip: 2,
   buy: 1,
   toggleBlock: 1,
+  limitAsking: 2,
+  ask: 4,
   editProfile: 3,
   wait: 5,
   tidy: 1,
@@ -117,6 +129,7 @@ const steps = fc.record({
   day: anyDay,
   nights: oneOf([0, 2, 20]),
   other: anyRider,
+  whoCanAsk: oneOf(WHO_CAN_ASK),
   change: fc.record(editable, { requiredKeys: ['interests'] }),
   hours: oneOf([1, 7, 15, 24, 48]),
   read: fc.record({
@@ -164,7 +177,16 @@ test('after every change, Find and its counts on either server equal a plain ran
   const riders = await Promise.all(
     fc.sample(profiles, { seed: SEED, numRuns: RIDERS }).map(async (profile) => {
       const api = await first.newRider(profile);
-      return { ...profile, api, id: api.id, proUntil: 0, marks: {}, trips: [], blocked: new Set() };
+      return {
+        ...profile,
+        api,
+        id: api.id,
+        proUntil: 0,
+        marks: {},
+        trips: [],
+        askedUntil: {},
+        blocked: new Set(),
+      };
     }),
   );
 

@@ -65,7 +65,7 @@ test('the queue is oldest first, with content as it was and a count of other rep
   assert.equal(queue[0].evidence.title, 'A rude title');
   assert.equal(queue[1].text, '<b>hi</b>');
   assert.deepEqual(queue[1].evidence.photoIds, [host.user.photos[0].id]);
-  assert.match(queue[1].evidence.photos[0], /^data:image\/jpeg;base64,/);
+  assert.equal((await moderator.get(`/moderation/photos/${host.user.photos[0].id}`))[0], 0xff);
 });
 
 test('signing up again does not reset the count of other reports', async () => {

@@ -7,6 +7,8 @@ const NEEDED = {
   SMTP_URL: 'smtps://user:secret@mail.example.com',
   MAIL_FROM: 'Ski Buddy <hello@example.com>',
   PUBLIC_URL: 'https://ski.example.com',
+  MODERATOR_EMAILS: 'ann@example.com',
+  TRUST_PROXY: '1',
 };
 
 test('a wrong setting is named, and its value is not repeated', () => {
@@ -29,7 +31,9 @@ test('a wrong setting is named, and its value is not repeated', () => {
 });
 
 test("a blank setting is a missing one, and Apple's keys go together", () => {
-  assert.throws(() => serveSettings({ ...NEEDED, SMTP_URL: ' ' }), /SMTP_URL is missing/);
+  for (const name of Object.keys(NEEDED)) {
+    assert.throws(() => serveSettings({ ...NEEDED, [name]: ' ' }), RegExp(`${name} is missing`));
+  }
   assert.throws(
     () => serveSettings({ ...NEEDED, APPLE_CLIENT_ID: 'app', APPLE_KEY_ID: 'key' }),
     /APPLE_TEAM_ID is missing[^]*APPLE_PRIVATE_KEY is missing/,
@@ -52,6 +56,7 @@ test('only local mode on loopback has a fixed code, and serve has no sample mode
   assert.deepEqual(reach(localSettings({ HOST: '0.0.0.0' })), ['127.0.0.1', '123456']);
   assert.deepEqual(reach(localSettings({}, { lan: true })), ['0.0.0.0', undefined]);
   assert.equal(serveSettings(NEEDED).fixedCode, undefined);
-  assert.deepEqual(serveSettings(NEEDED).moderatorEmails, []);
+  assert.deepEqual(serveSettings(NEEDED).moderatorEmails, ['ann@example.com']);
+  assert.equal(serveSettings(NEEDED).review, undefined);
   assert.notEqual(dataFolderOf('local'), dataFolderOf('serve'));
 });

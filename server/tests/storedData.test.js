@@ -39,7 +39,10 @@ async function assertWhole(dataDir, { now, token, email }) {
     assert.equal((await only('/me/rides')).confirmed, true);
     assert.equal((await ann.get(`/chats/${chat.id}`)).plan.slot, 'am');
     const moderator = await server.signInModerator();
-    assert.equal((await moderator.get('/moderation/reports')).items.length, 1);
+    const [{ evidence }] = (await moderator.get('/moderation/reports')).items;
+    assert.equal((await moderator.get(`/moderation/photos/${evidence.photoIds[0]}`))[0], 0xff);
+    const kin = await moderator.get(`/moderation/riders?q=${email.replace('@', '%2Btag@')}`);
+    assert.equal(kin.items[0].id, user.id);
   } finally {
     await server.stop();
   }

@@ -39,6 +39,8 @@ export const createProfile = (profile) =>
     return http.post('/me', { ...profile, timeZone: UNKNOWN_ZONE });
   });
 
+export const fetchMyData = () => http.get('/me/export');
+
 export const changeProfile = (change) => http.patch('/me', change);
 
 onServerEvent('me:update', () => queryClient.invalidateQueries());

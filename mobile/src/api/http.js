@@ -35,7 +35,7 @@ function throwFailure(error) {
   // An error in any other form came from a proxy or a captive portal, not from our server.
   const refusal = data?.error?.code ? data.error : null;
   if (!refusal || status >= 500) noteSilence();
-  if (status === 401) expireToken(error.config.token);
+  if (status === 401) expireToken(error.config.token, refusal);
   throw refusal ? new Failure(refusal) : unreachable();
 }
 

@@ -18,12 +18,13 @@ export const readStoredSession = () =>
 
 export const storeSession = (session) => secrets.setItem(KEY, JSON.stringify(session));
 
-export function endSession() {
-  useSessionStore.setState({ session: null });
+/** `suspension` is what the server said, if that is why it ends. */
+export function endSession(suspension) {
+  useSessionStore.setState({ session: null, suspension });
   return secrets.removeItem(KEY);
 }
 
 /** The server no longer knows `token`. A late answer to an earlier session changes nothing. */
-export function expireToken(token) {
-  if (token && token === currentSession()?.token) endSession();
+export function expireToken(token, refusal) {
+  if (token && token === currentSession()?.token) endSession(refusal?.suspended && refusal.message);
 }

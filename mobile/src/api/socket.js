@@ -48,7 +48,7 @@ export function openSocket(token) {
     connections.emit();
   });
   socket.on('connect_error', (error) => {
-    if (error.data?.code === 'signed_out') expireToken(token);
+    if (error.data?.code === 'signed_out') expireToken(token, error.data);
     retryIfTurnedAway();
   });
   socket.on('disconnect', (reason) => {
@@ -83,7 +83,7 @@ export async function callSocket(name, payload) {
       if (used.connected) used.io.engine.close();
       throw unreachable();
     });
-  if (answer.error?.code === 'signed_out') expireToken(used.auth.token);
+  if (answer.error?.code === 'signed_out') expireToken(used.auth.token, answer.error);
   if (answer.error) throw new Failure(answer.error);
   return answer;
 }

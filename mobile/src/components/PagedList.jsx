@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 import { Button } from './Button';
+import { Problem } from './forms/Field';
 import { ListCell } from './ListCell';
 import { QueryState } from './States';
 import { useRefresh } from './useRefresh';
@@ -51,6 +52,7 @@ export function PagedList({
               onPress={query.loadMore}
             />
           )}
+          <Problem message={query.nextPageError?.message} />
           {footer}
         </View>
       }

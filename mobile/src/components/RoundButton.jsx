@@ -19,7 +19,7 @@ export function RoundButton({ icon, label, variant = 'panel', count, style, ...p
   return (
     <Tappable aria-label={label} style={[styles.round, paint, style]} {...props}>
       <Icon name={icon} size={22} color={ink} />
-      <CountDot count={count} maxScale={1.2} style={styles.count} />
+      <CountDot count={count} style={styles.count} />
     </Tappable>
   );
 }

@@ -68,6 +68,8 @@ export const NEWS_LOOKS = {
   ride_off: { title: 'Ride called off', icon: 'calendar-remove-outline', tone: 'alarm' },
   event_changed: { title: 'Event changed', icon: 'pencil-outline', tone: 'caution' },
   event_cancelled: { title: 'Event cancelled', icon: 'calendar-remove-outline', tone: 'alarm' },
+  moderation: { title: 'From the moderators', icon: 'shield-outline', tone: 'caution' },
+  report_handled: { title: 'Your report', icon: 'shield-check-outline', tone: 'good' },
   alert: { title: 'Someone to ride with', icon: 'bell-outline', tone: 'pro' },
 };
 

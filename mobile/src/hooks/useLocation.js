@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { meQuery } from '../api/accounts';
 import {
   chooseVisibility,
   keepSharing,
@@ -13,6 +14,8 @@ import { invalidate } from '../api/queryClient';
 import { useForeground, useOnline } from '../context/online';
 import { askForLocation } from '../services/location';
 import { useMe } from './useMe';
+
+const LAUNCHED_AT = Date.now();
 
 /** 'granted', 'denied' or 'undetermined', and undefined until the phone has said which. */
 export function useLocationPermission() {
@@ -46,7 +49,9 @@ export function useLocationSharing() {
   const permission = useLocationPermission();
   const online = useOnline();
   const foreground = useForeground();
-  const sharing = isLive && permission === 'granted' && online && foreground;
+  // A stored record may say live although I have hidden since.
+  const isConfirmed = useQuery({ ...meQuery, refetchOnMount: false }).dataUpdatedAt >= LAUNCHED_AT;
+  const sharing = isLive && isConfirmed && permission === 'granted' && online && foreground;
 
   useEffect(() => {
     if (sharing) return keepSharing();

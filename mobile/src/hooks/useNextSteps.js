@@ -57,7 +57,10 @@ export function useNextSteps() {
     ),
     mustWait,
     mayAsk: (rider) =>
-      rider.standing.state === 'none' && !mustWait(rider) && !queuedIds.includes(rider.id),
+      rider.standing.state === 'none' &&
+      !rider.standing.closed &&
+      !mustWait(rider) &&
+      !queuedIds.includes(rider.id),
     ask,
     accept,
     withdraw,

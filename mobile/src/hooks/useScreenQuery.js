@@ -32,6 +32,7 @@ export function usePagedList({ path, params, ...options }) {
     firstPage: data?.pages[0],
     error,
     isFetchingNextPage,
+    nextPageError: query.isFetchNextPageError ? error : null,
     refetch,
     loadMore() {
       if (hasNextPage && !isFetchingNextPage) fetchNextPage();

@@ -11,7 +11,8 @@ async function grant(tx, me, plan, clientKey) {
     ? new Date(+from + TRIAL_DAYS * DAY)
     : await tx.billing.charge({ rider: me, plan, from });
 
-  await tx.db.riderWrites.change(me._id, { proUntil: expiresAt, trialUsed: true });
+  await tx.db.riderWrites.change(me._id, { proUntil: expiresAt });
+  await tx.db.riderWrites.useTrial(me);
   tx.live.tell([me._id], 'me:update', {});
   const entitlement = { userId: me._id, product: plan, trial, expiresAt };
   return tx.db.entitlements.add({ ...entitlement, clientKey });

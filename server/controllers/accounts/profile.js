@@ -2,6 +2,7 @@ import {
   DAY,
   LIFETIMES,
   LIMITS,
+  nameProblem,
   perksOf,
   Refusal,
   timeOfEdit,
@@ -12,19 +13,19 @@ import {
 } from '../../../rules/index.js';
 import { roomIdOf } from '../../models/chats.js';
 import { clientKeyOf, newId } from '../../models/record.js';
+import { isCoarse } from '../../services/wordFilter.js';
 import { zoneNamed, zoneOf } from '../../services/zones.js';
 import { leaveRooms } from '../chats/rooms.js';
 import { leaveEvents } from '../nearby/eventSeats.js';
 import { resetPin } from '../nearby/pins.js';
 import { inheritBlocks } from '../safety/blocks.js';
+import { retractNews } from '../shared/news.js';
 import { discardUploads, keepOnlyPhotos, removeDiscardedPhotos } from '../shared/photos.js';
+import { flagWords } from '../shared/reportQueue.js';
 import { findResort, PASSES, requirePlace, requireResort, resortView } from '../shared/resorts.js';
 import { ageOf, ownRecordOf } from '../shared/riderViews.js';
 import { actingAs, inTransaction } from '../shared/transactions.js';
-
-/** A deleted account leaves a trace for a year. */
-export const isRemembered = ({ deletedAt }, now) =>
-  !deletedAt || now - deletedAt < LIFETIMES.deletedAccountTrace;
+import { requireGoodMailbox } from './kin.js';
 
 export const showMe = async (world, me) => ({
   ...ownRecordOf(me, world.clock.now()),
@@ -60,6 +61,7 @@ export async function createProfile(world, { authId, email }, { clientId, ...ask
   await checkReferences(world, asked);
   const profile = { ...asked, timeZone: await chooseZone(world, asked) };
   await checkAge(world, authId, profile);
+  checkWhoCanAsk(profile);
   const clientKey = clientKeyOf(authId, clientId);
 
   async function create(tx) {
@@ -71,10 +73,10 @@ export async function createProfile(world, { authId, email }, { clientId, ...ask
     }
 
     const _id = newId();
-    const former = earlier && isRemembered(earlier, now) ? earlier : null;
-    if (earlier) {
-      await tx.db.riderWrites.change(earlier._id, { authId: earlier._id, successorId: _id });
-    }
+    const { mailboxId, kin } = await requireGoodMailbox(tx, { authId, email });
+    // Writing to the kin makes a block or suspension of theirs come before or after this.
+    for (const account of kin) await tx.db.riderWrites.change(account._id, { mailboxId });
+    if (earlier) await tx.db.riderWrites.change(earlier._id, { authId: earlier._id });
     await keepOnlyPhotos(tx, authId, profile.photoIds);
     const me = await tx.db.riderWrites.add({
       ...profile,
@@ -83,10 +85,12 @@ export async function createProfile(world, { authId, email }, { clientId, ...ask
       email,
       clientKey,
       createdAt: now,
-      firstId: former?.firstId,
-      trialUsed: former?.trialUsed,
-      hiddenIds: former ? await inheritBlocks(tx, former._id, _id) : [],
+      mailboxId,
+      firstId: kin[0]?.firstId ?? kin[0]?._id,
+      trialUsed: kin.some(({ trialUsed }) => trialUsed),
     });
+    if (kin.length > 0) await inheritBlocks(tx, kin, _id);
+    if (isCoarse(me.displayName)) await flagWords(tx, me);
     return { isNew: true, me };
   }
 
@@ -112,10 +116,22 @@ function visibilityChange(me, { visibilityChosenAt: claimedAt, ...choice }, now)
   return visibilityChosenAt < me.visibilityChosenAt ? {} : { ...choice, visibilityChosenAt };
 }
 
-function checkSettings(before, after, change, now) {
-  if (after.whoCanAsk === 'women' && after.gender !== 'woman') {
+function checkWhoCanAsk({ whoCanAsk, gender }) {
+  if (whoCanAsk === 'women' && gender !== 'woman') {
     throw Refusal.ofField('whoCanAsk', 'Requests from women only is a choice for women.');
   }
+}
+
+async function checkNewName(tx, rider) {
+  const { displayName, hiddenName } = rider;
+  const problem =
+    displayName === hiddenName ? 'A moderator has hidden that name.' : nameProblem(displayName);
+  if (problem) throw Refusal.ofField('displayName', problem);
+  if (isCoarse(displayName)) await flagWords(tx, rider);
+}
+
+function checkSettings(before, after, change, now) {
+  checkWhoCanAsk(after);
   if (after.visibility === 'fixed' && !after.fixedPlace) {
     throw Refusal.ofField('fixedPlaceId', 'Choose a place for your fixed spot.');
   }
@@ -130,6 +146,8 @@ async function followThrough(tx, before, after) {
   if (before.visibility !== after.visibility || before.fixedPlace?.id !== after.fixedPlace?.id) {
     await resetPin(tx, before, after);
   }
+  if (before.whoCanAsk !== after.whoCanAsk)
+    await retractNews(tx, { aboutId: after._id, kind: 'alert' });
   const lostPassIds = before.passIds.filter((id) => !after.passIds.includes(id));
   await leaveRooms(
     tx,
@@ -160,6 +178,7 @@ export async function changeProfile(world, caller, input) {
     };
     const after = { ...me, ...change };
     checkSettings(me, after, change, now);
+    if (after.displayName !== me.displayName) await checkNewName(tx, after);
 
     if (change.photoIds) await keepOnlyPhotos(tx, me.authId, change.photoIds);
     await tx.db.riderWrites.change(_id, change);

@@ -1,4 +1,4 @@
-import { freeDaysOf, mayMarkAt, shiftDay, todayIn } from '../../../rules/index.js';
+import { freeDaysOf, mayMarkAt, sharedHalfDays, shiftDay, todayIn } from '../../../rules/index.js';
 import { zoneNamed } from '../../services/zones.js';
 
 const byDate = (one, other) => (one.date > other.date) - (one.date < other.date);
@@ -47,10 +47,11 @@ async function calendarsFrom(world, riders, schedules) {
   return new Map(riders.map((rider) => [rider._id, calendarOf(rider)]));
 }
 
-/** Calendars from the cached schedules. */
-export async function loadCalendars(world, riders) {
+/** Calendars from the cached schedules. Those of the `withheld` riders come empty. */
+export async function loadCalendars(world, riders, withheld = []) {
+  const shown = riders.filter((rider) => !withheld.includes(rider));
   const from = earliestToday(world.clock.now());
-  return calendarsFrom(world, riders, await world.lookUpSchedules(riders, from));
+  return calendarsFrom(world, riders, await world.lookUpSchedules(shown, from));
 }
 
 /** Calendars as a transaction sees them. */
@@ -91,10 +92,15 @@ export function overlapsWith(trip, others) {
 }
 
 /** Each run of days on which two riders are on trips to the same resort. */
-export const sharedTripsOf = (mine, theirs) =>
+const sharedTripsOf = (mine, theirs) =>
   mine.flatMap(({ resortId, ...trip }) =>
     overlapsWith(
       trip,
       theirs.filter((other) => other.resortId === resortId),
     ).map((run) => ({ resortId, ...run })),
   );
+
+export const sharedTimeOf = (mine, theirs) => ({
+  halfDays: sharedHalfDays(mine.days, theirs.days),
+  trips: sharedTripsOf(mine.trips, theirs.trips),
+});

@@ -80,7 +80,7 @@ export function createRosters(world) {
   });
   const readers = new Map();
 
-  /** The roster with every change that was committed before this call. It is the same object as before if nothing has changed. */
+  /** The roster with every change that was committed before this call. */
   function current(resort) {
     if (!readers.has(resort.id)) {
       const readForAll = async (callers) => {
@@ -93,11 +93,5 @@ export function createRosters(world) {
     return readers.get(resort.id)();
   }
 
-  /** Today's roster as it is held, which may be stale. An answer must rest on `current`. */
-  function unchecked(resort) {
-    const held = rosters.get(resort.id);
-    return held?.today === todayIn(resort, world.clock.now()) ? held : current(resort);
-  }
-
-  return { current, unchecked };
+  return { current };
 }

@@ -24,11 +24,6 @@ export async function requireDirectChat(world, me, chatId) {
   return chat;
 }
 
-export async function partnerIdsOf({ db }, me) {
-  const memberIds = await db.chats.everyoneInOpenChatsOf(me._id);
-  return memberIds.filter((id) => id !== me._id);
-}
-
 /** Tells the members of a chat, leaving out those in a room who are hidden from the author. */
 export function tellChat({ live }, chat, author, event, payload) {
   if (isDirect(chat)) live.tell(chat.memberIds, event, payload);

@@ -1,3 +1,4 @@
+import { isCoarse } from '../../services/wordFilter.js';
 import { actingAs } from '../shared/transactions.js';
 import { announceChat, partnerIdIn, requireDirectChat } from './chatAccess.js';
 import { postMessage } from './delivery.js';
@@ -20,6 +21,7 @@ export async function openDirectChat(tx, request, sender, me) {
       clientId: noteClientIdOf(request),
       text: request.note,
       wasNote: true,
+      ...(isCoarse(request.note) && { folded: true }),
     });
   }
   return { chatId: chat._id, ride: await startWithRide(tx, { me, chat }, request) };

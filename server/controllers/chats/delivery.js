@@ -2,10 +2,13 @@ import { Refusal, SECOND, spendRate } from '../../../rules/index.js';
 import { messageIdOf } from '../../models/messages.js';
 import { byId, newId } from '../../models/record.js';
 import { inBatches } from '../../services/batches.js';
+import { isCoarse } from '../../services/wordFilter.js';
 import { tellNews } from '../shared/news.js';
+import { flagWords } from '../shared/reportQueue.js';
 import { nameOf } from '../shared/riderViews.js';
 import { inTransaction } from '../shared/transactions.js';
 import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.js';
+import { checkRoomMessage } from './roomRules.js';
 
 const RETRY_FOR_MS = SECOND;
 
@@ -17,6 +20,7 @@ export const messageView = (message, sender) => ({
   sender: { id: message.senderId, displayName: nameOf(sender) },
   kind: message.kind,
   wasNote: message.wasNote,
+  folded: message.folded,
   text: message.kind === 'plan' ? `${nameOf(sender)} ${message.text}` : message.text,
   createdAt: message.createdAt,
 });
@@ -68,8 +72,10 @@ function admit(tx, draft, { senders, chats, stored, fresh, news }) {
   if (stored.has(draft._id)) return messageView(stored.get(draft._id), sender);
   if (!isOpen(chat)) throw new Refusal('chat_closed');
   sender.tallies.messages = spendRate(sender.tallies.messages, tx.rates.messages, now);
+  if (!isDirect(chat)) checkRoomMessage(sender, draft.text, now);
 
-  const message = appendTo(tx, chat, sender, draft);
+  const folded = !isDirect(chat) && isCoarse(draft.text);
+  const message = appendTo(tx, chat, sender, folded ? { ...draft, folded } : draft);
   stored.set(message._id, message);
   fresh.push(message);
   news.push(...newsOf(chat, sender));
@@ -97,10 +103,18 @@ async function storeAll(tx, drafts) {
   // A block, suspension or ending writes to these same records, so it lands before or after.
   await tx.db.chats.saveDeliveries(idsOf(fresh, 'chatId').map((id) => chats.get(id)));
   await tx.db.riderWrites.saveTallies(
-    idsOf(fresh, 'senderId').map((_id) => ({ _id, messages: senders.get(_id).tallies.messages })),
+    idsOf(fresh, 'senderId').map((_id) => ({ _id, ...senders.get(_id).tallies })),
   );
   await tx.db.messages.addAll(fresh);
   await tellNews(tx, news);
+  for (const { _id, senderId, text } of fresh.filter(({ folded }) => folded)) {
+    await flagWords(
+      tx,
+      senders.get(senderId),
+      { message: text },
+      { targetType: 'message', targetId: _id },
+    );
+  }
   return results;
 }
 

@@ -31,14 +31,15 @@ export function requireAllowedFilters(me, filters, now) {
   if (usesPaidFilters(filters) && !perksOf(me, now).allFilters) throw new Refusal('limit_filters');
 }
 
-/** A roster as one viewer may see it through their filters: `shows` a row, or all `hiddenRows`. */
-export function rosterSeenBy(me, { table, today }, filters, now) {
-  requireAllowedFilters(me, filters, now);
-  const unlistedRows = new Set(unlistedFor(me).map((id) => table.rowOf(id)));
-  unlistedRows.delete(undefined);
+/** A roster as one viewer may see it through their filters: `shows` a listing, or all `hidden` ones. */
+export function rosterSeenBy({ viewer, finds }, { table, today }, filters, now) {
+  requireAllowedFilters(viewer, filters, now);
   const matches = filtersInUse(filters).length > 0 && matcherFor(filters, now);
-  const shows = (row) => !unlistedRows.has(row) && (!matches || matches(table.listings[row].rider));
-  const hiddenRows = () =>
-    matches ? [...table.listings.keys()].filter((row) => !shows(row)) : unlistedRows;
-  return { table, today, shows, hiddenRows };
+  const shows = ({ rider }) => finds(rider) && (!matches || matches(rider));
+  function hidden() {
+    const unlisted = unlistedFor(viewer).flatMap((id) => table.get(id) ?? []);
+    const suspects = matches ? table.listings : [...new Set([...unlisted, ...table.guarded])];
+    return suspects.filter((listing) => !shows(listing));
+  }
+  return { table, today, shows, hidden };
 }

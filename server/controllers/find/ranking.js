@@ -39,7 +39,8 @@ export function bestRiders({ table, shows }, dayIndex, mine, after = [TOP_SCORE,
     tiers[isPro] ??= rowsByScore(table, isPro, dayIndex, mine);
     for (const row of tiers[isPro][score % PRO_WEIGHT] ?? NO_ROWS) {
       const listing = table.listings[row];
-      if ((score < afterScore || listing.id > afterId) && shows(row)) best.push({ score, listing });
+      if ((score < afterScore || listing.id > afterId) && shows(listing))
+        best.push({ score, listing });
       if (best.length === count) return best;
     }
   }

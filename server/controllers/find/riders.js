@@ -1,22 +1,25 @@
-import { sharedHalfDays, todayIn } from '../../../rules/index.js';
-import { commonGroundOf, loadCalendars, sharedTripsOf } from '../calendar/calendars.js';
-import { askAgainAt, resortsOfRequests, standingView } from '../requests/requestStates.js';
+import { todayIn } from '../../../rules/index.js';
+import { commonGroundOf, loadCalendars, sharedTimeOf } from '../calendar/calendars.js';
+import { askAgainAt } from '../requests/requestStates.js';
+import { standingsWith } from '../requests/standings.js';
 import { resortView } from '../shared/resorts.js';
 import { profileOf } from '../shared/riderViews.js';
-import { loadRiders, requireVisible } from '../shared/visibility.js';
+import { loadRiders, requireVisible, sightOf } from '../shared/visibility.js';
 
 export async function showRider(world, me, { id }) {
-  const [riders, requests] = await Promise.all([
+  const [sight, riders, requests] = await Promise.all([
+    sightOf(world, me),
     loadRiders(world, [id]),
     world.db.requests.between(me._id, id),
   ]);
   const rider = requireVisible(me, riders.get(id));
-  const calendars = await loadCalendars(world, [me, rider]);
+  const withheld = id === me._id || sight.finds(rider) ? [] : [rider];
+  const calendars = await loadCalendars(world, [me, rider], withheld);
   const now = world.clock.now();
 
   const [mine, theirs] = [calendars.get(me._id).days, calendars.get(id).days];
   const commonGround = commonGroundOf(me, rider, calendars);
-  const sharedTrips = sharedTripsOf(calendars.get(me._id).trips, calendars.get(id).trips);
+  const { halfDays, trips: sharedTrips } = sharedTimeOf(calendars.get(me._id), calendars.get(id));
   const resortIds = [
     ...new Set([
       rider.homeResortId,
@@ -31,16 +34,11 @@ export async function showRider(world, me, { id }) {
     today: todayIn(resorts.get(rider.homeResortId), now),
     calendar: theirs,
     myCalendar: mine,
-    sharedHalfDays: sharedHalfDays(mine, theirs),
+    sharedHalfDays: halfDays,
     sharedTrips,
     commonGround,
     resorts: resortIds.map((resortId) => resortView(resorts.get(resortId), now)),
-    standing: standingView(
-      me,
-      requests.find((request) => request.livePair),
-      await resortsOfRequests(world, requests),
-      now,
-    ),
+    standing: (await standingsWith(world, sight, [rider]))(id),
     askAgainAt: askAgainAt(me, requests, now),
   };
 }

@@ -1,13 +1,13 @@
 import { metresBetween, windowFrom } from '../../../rules/index.js';
-import { partnerIdsOf } from '../chats/chatAccess.js';
 import { requireResort, resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
+import { sightOf } from '../shared/visibility.js';
 import { requireAllowedFilters, rosterSeenBy } from './filters.js';
 
 const NEARBY = { metres: 100_000, searchedAtOnce: 8, shown: 3 };
 
-function countDays({ table, hiddenRows, today }) {
-  return table.countSlotsWithout(hiddenRows()).map(({ am, pm, all }, day) => ({
+function countDays({ table, hidden, today }) {
+  return table.countSlotsWithout(hidden()).map(({ am, pm, all }, day) => ({
     date: windowFrom(today)[day],
     riders: am + pm + all,
     am: am + all,
@@ -18,16 +18,12 @@ function countDays({ table, hiddenRows, today }) {
 /** How many riders are free on each day and half-day, and which of my partners are. */
 export async function showTurnout(world, me, { resortId = me.homeResortId, ...filters }) {
   const resort = await requireResort(world, resortId);
-  const [whole, partnerIds] = await Promise.all([
-    world.rosters.current(resort),
-    partnerIdsOf(world, me),
-  ]);
+  const [whole, sight] = await Promise.all([world.rosters.current(resort), sightOf(world, me)]);
   const now = world.clock.now();
-  const roster = rosterSeenBy(me, whole, filters, now);
-  const partners = partnerIds
-    .map((id) => roster.table.rowOf(id))
-    .filter((row) => row !== undefined && roster.shows(row))
-    .map((row) => roster.table.listings[row])
+  const roster = rosterSeenBy(sight, whole, filters, now);
+  const partners = [...sight.ties]
+    .flatMap(([id, { state }]) => (state === 'accepted' && roster.table.get(id)) || [])
+    .filter(roster.shows)
     .map(({ rider, fortnight }) => cardOf(rider, now, { fortnight }));
 
   return {
@@ -55,11 +51,12 @@ export async function findNearbyResorts(
       .filter(([, metres]) => metres <= NEARBY.metres),
   );
   const usedIds = await world.db.rosterLog.usedResortIdsAmong([...metresTo.keys()]);
+  const sight = await sightOf(world, me);
   const unsearched = usedIds.sort((a, b) => metresTo.get(a) - metresTo.get(b));
 
   async function countAt(id) {
     const resort = resorts.get(id);
-    const roster = rosterSeenBy(me, await world.rosters.current(resort), filters, now);
+    const roster = rosterSeenBy(sight, await world.rosters.current(resort), filters, now);
     const day = countDays(roster).find((counts) => counts.date === (date ?? roster.today));
     const km = Math.round(metresTo.get(id) / 1000);
     return { resort: resortView(resort, now), km, riders: day?.riders ?? 0 };

@@ -1,8 +1,9 @@
 import { Refusal, shiftDay, startOfDayIn } from '../../../rules/index.js';
 import { eventStateAt } from '../../models/events.js';
+import { guardListing } from '../shared/harvest.js';
 import { requireResort, resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
-import { canSee, loadRiders } from '../shared/visibility.js';
+import { canSee, loadRiders, sightOf } from '../shared/visibility.js';
 
 export const mayAttend = (rider, { womenOnly }) => !womenOnly || rider.gender === 'woman';
 
@@ -14,7 +15,8 @@ export async function requireEvent({ db }, me, id) {
 
 export async function viewEvents(world, me, events) {
   const now = world.clock.now();
-  const [riders, resorts] = await Promise.all([
+  const [{ finds }, riders, resorts] = await Promise.all([
+    sightOf(world, me),
     loadRiders(
       world,
       events.flatMap((event) => event.attendeeIds),
@@ -28,7 +30,7 @@ export async function viewEvents(world, me, events) {
     const joined = event.attendeeIds.includes(me._id);
     const going = event.attendeeIds
       .map((id) => riders.get(id))
-      .filter((rider) => canSee(me, rider));
+      .filter((rider) => canSee(me, rider) && (joined || finds(rider)));
     return {
       id: event._id,
       title: event.title,
@@ -41,7 +43,7 @@ export async function viewEvents(world, me, events) {
       going: going.length,
       joined,
       canJoin: welcome && !joined && state === 'open',
-      hostId: welcome ? event.hostId : null,
+      hostId: welcome && going.includes(riders.get(event.hostId)) ? event.hostId : null,
       meetPoint: welcome ? event.meetPoint : null,
       attendees: welcome ? going.map((rider) => cardOf(rider, now)) : [],
     };
@@ -60,6 +62,7 @@ async function viewPage(world, me, { items, nextCursor }) {
 /** A resort's events on one of its dates, or without a date all that are not past. */
 export async function listEvents(world, me, { resortId = me.homeResortId, date, ...page }) {
   const resort = await requireResort(world, resortId);
+  await guardListing(world, me, resortId, { date, ...page });
   const boundsOf = (day) => [day, shiftDay(day, 1)].map((one) => startOfDayIn(resort, one));
   const found = date
     ? await world.db.events.pageBetween(me, resortId, boundsOf(date), page)

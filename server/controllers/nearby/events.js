@@ -8,9 +8,11 @@ import {
   withOneMore,
 } from '../../../rules/index.js';
 import { isOn } from '../../models/events.js';
+import { isCoarse } from '../../services/wordFilter.js';
 import { zoneOf } from '../../services/zones.js';
 import { createOnce } from '../shared/creation.js';
 import { reminderTimeFor } from '../shared/reminders.js';
+import { flagWords } from '../shared/reportQueue.js';
 import { findResort, requireResort } from '../shared/resorts.js';
 import { actingAs } from '../shared/transactions.js';
 import { tellOfEdit } from './eventNews.js';
@@ -34,6 +36,11 @@ async function reminderOf(tx, { resortId, startsAt }) {
   return { remindAt: reminderTimeFor(resort, todayIn(resort, startsAt), tx.clock.now()) };
 }
 
+async function flagCoarseWords(tx, host, { _id, title, meetPoint }, written) {
+  if (!isCoarse([written.title, written.meetPoint].join('\n'))) return;
+  await flagWords(tx, host, { title, meetPoint }, { targetType: 'event', targetId: _id });
+}
+
 async function countHosting(tx, me) {
   const now = tx.clock.now();
   const tally = me.tallies.events;
@@ -50,12 +57,14 @@ export async function hostEvent(world, caller, { clientId, ...input }) {
       await checkDetails(tx, me, details);
       await countHosting(tx, me);
       const seats = { hostId: me._id, attendeeIds: [me._id] };
-      return tx.db.events.add({
+      const event = await tx.db.events.add({
         ...details,
         ...seats,
         ...(await reminderOf(tx, details)),
         clientKey,
       });
+      await flagCoarseWords(tx, me, event, details);
+      return event;
     }),
   );
   return { isNew, answer: await viewEvent(world, caller, record) };
@@ -126,6 +135,7 @@ export const changeEvent = (world, caller, { id, ...input }) =>
     await checkDetails(tx, me, change);
     await checkSeats(tx, event, change);
     const edited = { ...event, ...change };
+    await flagCoarseWords(tx, me, edited, change);
     await tellOfEdit(tx, event, edited);
     return saveEvent(tx, event, { ...change, ...(await reminderOf(tx, edited)) });
   });

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { metresBetween, perksOf, Refusal, snapToCell } from '../../../rules/index.js';
 import { cutPage, mapPage, pageOfList, positionOf } from '../../models/pages.js';
+import { guardListing } from '../shared/harvest.js';
 import { findResort } from '../shared/resorts.js';
 import { cardTextOf } from '../shared/riderViews.js';
-import { unlistedFor, withVisibleRiders } from '../shared/visibility.js';
+import { firstFound, sightOf, unlistedFor } from '../shared/visibility.js';
 import { clusterIdOf, clustersOf } from './mapClusters.js';
 
 // A rider's position in the list is their distance, then their pin's id, then their own.
@@ -15,6 +16,7 @@ const SLACK_METRES = 1;
 // A page reads three more pins than it shows: the viewer's own, the last of the page before, and one
 // further out, which proves that no nearer pin is missing.
 const SPARE_PINS = 3;
+const AROUND_HOME_METRES = 15_000;
 
 const compare = (one, other) => (one > other) - (one < other);
 const byPosition = (one, other) =>
@@ -35,13 +37,13 @@ function ridersAt(pins, origin) {
   const riders = [];
   for (const pin of pins) {
     const metres = metresBetween(origin, pin);
-    for (const id of pin.riderIds ?? [pin._id])
-      riders.push({ id, pin, position: [metres, pin._id, id] });
+    for (const _id of pin.riderIds ?? [pin._id])
+      riders.push({ _id, pin, position: [metres, pin._id, _id] });
   }
   return riders;
 }
 
-/** The next `count` riders after a position, as `{ id, pin, position }`. */
+/** The next `count` riders after a position, as `{ _id, pin, position }`. */
 async function nearestRiders(world, me, origin, after = START, count) {
   const unlisted = unlistedFor(me);
   const [metres, pinId, riderId] = after;
@@ -57,20 +59,22 @@ async function nearestRiders(world, me, origin, after = START, count) {
       pins.length < limit ? Infinity : metresBetween(origin, pins.at(-1)) - SLACK_METRES;
     const riders = ridersAt(pins, origin)
       .filter(
-        ({ id, position }) =>
-          position[0] < reach && byPosition(position, after) > 0 && !unlisted.includes(id),
+        ({ _id, position }) =>
+          position[0] < reach && byPosition(position, after) > 0 && !unlisted.includes(_id),
       )
       .sort((one, other) => byPosition(one.position, other.position));
     if (riders.length >= count || reach === Infinity) return riders.slice(0, count);
   }
 }
 
-async function ridersInClusters(world, me, origin, clusters, after = START) {
+async function ridersInClusters(world, origin, clusters, after = START) {
   const wanted = new Set(clusters.split(',').map(Number));
-  const unlisted = unlistedFor(me);
-  const pins = (await world.scanPins()).filter((pin) => wanted.has(clusterIdOf(origin, pin)));
-  return ridersAt(pins, origin)
-    .filter(({ id, position }) => byPosition(position, after) > 0 && !unlisted.includes(id))
+  const { pins } = await world.scanPins();
+  return ridersAt(
+    pins.filter((pin) => wanted.has(clusterIdOf(origin, pin))),
+    origin,
+  )
+    .filter(({ position }) => byPosition(position, after) > 0)
     .sort((one, other) => byPosition(one.position, other.position));
 }
 
@@ -82,29 +86,47 @@ function requireWholeMap(me, now) {
 export async function listMapClusters(world, me, asked) {
   requireWholeMap(me, world.clock.now());
   const origin = await originOf(world, me, asked);
-  return { origin, clusters: clustersOf(await world.scanPins(), origin, new Set(unlistedFor(me))) };
+  const [{ pins, guarded }, { finds }] = await Promise.all([world.scanPins(), sightOf(world, me)]);
+  const unfoundIds = guarded.filter((rider) => !finds(rider)).map(({ _id }) => _id);
+  return {
+    origin,
+    clusters: clustersOf(pins, origin, new Set([...unlistedFor(me), ...unfoundIds])),
+  };
 }
 
-async function pageOfRiders(world, me, origin, { clusters, ...page }) {
+async function pageOfRiders(world, { viewer: me, finds }, origin, { clusters, ...page }) {
   if (clusters) requireWholeMap(me, world.clock.now());
   const { mapRiders } = perksOf(me, world.clock.now());
-  if (mapRiders < Infinity) {
-    return pageOfList(await nearestRiders(world, me, origin, undefined, mapRiders), page);
-  }
+  const nearest = (after) => (count) => nearestRiders(world, me, origin, after, count);
+  if (mapRiders < Infinity)
+    return pageOfList(await firstFound(world, finds, mapRiders, nearest(START)), page);
+
   const after = positionOf(page.cursor, POSITION);
-  const riders = clusters
-    ? await ridersInClusters(world, me, origin, clusters, after)
-    : await nearestRiders(world, me, origin, after, page.limit + 1);
-  return cutPage(riders, page.limit, (last) => last.position);
+  const clustered = clusters && (await ridersInClusters(world, origin, clusters, after));
+  const firstRows = clusters ? (count) => clustered.slice(0, count) : nearest(after);
+  return cutPage(
+    await firstFound(world, finds, page.limit + 1, firstRows),
+    page.limit,
+    ({ row }) => row.position,
+  );
+}
+
+/** Around home the map counts as the home resort, and elsewhere each tenth of a degree as a place. */
+async function placeIdAt(world, { homeResortId }, origin) {
+  const isHome = metresBetween(origin, await findResort(world, homeResortId)) < AROUND_HOME_METRES;
+  return isHome ? homeResortId : `${origin.lat.toFixed(1)},${origin.lng.toFixed(1)}`;
 }
 
 export async function listMap(world, me, asked) {
-  const origin = await originOf(world, me, asked);
-  const page = await pageOfRiders(world, me, origin, asked);
-  const items = await withVisibleRiders(world, me, page.items, ({ id }) => id);
+  const [origin, sight] = await Promise.all([originOf(world, me, asked), sightOf(world, me)]);
+  await guardListing(world, me, await placeIdAt(world, me, origin), {
+    ...asked,
+    cursor: asked.cursor || asked.clusters,
+  });
+  const page = await pageOfRiders(world, sight, origin, asked);
   const now = world.clock.now();
 
-  return mapPage({ ...page, items, origin }, ({ row: { pin }, rider }) =>
+  return mapPage({ ...page, origin }, ({ row: { pin }, rider }) =>
     cardTextOf(rider, now, { lat: pin.lat, lng: pin.lng, live: !pin.riderIds }),
   );
 }

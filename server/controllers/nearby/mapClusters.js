@@ -47,8 +47,9 @@ export function createPinScan({ db, clock }) {
   async function scan(callers) {
     const startedAt = performance.now();
     const pins = await db.pins.allShown(clock.now());
+    const guarded = await db.riders.guardedOnMap();
     restUntil = 2 * performance.now() - startedAt;
-    return callers.map(() => pins);
+    return callers.map(() => ({ pins, guarded }));
   }
   return inBatches(scan, () => sleep(Math.max(0, restUntil - performance.now())));
 }

@@ -3,8 +3,14 @@ import { zoneOf } from '../../services/zones.js';
 import { commonGroundOf, loadCalendars } from '../calendar/calendars.js';
 import { resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
-import { withVisibleRiders } from '../shared/visibility.js';
-import { expiryOf, otherRiderIn, resortsOfRequests, stateSeenBy } from './requestStates.js';
+import { shutsOut, withVisibleRiders } from '../shared/visibility.js';
+import {
+  expiryOf,
+  otherRiderIn,
+  resortsOfRequests,
+  stateAt,
+  stateSeenBy,
+} from './requestStates.js';
 
 export function requestAllowanceOf(me, now) {
   const tally = me.tallies.requestsToday;
@@ -19,8 +25,11 @@ export function requestAllowanceOf(me, now) {
 /** Each `{ row, rider }` as I may see it. */
 export async function viewRequests(world, me, entries) {
   const now = world.clock.now();
+  const withheld = entries
+    .filter(({ row, rider }) => shutsOut(rider, me) && stateAt(row, now) !== 'pending')
+    .map(({ rider }) => rider);
   const [calendars, resorts] = await Promise.all([
-    loadCalendars(world, [me, ...entries.map(({ rider }) => rider)]),
+    loadCalendars(world, [me, ...entries.map(({ rider }) => rider)], withheld),
     resortsOfRequests(
       world,
       entries.map(({ row }) => row),

@@ -1,8 +1,5 @@
 import { LIFETIMES, LIMITS } from '../../../rules/index.js';
-import { pairOf } from '../../models/record.js';
-import { inBatches } from '../../services/batches.js';
 import { retractNews } from '../shared/news.js';
-import { resortView } from '../shared/resorts.js';
 
 /** Only a pending request moves. Time makes the fourth move, to `expired`. */
 export const MOVES = {
@@ -51,39 +48,8 @@ export function standingOf(me, request, now) {
   return { state: request.fromId === me._id ? 'asked' : 'waiting', requestId: request._id };
 }
 
-/** A standing as the app gets it. A request that waits for me has the ride that Accept agrees to. */
-export function standingView(me, request, resorts, now) {
-  const standing = standingOf(me, request, now);
-  if (standing.state !== 'waiting' || !request.ride) return standing;
-  return {
-    ...standing,
-    ride: request.ride,
-    resort: resortView(resorts.get(request.ride.resortId), now),
-  };
-}
-
 export const resortsOfRequests = ({ catalogue }, requests) =>
   catalogue.including(requests.flatMap(({ ride }) => ride?.resortId ?? []));
-
-/** Looks up the pending or connected requests of pairs, one query for the calls that come together. */
-export const createPairLookup = (db) =>
-  inBatches(async (calls) => {
-    const requests = await db.requests.pendingOrConnected(calls.flat());
-    return calls.map(() => requests);
-  });
-
-/** A function from each of these riders' ids to where I stand with them. */
-export async function standingsWith(world, me, riderIds) {
-  const requests = await world.lookUpPairs(riderIds.map((id) => pairOf(me._id, id)));
-  const now = world.clock.now();
-  const resorts = await resortsOfRequests(world, requests);
-  const standings = new Map(
-    requests
-      .filter(({ fromId, toId }) => fromId === me._id || toId === me._id)
-      .map((request) => [otherRiderIn(request, me), standingView(me, request, resorts, now)]),
-  );
-  return (id) => standings.get(id) ?? NO_STANDING;
-}
 
 /** When I may next ask the rider with whom I have had these requests, or null if I may now. */
 export function askAgainAt(me, requests, now) {

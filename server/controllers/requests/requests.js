@@ -1,18 +1,13 @@
-import {
-  endOfRide,
-  perksOf,
-  Refusal,
-  sharedHalfDays,
-  spendRate,
-  withOneMore,
-} from '../../../rules/index.js';
+import { endOfRide, perksOf, Refusal, spendRate, withOneMore } from '../../../rules/index.js';
 import { clientKeyOf } from '../../models/record.js';
+import { isCoarse } from '../../services/wordFilter.js';
 import { readCalendars } from '../calendar/calendars.js';
 import { openDirectChat } from '../chats/connections.js';
 import { checkRide } from '../chats/rides.js';
 import { rideWords } from '../chats/rideWords.js';
 import { createOnce } from '../shared/creation.js';
 import { tellNews } from '../shared/news.js';
+import { flagWords } from '../shared/reportQueue.js';
 import { findResort } from '../shared/resorts.js';
 import { actingAs } from '../shared/transactions.js';
 import { canSee, requireVisible } from '../shared/visibility.js';
@@ -27,6 +22,7 @@ import {
   standingOf,
   stateAt,
 } from './requestStates.js';
+import { refusersAmong } from './standings.js';
 
 const REFUSAL_BY_STANDING = {
   asked: 'already_pending',
@@ -34,16 +30,8 @@ const REFUSAL_BY_STANDING = {
   chatting: 'already_connected',
 };
 
-const MAY_ASK = {
-  everyone: () => true,
-  nobody: () => false,
-  women: (_tx, sender) => sender.gender === 'woman',
-  async shared_half_day(tx, sender, recipient) {
-    const calendars = await readCalendars(tx, [sender, recipient]);
-    const [theirs, ours] = [sender, recipient].map(({ _id }) => calendars.get(_id).days);
-    return sharedHalfDays(theirs, ours).length > 0;
-  },
-};
+const takesRequests = async (tx, recipient, sender) =>
+  (await refusersAmong(sender, [recipient], (riders) => readCalendars(tx, riders))).length === 0;
 
 async function checkHistory(tx, me, toId, now) {
   const requests = await tx.db.requests.between(me._id, toId);
@@ -69,7 +57,7 @@ export async function couldAsk(tx, sender, recipient) {
     canSee(sender, recipient) &&
     isFree &&
     !askAgainAt(sender, requests, now) &&
-    MAY_ASK[recipient.whoCanAsk](tx, sender, recipient)
+    takesRequests(tx, recipient, sender)
   );
 }
 
@@ -100,7 +88,7 @@ export async function sendRequest(world, caller, { toId, note, ride, clientId })
   async function create(tx, me, recipient, clientKey) {
     const now = tx.clock.now();
     await checkHistory(tx, me, toId, now);
-    if (!(await MAY_ASK[recipient.whoCanAsk](tx, me, recipient))) {
+    if (!(await takesRequests(tx, recipient, me))) {
       throw new Refusal('not_taking_requests');
     }
     if (ride) await checkRide(tx, [me._id, toId], ride, 'ride.');
@@ -111,6 +99,7 @@ export async function sendRequest(world, caller, { toId, note, ride, clientId })
     const request = await tx.db.requests.add({ ...fields, createdAt: now });
     announceRequest(tx, request);
     await tellOfRequest(tx, me, request);
+    if (note && isCoarse(note)) await flagWords(tx, me, { note, noteRequestIds: [request._id] });
     return request;
   }
 

@@ -26,7 +26,7 @@ async function tellThoseAround(tx, rider, event, payload) {
 /** What suspension and deletion share: the rider leaves everyone's view at once. */
 async function takeOutOfView(tx, rider) {
   await tellThoseAround(tx, rider, 'rider:gone', { id: rider._id });
-  await endSessionsOf(tx, rider);
+
   await tx.db.requests.voidPending(rider._id);
   await endRidesQuietly(tx, rider);
   await leaveEvents(tx, rider._id);
@@ -38,6 +38,8 @@ export async function suspend(tx, rider) {
   const status = rider.deletedAt ? 'deleted' : 'suspended';
   await tx.db.riderWrites.change(rider._id, { status, suspended: true });
   await takeOutOfView(tx, rider);
+  // The sessions stay only to tell each phone why it is refused.
+  tx.live.dropRider(rider._id);
   if (rider.deletedAt) return;
 
   await tx.db.chats.freeze(`suspension:${rider._id}`, rider._id);
@@ -48,6 +50,7 @@ export async function suspend(tx, rider) {
 export async function reinstate(tx, rider) {
   const status = rider.deletedAt ? 'deleted' : 'active';
   await tx.db.riderWrites.change(rider._id, { status, suspended: false });
+  await endSessionsOf(tx, rider);
   await thawChats(tx, `suspension:${rider._id}`, rider._id);
   await tx.db.messages.setHiddenInRooms(rider._id, false);
   await resetPin(tx, rider, { ...rider, status });
@@ -57,17 +60,26 @@ export async function reinstate(tx, rider) {
 /** Returns the account's refresh tokens from Apple, which are still to be revoked. */
 async function erase(tx, me) {
   const { db } = tx;
-  const { _id, authId, trialUsed, hiddenIds, firstId = _id } = me;
+  const { _id, authId, mailboxId, trialUsed, hiddenIds, firstId = _id } = me;
   const deletedAt = tx.clock.now();
   await takeOutOfView(tx, me);
+  await endSessionsOf(tx, me);
   await db.events.changeAllHostedBy(_id, { title: 'Event by a deleted user', meetPoint: '' });
   await endConnections(tx, me, await db.chats.directOf(_id));
 
   await db.entitlements.removeOf(_id);
   await db.notices.remove({ riderId: _id });
-  await db.blocks.removeBy(_id);
   await db.photos.discardAllOf(authId, deletedAt);
-  const trace = { _id, authId, firstId, trialUsed, hiddenIds, status: 'deleted', deletedAt };
+  const trace = {
+    _id,
+    authId,
+    mailboxId,
+    firstId,
+    trialUsed,
+    hiddenIds,
+    status: 'deleted',
+    deletedAt,
+  };
   await db.riderWrites.erase(trace);
   return db.appleLinks.takeRefreshTokens(authId);
 }

@@ -13,38 +13,52 @@ const bothWays = (oneId, otherId) => [
   [otherId, oneId],
 ];
 
-/** Works on anyone who exists, so that blocking first does not stop a rider from being blocked. */
-export async function blockRider(world, { _id: blockerId }, { riderId: blockedId }) {
-  if (blockedId === blockerId) throw Refusal.ofField('riderId', 'You cannot block yourself.');
+/** Each account of the one's mailbox with each of the other's. Within a mailbox it is just these two. */
+async function accountPairs({ db }, one, other) {
+  const [mine, theirs] = [await db.riders.kinOf(one), await db.riders.kinOf(other)];
+  if (mine.some(({ _id }) => _id === other._id)) return [[one, other]];
+  return mine.flatMap((blocker) => theirs.map((blocked) => [blocker, blocked]));
+}
 
-  const { successorId } = await actingAs(world, [blockerId, blockedId], async (tx, me, rider) => {
-    if (!rider) throw new Refusal('not_found');
-    await tx.db.blocks.add(blockerId, blockedId, tx.clock.now());
-    await tx.db.riderWrites.setHidden(bothWays(blockerId, blockedId), true);
-    await tx.db.requests.voidPending(blockerId, blockedId);
-    await tx.db.chats.freeze(`block:${blockerId}`, blockerId, blockedId);
+async function part(tx, blocker, { _id: blockedId }) {
+  const blockerId = blocker._id;
+  await tx.db.blocks.add(blockerId, blockedId, tx.clock.now());
+  await tx.db.riderWrites.setHidden(bothWays(blockerId, blockedId), true);
+  await tx.db.requests.voidPending(blockerId, blockedId);
+  await tx.db.chats.freeze(`block:${blockerId}`, blockerId, blockedId);
 
-    await endRidesQuietly(tx, me, blockedId);
-    for (const [id, otherId] of bothWays(blockerId, blockedId)) {
-      await leaveEvents(tx, id, { hostId: otherId });
-      await retractNews(tx, { riderId: id, aboutId: otherId }, { kind: 'ride_off' });
-      tx.live.tell([id], 'rider:gone', { id: otherId });
-    }
-    return rider;
-  });
-  // Someone who has signed up again since is the same person.
-  if (successorId && successorId !== blockerId) {
-    await blockRider(world, { _id: blockerId }, { riderId: successorId });
+  await endRidesQuietly(tx, blocker, blockedId);
+  for (const [id, otherId] of bothWays(blockerId, blockedId)) {
+    await leaveEvents(tx, id, { hostId: otherId });
+    await retractNews(tx, { riderId: id, aboutId: otherId }, { kind: 'ride_off' });
+    tx.live.tell([id], 'rider:gone', { id: otherId });
   }
 }
 
-export const unblockRider = (world, { _id: blockerId }, { riderId: blockedId }) =>
-  actingAs(world, [blockerId, blockedId], async (tx) => {
-    if (!(await tx.db.blocks.remove(blockerId, blockedId))) return;
-    await thawChats(tx, `block:${blockerId}`, blockerId, blockedId);
-    if (await tx.db.blocks.exists(blockedId, blockerId)) return;
-    await tx.db.riderWrites.setHidden(bothWays(blockerId, blockedId), false);
-    tx.live.tell([blockerId, blockedId], 'rider:back', {});
+/** Works on anyone who exists, so that blocking first does not stop a rider from being blocked. */
+export async function blockRider(world, { _id }, { riderId }) {
+  if (riderId === _id) throw Refusal.ofField('riderId', 'You cannot block yourself.');
+
+  await actingAs(world, [_id, riderId], async (tx, me, rider) => {
+    if (!rider) throw new Refusal('not_found');
+    const counts = (account) => !account.deletedAt || account._id === riderId;
+    for (const pair of await accountPairs(tx, me, rider)) {
+      if (pair.every(counts)) await part(tx, ...pair);
+    }
+  });
+}
+
+async function lift(tx, { _id: blockerId }, { _id: blockedId }) {
+  if (!(await tx.db.blocks.remove(blockerId, blockedId))) return;
+  await thawChats(tx, `block:${blockerId}`, blockerId, blockedId);
+  if (await tx.db.blocks.exists(blockedId, blockerId)) return;
+  await tx.db.riderWrites.setHidden(bothWays(blockerId, blockedId), false);
+  tx.live.tell([blockerId, blockedId], 'rider:back', {});
+}
+
+export const unblockRider = (world, { _id }, { riderId }) =>
+  actingAs(world, [_id, riderId], async (tx, me, rider) => {
+    for (const pair of rider ? await accountPairs(tx, me, rider) : []) await lift(tx, ...pair);
   });
 
 export async function listBlocks(world, me, input) {
@@ -60,13 +74,15 @@ export async function listBlocks(world, me, input) {
   }));
 }
 
-/** Carries the blocks against a deleted account over to its new one. Returns the blockers' ids. */
-export async function inheritBlocks({ db }, formerId, laterId) {
-  const blockerIds = await db.blocks.blockerIdsOf(formerId);
-  await db.blocks.redirect(formerId, laterId);
-  await db.riderWrites.setHidden(
-    blockerIds.map((id) => [id, laterId]),
-    true,
-  );
-  return blockerIds;
+/** Gives a new account the blocks by and against its kin. A deleted account hands its own over. */
+export async function inheritBlocks({ db }, kin, heirId) {
+  const kinIds = kin.map(({ _id }) => _id);
+  const asHeir = (id) => (kinIds.includes(id) ? heirId : id);
+  for (const block of await db.blocks.involving(kinIds)) {
+    const [blockerId, blockedId] = [block.blockerId, block.blockedId].map(asHeir);
+    if (blockerId === blockedId) continue;
+    await db.blocks.add(blockerId, blockedId, block.createdAt);
+    await db.riderWrites.setHidden(bothWays(blockerId, blockedId), true);
+  }
+  await db.blocks.removeInvolving(kin.flatMap(({ _id, deletedAt }) => (deletedAt ? _id : [])));
 }

@@ -17,6 +17,8 @@ export const NEWS_KINDS = {
     mail: 'alerts',
     pathOf: ({ aboutId, resortId, date }) => `/riders/${aboutId}?resortId=${resortId}&date=${date}`,
   },
+  moderation: { mail: 'changes' },
+  report_handled: {},
   message: { mail: 'messages', mailAfter: 2 * MINUTE, unlisted: true, pathOf: toChat },
   reminder: { mail: 'reminders', unlisted: true, pathOf: () => '/coming-up' },
 };

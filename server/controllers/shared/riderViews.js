@@ -93,6 +93,7 @@ export const ownRecordOf = (me, now) => ({
   proUntil: me.proUntil,
   trialUsed: me.trialUsed,
   hostAgainAt: hostAgainAt(me, now),
+  hiddenPhotos: me.photoIds.length - shownPhotoIds(me).length,
   sample: Boolean(me.sample),
   createdAt: me.createdAt,
 });

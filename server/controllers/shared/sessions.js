@@ -28,6 +28,9 @@ export async function openSession({ db, clock }, { authId, email, role = 'rider'
   return token;
 }
 
+export const suspensionWords = ({ settings }) =>
+  `This account is suspended. To ask why, or to object, write to ${settings.contactEmail}.`;
+
 /** The token's session. Its `rider` is undefined before onboarding. */
 export async function requireSession(world, token) {
   const found = typeof token === 'string' && (await world.lookUpSession(sessionIdOf(token)));
@@ -36,7 +39,9 @@ export async function requireSession(world, token) {
 
   const { users, ...session } = found;
   const [user] = users;
-  if (user?.suspended && session.role === 'rider') throw new Refusal('signed_out');
+  if (user?.suspended && session.role === 'rider') {
+    throw new Refusal('signed_out', { message: suspensionWords(world), suspended: true });
+  }
   if (now - session.lastUsedAt >= HOUR) {
     await world.db.sessions.noteUse(session._id, now);
   }
@@ -55,7 +60,8 @@ export async function requireRiderSession(world, token) {
   return session;
 }
 
-export const isModerator = ({ settings }, email) => settings.moderatorEmails.includes(email);
+export const isModerator = ({ settings }, email) =>
+  settings.moderatorEmails.includes(email) && email !== settings.review?.email;
 
 export async function requireModerator(world, token) {
   const session = await requireSession(world, token);

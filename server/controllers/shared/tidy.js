@@ -34,10 +34,11 @@ export async function forgetDeletedRiders(world) {
   // A day early, so that nothing outlasts its 30 days between two runs.
   const lately = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.evidence - DAY));
   await db.reports.forgetAccused(idsOf(lately));
+  await db.evidencePhotos.removeOf(idsOf(lately));
   await db.requests.removeInvolving(idsOf(lately));
 
   const longAgo = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.deletedAccountTrace));
   await db.appleLinks.removeOfAccounts(longAgo.map(({ authId }) => authId));
-  await db.blocks.removeAgainst(idsOf(longAgo));
+  await db.blocks.removeInvolving(idsOf(longAgo));
   await inTransaction(world, (tx) => tx.db.riderWrites.dropTraces(idsOf(longAgo)));
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '../../../rules/index.js';
+import { inBatches } from '../../services/batches.js';
 
 // Who may see whom. A blocked, suspended, deleted or unknown rider all look the same: absent.
 
@@ -12,7 +13,34 @@ export function requireVisible(viewer, rider) {
   return rider;
 }
 
-/** The ids that a viewer's lists and counts of riders leave out. */
+/** "Women only" and "nobody" decide who finds a rider, as well as who can ask. */
+export const shutsOut = ({ whoCanAsk }, viewer) =>
+  whoCanAsk === 'nobody' || (whoCanAsk === 'women' && viewer.gender !== 'woman');
+
+/** Looks up a rider's pending and connected requests, by the other rider's id. */
+export const createTieLookup = ({ db, clock }) =>
+  inBatches(async (riderIds) => {
+    const ties = new Map(riderIds.map((id) => [id, new Map()]));
+    for (const request of await db.requests.pendingOrConnected(riderIds, clock.now())) {
+      ties.get(request.fromId)?.set(request.toId, request);
+      ties.get(request.toId)?.set(request.fromId, request);
+    }
+    return riderIds.map((id) => ties.get(id));
+  });
+
+/**
+ * A viewer's `ties`, and whether their lists and counts have a rider: `finds`. Someone who shuts
+ * them out is found only through a tie.
+ */
+export async function sightOf(world, viewer) {
+  const ties = await world.lookUpTies(viewer._id);
+  const unlisted = new Set(unlistedFor(viewer));
+  const finds = (rider) =>
+    !unlisted.has(rider._id) && (!shutsOut(rider, viewer) || ties.has(rider._id));
+  return { viewer, ties, finds };
+}
+
+/** The ids that a viewer's lists leave out whatever those riders' settings are. */
 export const unlistedFor = (viewer) => [viewer._id, ...viewer.hiddenIds];
 
 /** Riders by id, as last committed. Look them up by id only: the map may hold others too. */
@@ -25,4 +53,22 @@ export async function withVisibleRiders(world, viewer, rows, riderIdOf) {
   return rows
     .map((row) => ({ row, rider: riders.get(riderIdOf(row)) }))
     .filter(({ rider }) => canSee(viewer, rider));
+}
+
+/**
+ * The first `count` rows whose rider passes `accepts`, each with that `rider` beside it.
+ * `firstRows(n)` gives the first n candidates, which have their rider's `_id`.
+ */
+export async function firstFound(world, accepts, count, firstRows) {
+  for (let wanted = count; ; wanted *= 3) {
+    const rows = await firstRows(wanted);
+    const riders = await loadRiders(
+      world,
+      rows.map(({ _id }) => _id),
+    );
+    const found = rows
+      .map((row) => ({ row, rider: riders.get(row._id) }))
+      .filter(({ rider }) => rider?.status === 'active' && accepts(rider));
+    if (found.length >= count || rows.length < wanted) return found.slice(0, count);
+  }
 }

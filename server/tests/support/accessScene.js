@@ -12,12 +12,20 @@ export const EVENT = {
 };
 
 /**
- * An owner with one of everything, and four callers. Each caller's `chatId` is the chat they had
+ * An owner with one of everything, and five callers. Each caller's `chatId` is the chat they had
  * with the owner, or else someone else's. `spare` is a second session of theirs.
  */
 export async function setAccessScene(server) {
-  const owner = await server.newRider({ displayName: 'Olga', birthDate: '1987-11-23', pro: true });
-  const [friend, asker, stranger, blocked, suspended] = await server.newRiders(5);
+  const owner = await server.newRider({
+    displayName: 'Olga',
+    birthDate: '1987-11-23',
+    gender: 'woman',
+    whoCanAsk: 'women',
+    pro: true,
+  });
+  const [friend, asker, stranger, blocked, suspended] = await server.newRiders(5, {
+    gender: 'woman',
+  });
   const chatId = await connectRiders(friend, owner);
   const request = await asker.post('/requests', { toId: owner.id });
   const [event, trip] = [await owner.post('/events', EVENT), await owner.post('/trips', TRIP)];
@@ -37,6 +45,7 @@ export async function setAccessScene(server) {
   const callers = {
     nobody: { ...server.visitor, chatId, ownTrip: trip, spare: server.visitor },
     stranger: await callerOf(stranger, chatId),
+    shutOut: await callerOf(await server.newRider({ gender: 'man' }), chatId),
     blocked: await callerOf(blocked, await connectRiders(blocked, owner)),
     suspended: await callerOf(suspended, await connectRiders(suspended, owner)),
   };

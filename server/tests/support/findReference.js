@@ -47,6 +47,11 @@ function passes(rider, filters, now) {
   });
 }
 
+function isFoundBy(viewer, rider, now) {
+  if (rider.askedUntil[viewer.id] > now || viewer.askedUntil[rider.id] > now) return true;
+  return rider.whoCanAsk === 'women' ? viewer.gender === 'woman' : rider.whoCanAsk !== 'nobody';
+}
+
 /** The 14 days of a resort as a viewer should get them: each with its counts and ranked `cards`. */
 export function referenceDays({ riders, viewer, resortId, filters, now }) {
   const dates = windowAt(resortId, now);
@@ -57,7 +62,9 @@ export function referenceDays({ riders, viewer, resortId, filters, now }) {
   const inCommon = (mine, theirs) => mine.filter((value) => theirs.includes(value)).length;
 
   const ranked = riders
-    .filter((rider) => rider !== viewer && passes(rider, filters, now))
+    .filter(
+      (rider) => rider !== viewer && isFoundBy(viewer, rider, now) && passes(rider, filters, now),
+    )
     .filter((rider) => !rider.blocked.has(viewer.id) && !viewer.blocked.has(rider.id))
     .map((rider) => ({
       rider,

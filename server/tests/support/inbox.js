@@ -37,6 +37,7 @@ export async function startInbox() {
       MAIL_FROM: 'Ski Buddy <hello@example.com>',
       PUBLIC_URL: 'https://ski.example.com',
       HOST: '127.0.0.1',
+      TRUST_PROXY: 'false',
       MODERATOR_EMAILS: 'moderator@example.com',
     },
     mailsTo,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Card, Column, CountDot, Row, Words } from '..';
 import { useLargeText } from '../../theme';
 import { dayAndMonth, relativeDay, timeOfInstant } from '../../utils/dates';
-import { attributed } from './messageWords';
+import { attributed, safeTextOf } from './messageWords';
 
 export const CHAT_ICONS = { direct: 'account', resort: 'image-filter-hdr', pass: 'ticket-outline' };
 export const ROOM_KINDS = { resort: 'Resort room', pass: 'Pass room' };
@@ -14,7 +14,7 @@ function previewOf({ type, lastMessage, open }, meId, draft) {
   if (!lastMessage)
     return ROOM_KINDS[type] ?? (open ? 'You are connected. Say hello.' : 'No messages');
   const mine = lastMessage.sender.id === meId;
-  return mine || type !== 'direct' ? attributed(lastMessage, mine) : lastMessage.text;
+  return mine || type !== 'direct' ? attributed(lastMessage, mine) : safeTextOf(lastMessage);
 }
 
 function whenOf({ createdAt }, today) {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Column, Icon, Problem, RoundButton, Row, Words } from '..';
@@ -40,6 +40,21 @@ function RideLine({ text }) {
   );
 }
 
+function Folded({ folded, children }) {
+  const [opened, setOpened] = useState(false);
+  if (!folded || opened) return children;
+  return (
+    <Button
+      compact
+      variant="soft"
+      icon="eye-off-outline"
+      label="May offend. Show"
+      style={{ flexShrink: 1 }}
+      onPress={() => setOpened(true)}
+    />
+  );
+}
+
 function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inRoom, onOptions }) {
   const styles = useStyles();
   const { text, sender, createdAt } = message;
@@ -62,7 +77,9 @@ function StoredMessage({ message, mine, day, today, startsUnread, startsRun, inR
         body
       ) : (
         <View style={styles.incoming}>
-          {body}
+          <Folded key={message.id} folded={message.folded}>
+            {body}
+          </Folded>
           <RoundButton
             variant="plain"
             icon="dots-horizontal"

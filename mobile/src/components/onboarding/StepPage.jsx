@@ -45,7 +45,7 @@ export function StepPage({
       </Row>
       <ScreenBody bottomSpace={bottom}>
         <Card style={styles.card}>
-          <IconTile icon={icon} tone={tone} size={84} />
+          {icon && <IconTile icon={icon} tone={tone} size={84} />}
           <Column gap="sm">
             <Title>{title}</Title>
             <Words color="inkSoft">{lead}</Words>

@@ -32,6 +32,8 @@ function stepFor(rider, ride, steps) {
     return { ...withdrawing, icon: 'clock-outline', status, onPress: () => steps.unqueue(id) };
   }
   const asking = { label: 'Request', whom: `to ride with ${name}`, icon: 'account-plus-outline' };
+  if (standing.closed)
+    return { ...asking, status: `${name} is not taking requests.`, disabled: true };
   if (steps.mustWait(rider)) {
     // The wait is seen to be over as the next minute turns.
     const from = Math.ceil(Date.parse(askAgainAt) / MINUTE) * MINUTE;

@@ -1,9 +1,10 @@
-import { profileSchema } from '@ski-buddy/rules';
+import { idField, profileSchema, setField } from '@ski-buddy/rules';
 import { useFormState } from 'react-hook-form';
 
 import { moveMarks } from '../../api/marks';
 import {
   Button,
+  Callout,
   Card,
   goBack,
   PushedScreen,
@@ -19,18 +20,22 @@ import {
   RidingFields,
   TasteFields,
 } from '../../components/profileForm/ProfileFields';
+import { useAction } from '../../hooks/useAction';
 import { useOwnCalendar } from '../../hooks/useCalendar';
 import { useChanges } from '../../hooks/useChanges';
 import { useSuggestedRooms } from '../../hooks/useChats';
 import { useChangeMe, useMe, usePerks } from '../../hooks/useMe';
 import { useProfileSources } from '../../hooks/useProfileSources';
-import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../services/toasts';
 import { dayWithYear } from '../../utils/dates';
+import { counted } from '../../utils/words';
 import { askAboutConsequences, askToMoveMarks } from './questions';
 import { useSavedPhotos } from './useSavedPhotos';
 
 const SCHEMA = profileSchema.omit({ timeZone: true });
+
+// A rider whose photos are all hidden can still save the rest.
+const PHOTOLESS_SCHEMA = SCHEMA.extend({ photoIds: setField(idField()) });
 
 const formValuesOf = (me) => ({
   ...Object.fromEntries(Object.keys(SCHEMA.shape).map((name) => [name, me[name] ?? null])),
@@ -45,7 +50,7 @@ const SAVED = {
 
 export default function EditProfileScreen() {
   const me = useMe();
-  const form = useSchemaForm(SCHEMA, formValuesOf(me));
+  const form = useSchemaForm(me.photos.length > 0 ? SCHEMA : PHOTOLESS_SCHEMA, formValuesOf(me));
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const sources = useProfileSources(form);
@@ -99,6 +104,15 @@ export default function EditProfileScreen() {
         />
       }
     >
+      {me.hiddenPhotos > 0 && (
+        <Callout
+          tone="caution"
+          icon="eye-off-outline"
+          title={`A moderator has hidden ${counted(me.hiddenPhotos, 'photo')}`}
+        >
+          You can add others. To object, use Contact us in Settings.
+        </Callout>
+      )}
       <Card>
         <IdentityFields control={control} sources={sources} />
       </Card>

@@ -1,26 +1,39 @@
 import { CELL_METRES } from '@ski-buddy/rules';
+import { useController, useWatch } from 'react-hook-form';
 
-import { Button, Column, ListRow } from '../../components';
+import { Button, Column, ListRow, SwitchRow } from '../../components';
 import { StepPage } from '../../components/onboarding/StepPage';
 import { askForLocation } from '../../services/location';
 
-export function LocationStep({ busy, onNext, ...page }) {
+function WomenOnlyChoice({ control }) {
+  const { field } = useController({ control, name: 'womenOnly' });
+  if (useWatch({ control, name: 'gender' }) !== 'woman') return null;
+  return (
+    <SwitchRow
+      icon="account-question-outline"
+      title="Only women can find and ask me"
+      detail="Riders state their own gender. You can change this in Settings."
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+/** Its one button opens the system's own question, as App Review requires. */
+export function LocationStep({ control, busy, onNext, ...page }) {
+  // The answer changes nothing here, and a browser's question can be left open for ever.
+  function handleContinue() {
+    askForLocation().catch(() => {});
+    onNext();
+  }
+
   return (
     <StepPage
       {...page}
       icon="map-marker-radius-outline"
       title="See who is nearby"
       lead="The map can use your location while the app is open. Everything else works without it."
-      buttons={
-        <>
-          <Button
-            label="Allow location"
-            busy={busy}
-            onPress={() => askForLocation().then(onNext, onNext)}
-          />
-          <Button label="Not now" variant="plain" disabled={busy} onPress={onNext} />
-        </>
-      }
+      buttons={<Button label="Continue" busy={busy} onPress={handleContinue} />}
     >
       <Column>
         <ListRow
@@ -38,6 +51,7 @@ export function LocationStep({ busy, onNext, ...page }) {
           title="Meet in public"
           detail="Choose a busy lift or lodge, and tell a friend your plans."
         />
+        <WomenOnlyChoice control={control} />
       </Column>
     </StepPage>
   );

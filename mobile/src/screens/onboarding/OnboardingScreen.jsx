@@ -31,6 +31,10 @@ function useKeptInDraft({ subscribe }) {
   );
 }
 
+// The field may be scrolled out of sight.
+const pointAtProblem = () =>
+  showToast({ message: 'Something above still needs your answer.', tone: 'alarm' });
+
 export default function OnboardingScreen() {
   const { retry } = useAccount();
   const { step, values } = useProfileDraft();
@@ -58,9 +62,10 @@ export default function OnboardingScreen() {
   });
 
   function handleNext() {
-    const { photos, ...profile } = values;
+    const { photos, womenOnly, ...profile } = values;
+    const whoCanAsk = womenOnly && profile.gender === 'woman' ? 'women' : 'everyone';
     if (step < STEPS.length - 1) goToStep(step + 1);
-    else create.mutate(profile);
+    else create.mutate({ ...profile, whoCanAsk });
   }
 
   return (
@@ -72,7 +77,7 @@ export default function OnboardingScreen() {
       control={form.control}
       sources={sources}
       busy={create.isPending || sources.album.uploading > 0}
-      onNext={() => form.handleSubmit(handleNext)()}
+      onNext={() => form.handleSubmit(handleNext, pointAtProblem)()}
       onBack={step > 0 ? () => goToStep(step - 1) : undefined}
     />
   );

@@ -1,4 +1,4 @@
-import { profileSchema } from '@ski-buddy/rules';
+import { newProfileSchema } from '@ski-buddy/rules';
 
 import {
   BackgroundFields,
@@ -13,49 +13,23 @@ import { LocationStep } from './LocationStep';
 
 /** What a step checks: its own `schema`, or else the profile's rules for its fields. */
 export const schemaOf = ({ schema, fields }) =>
-  schema ?? profileSchema.pick(Object.fromEntries(fields.map((name) => [name, true])));
+  schema ?? newProfileSchema.pick(Object.fromEntries(fields.map((name) => [name, true])));
 
 export const STEPS = [
   { Step: BirthDateStep, fields: ['birthDate'], schema: birthDateSchema },
   {
     Step: FieldsStep,
-    Fields: IdentityFields,
-    fields: ['displayName', 'photoIds'],
-    icon: 'account-outline',
+    groups: [IdentityFields, BackgroundFields],
+    fields: ['displayName', 'photoIds', 'gender', 'nationality'],
     title: 'Say hello',
-    lead: 'This is what riders see first.',
+    lead: 'Your name and photo are what riders see first.',
   },
   {
     Step: FieldsStep,
-    Fields: RidingFields,
-    fields: ['sport', 'ability'],
-    icon: 'ski',
+    groups: [RidingFields, MountainFields, TasteFields],
+    fields: ['sport', 'ability', 'homeResortId', 'passIds', 'interests', 'languages'],
     title: 'How do you ride?',
     lead: 'The best days are with people at your pace.',
-  },
-  {
-    Step: FieldsStep,
-    Fields: MountainFields,
-    fields: ['homeResortId', 'passIds'],
-    icon: 'image-filter-hdr',
-    title: 'Your mountain',
-    lead: 'Where you ride most. You can plan trips to other resorts later.',
-  },
-  {
-    Step: FieldsStep,
-    Fields: TasteFields,
-    fields: ['interests', 'languages'],
-    icon: 'heart-outline',
-    title: 'What are you into?',
-    lead: 'We show what you have in common with each rider.',
-  },
-  {
-    Step: FieldsStep,
-    Fields: BackgroundFields,
-    fields: ['gender', 'nationality'],
-    icon: 'card-account-details-outline',
-    title: 'About you',
-    lead: 'The last two questions.',
   },
   { Step: LocationStep, fields: [] },
 ];

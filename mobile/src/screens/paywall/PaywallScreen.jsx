@@ -12,7 +12,6 @@ import { billedPrice } from '../../components/paywall/prices';
 import { LegalLinks } from '../../components/settings/LegalLinks';
 import { TAKES_MONEY, usePlans, usePurchase } from '../../hooks/useBilling';
 import { useChangeMe, useMe } from '../../hooks/useMe';
-import { useAbout } from '../../hooks/useSignIn';
 import { showToast } from '../../services/toasts';
 import { useRestoreAction } from './useRestoreAction';
 
@@ -52,7 +51,6 @@ export default function PaywallScreen() {
   // Fixed on arrival, or the answer to a purchase would unmount the button that waits for it.
   const [cameWithPro] = useState(isPro);
   const offering = !(cameWithPro && isPro);
-  const about = useAbout().data;
   const plans = usePlans();
   const [planId, setPlanId] = useState();
   const plan = plans.data?.find(({ id }) => id === planId) ?? plans.data?.[0];
@@ -81,7 +79,7 @@ export default function PaywallScreen() {
         The trial is for new subscribers. To keep spam out, nobody can send more than{' '}
         {RATES.requests.max} requests an hour.
       </Words>
-      <LegalLinks about={about} />
+      <LegalLinks />
     </PushedScreen>
   );
 }

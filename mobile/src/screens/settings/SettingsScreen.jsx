@@ -1,17 +1,27 @@
 import { router } from 'expo-router';
 
 import { useUnsentCount } from '../../api/outbox';
-import { Button, Card, confirm, ListRow, PushedScreen, RiderIdentity } from '../../components';
+import {
+  Button,
+  Card,
+  confirm,
+  ListRow,
+  PushedScreen,
+  RiderIdentity,
+  Spinner,
+} from '../../components';
 import { LegalLinks } from '../../components/settings/LegalLinks';
 import { LinkRow } from '../../components/settings/LinkRow';
 import { RowGroup } from '../../components/settings/RowGroup';
 import { WHO_CAN_ASK_LABELS } from '../../config/labels';
+import { CHILD_SAFETY } from '../../config/policies';
 import { useAccount } from '../../context/account';
 import { useMe } from '../../hooks/useMe';
 import { useAbout } from '../../hooks/useSignIn';
 import { dayOfInstant } from '../../utils/dates';
 import { counted } from '../../utils/words';
 import { NotificationSettings } from './NotificationSettings';
+import { useDataDownload } from './useSettings';
 
 const opens = (page) => () => router.push(`/settings/${page}`);
 
@@ -30,6 +40,7 @@ export default function SettingsScreen() {
   const { signOut } = useAccount();
   const about = useAbout().data;
   const unsent = useUnsentCount();
+  const download = useDataDownload();
 
   async function handleSignOut() {
     if (unsent === 0 || (await askToLose(unsent))) signOut();
@@ -80,11 +91,18 @@ export default function SettingsScreen() {
             url={`mailto:${about.contactEmail}`}
           />
         )}
-        <LegalLinks about={about} />
+        <LegalLinks />
+        <LinkRow {...CHILD_SAFETY} />
         <ListRow icon="database-outline" title="Data credits" onPress={opens('credits')} />
       </RowGroup>
 
       <RowGroup title="Account">
+        <ListRow
+          icon="download-outline"
+          title="Download my data"
+          end={download.isPending ? <Spinner /> : null}
+          onPress={() => download.mutate()}
+        />
         <ListRow icon="logout" title="Sign out" end={null} onPress={handleSignOut} />
         <ListRow
           icon="trash-can-outline"

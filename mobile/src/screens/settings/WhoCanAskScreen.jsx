@@ -8,8 +8,8 @@ const TITLE = 'Who can ask me';
 const DETAILS = {
   everyone: 'Any rider you have not blocked.',
   shared_half_day: 'They are free at the same resort and time as you.',
-  women: 'Riders state their own gender. Nobody checks it.',
-  nobody: 'You can still ask others.',
+  women: 'Only women find you and your days. Riders state their own gender, and nobody checks it.',
+  nobody: 'Nobody new finds you or your days. You can still ask others.',
 };
 
 export default function WhoCanAskScreen() {
@@ -25,8 +25,8 @@ export default function WhoCanAskScreen() {
         <ChoiceRows label={TITLE} options={options} value={chosen} onChange={choose} />
       </Card>
       <Words variant="small" color="inkSoft">
-        Anyone else is told only that you are not taking requests. Your chats stay open, and nobody
-        can message you until you accept.
+        Anyone else is told only that you are not taking requests. Your partners, and riders with
+        whom you have an open request, see you as before.
       </Words>
     </PushedScreen>
   );

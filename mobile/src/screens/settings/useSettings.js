@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { fetchMyData } from '../../api/accounts';
 import { pushPermissionQuery } from '../../api/news';
+import { useAction } from '../../hooks/useAction';
 import { useChangeMe, useMe } from '../../hooks/useMe';
+import { handOverFile } from '../../services/files';
 
 /** One field of the rider's record. A change shows at once, and goes back if it is not saved. */
 export function useSetting(name) {
@@ -16,3 +19,9 @@ export function useNotificationsDenied() {
   const { data } = useQuery(pushPermissionQuery);
   return data?.granted === false;
 }
+
+export const useDataDownload = () =>
+  useAction(async () => {
+    const text = JSON.stringify(await fetchMyData(), null, 2);
+    await handOverFile({ name: 'ski-buddy-data.json', mimeType: 'application/json', text });
+  });

@@ -1,37 +1,44 @@
 import { codeRequestSchema, LIMITS } from '@ski-buddy/rules';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Card, Column, Row, TextField, useSchemaForm, Words } from '../../components';
+import { useSessionStore } from '../../api/session';
+import {
+  Button,
+  Callout,
+  Card,
+  Column,
+  Row,
+  TextField,
+  useSchemaForm,
+  Words,
+} from '../../components';
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { AppleButton } from '../../components/signIn/AppleButton';
 import { WelcomeHero } from '../../components/signIn/WelcomeHero';
+import { PRIVACY, RULES } from '../../config/policies';
 import { useAwaitedCode, useSendCode } from '../../hooks/useAwaitedCode';
-import { useAbout } from '../../hooks/useSignIn';
+import { openOutside } from '../../services/openOutside';
 import { space } from '../../theme';
 import { useApple } from './useApple';
 
 function SmallPrint() {
-  const about = useAbout().data;
-  const links = [
-    { label: 'Terms', url: about?.termsUrl },
-    { label: 'Privacy', url: about?.privacyUrl },
-  ].filter(({ url }) => url);
   return (
     <Column style={{ alignItems: 'center' }}>
       <Words variant="small" color="inkSoft" centred>
-        For skiers and snowboarders aged {LIMITS.minAge} and over.
+        By continuing you confirm that you are {LIMITS.minAge} or over, and accept these:
       </Words>
-      <Row wrap>
-        {links.map(({ label, url }) => (
+      <Row wrap style={{ justifyContent: 'center', gap: 0 }}>
+        {[RULES, PRIVACY].map(({ title, url }) => (
           <Button
-            key={label}
+            key={title}
             compact
             variant="plain"
             role="link"
-            label={label}
-            onPress={() => Linking.openURL(url)}
+            label={title}
+            style={{ paddingHorizontal: space.sm }}
+            onPress={() => openOutside(url)}
           />
         ))}
       </Row>
@@ -42,6 +49,7 @@ function SmallPrint() {
 export default function WelcomeScreen() {
   const { bottom } = useSafeAreaInsets();
   const apple = useApple();
+  const { suspension } = useSessionStore();
   const email = useAwaitedCode((awaited) => awaited.email);
   const form = useSchemaForm(codeRequestSchema, { email });
   const send = useSendCode({ onError: ({ message }) => form.setError('email', { message }) });
@@ -50,6 +58,16 @@ export default function WelcomeScreen() {
   return (
     <ScreenFrame title="Sign in">
       <ScreenBody bottomSpace={bottom} top={<View style={{ height: space.lg }} />}>
+        {suspension && (
+          <Callout
+            role="alert"
+            tone="alarm"
+            icon="account-cancel-outline"
+            title="You were signed out"
+          >
+            {suspension}
+          </Callout>
+        )}
         <WelcomeHero />
         <Card>
           <TextField
@@ -67,8 +85,8 @@ export default function WelcomeScreen() {
           />
           <Button label="Send code" busy={send.isPending} onPress={handleSend} />
           {apple.offered && <AppleButton onPress={apple.start} />}
+          <SmallPrint />
         </Card>
-        <SmallPrint />
       </ScreenBody>
     </ScreenFrame>
   );
