@@ -39,7 +39,7 @@ test('a card has its badges and what we share, and the list runs past one page',
   await riderFree(server, 'Last', { 0: 'pm' });
   const { page } = await openPhone({ rider });
 
-  for (const words of ['Pro', 'All day', 'Visiting', 'Waiting for you', '3 half-days shared']) {
+  for (const words of ['Pro', 'All day', 'Visiting', 'Waiting for you']) {
     await expect(cardOf(page, 'Ana')).toContainText(words);
   }
   await expectAccessible(page);

@@ -8,7 +8,7 @@ import {
   test,
 } from './support/fixtures.js';
 import { setTextScale, wordsCutOff } from './support/layout.js';
-import { button, shown } from './support/locators.js';
+import { button, press, shown } from './support/locators.js';
 
 const MARKUP = ['<b>hi</b>', '<img src=x>', '=1+1', '{"$ne":null}', '(a+)+$'];
 
@@ -43,14 +43,14 @@ test('a report goes from the app through each moderator action and its undo', as
   await signIn(desk, server);
   const card = desk.getByRole('article');
   await expect(card).toContainText('Something vile');
-  await expect(card).toContainText('No other reports');
+  await expect(card).toContainText('1 report in all');
   await expect
     .poll(() => desk.evaluate(() => [...document.fonts].map(({ status }) => status)))
     .toEqual(['loaded', 'loaded', 'loaded']);
 
   await button(card, 'Dismiss').click();
   await expect(card.getByRole('log')).toContainText('moderator@example.com dismissed this');
-  await button(desk, 'Refresh').click();
+
   await expect(desk.getByRole('status')).toHaveText('No open reports.');
   await button(desk, 'Dismissed').click();
   await button(card, 'Undo dismissal').click();
@@ -58,16 +58,14 @@ test('a report goes from the app through each moderator action and its undo', as
   await button(card, 'Hide message').click();
   await expect(bubble(page, 'Something vile')).toBeHidden();
   await expect(bubble(page, 'Nice day')).toBeVisible();
-  await button(card, 'Undo hiding').click();
+  await button(card, 'Undo hiding message').click();
 
   await expect(bubble(page, 'Something vile')).toBeVisible();
 
   await button(card, 'Suspend user').click();
   await button(desk.getByRole('dialog'), 'Suspend').click();
   await expect(bubble(page, 'Nice day')).toBeHidden();
-  await accused.page.getByRole('textbox').fill(ben.email);
-  await accused.page.keyboard.press('Enter');
-  await accused.page.getByRole('textbox', { name: /code/i }).fill('123456');
+
   await expect(shown(accused.page, /suspended.*moderator@example.com/)).toBeVisible();
 
   await button(card, 'Undo suspension').click();
@@ -98,7 +96,7 @@ test("riders' text stays text in the queue, which is accessible in light, dark a
   const card = page.getByRole('article');
   await card.locator('summary').click();
   await button(card, 'Hide note').click();
-  await expect(button(card, 'Undo hiding')).toBeFocused();
+  await expect(button(card, 'Undo hiding note')).toBeFocused();
 
   for (const text of [...MARKUP, '<i>me</i>', '<u>why</u>']) await expect(card).toContainText(text);
   await expect(card.locator('b, i, u, img[src=x]')).toHaveCount(0);
@@ -114,4 +112,27 @@ test("riders' text stays text in the queue, which is accessible in light, dark a
   await expect(card).toHaveCount(0);
   await expect.poll(() => server.db.Session.countDocuments({ role: 'moderator' })).toBe(0);
   expect((await rider.call('GET', '/me')).status).toBe(200);
+});
+
+test('a moderator looks a rider up and hides her photo, and she is told and can still save', async ({
+  server,
+  openPhone,
+  page: desk,
+}) => {
+  const [ana] = await ridersNamed(server, 'Ana');
+  const { page } = await openPhone({ rider: ana, path: '/settings' });
+  await signIn(desk, server);
+  await desk.getByText('Look up a rider').click();
+  await desk.getByLabel('Name or address').fill('ana');
+  await press(desk, 'Look up');
+  await press(desk, 'Open a report');
+  await expect(desk.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 64);
+  await press(desk, 'Hide photos');
+
+  await expect(page.getByRole('alert')).toContainText('hidden one of your photos');
+  await press(page, 'Edit profile');
+  await expect(shown(page, 'A moderator has hidden 1 photo')).toBeVisible();
+  await page.getByLabel('Years on snow').fill('7');
+  await press(page, 'Save');
+  await expect.poll(async () => (await ana.get('/me')).experience).toBe(7);
 });

@@ -43,7 +43,7 @@ for (const [timezoneId, now, colorScheme] of [
         sport: 'ski',
         ability: 'advanced',
         homeResortId: 'zermatt',
-        interests: ['powder'],
+        whoCanAsk: 'everyone',
         languages: ['en'],
         gender: 'woman',
         nationality: 'CH',
@@ -63,7 +63,7 @@ test('onboarding says what is missing, and keeps its answers through a restart',
   await press(page, 'Continue');
   await page.getByLabel('Your name').fill('Ana');
   await press(page, 'Continue');
-  await expect(page.getByRole('alert')).toContainText('Add at least one photo');
+  await expect(page.getByText('Add at least one photo')).toBeVisible();
 
   await addPhotos(page, Buffer.from('not a picture'), PICTURE);
   await expect(page.getByText('That picture could not be read')).toBeVisible();
@@ -112,20 +112,33 @@ test('onboarding that is finished a day later asks once for the photo that has g
   const { page } = await openPhone({ rider: await server.signIn() });
 
   async function finishTooLate() {
-    await expect(button(page, /^(Continue|Not now)$/)).toBeVisible();
-    if (await button(page, 'Not now').isHidden()) return;
+    if (await page.getByRole('heading', { name: 'See who is nearby' }).isHidden()) return;
     await skipTime(2 * DAY);
-    await press(page, 'Not now');
+    await press(page, 'Continue');
     await press(page, /A photo waited too long/);
     await expect(button(page, 'Main photo')).toHaveCount(0);
     await addPhotos(page, PICTURE);
     await button(page, 'Main photo').waitFor();
-    for (let step = 2; step <= 6; step += 1) {
-      await page.getByRole('img', { name: `Step ${step} of 7` }).waitFor();
+    for (let step = 2; step <= 3; step += 1) {
+      await page.getByRole('img', { name: `Step ${step} of 4` }).waitFor();
       await doubleTap(button(page, 'Continue'));
     }
   }
   await onboard(page, { name: 'Ana', onStep: finishTooLate });
 
   expect(await server.db.User.countDocuments()).toBe(1);
+});
+
+test('a woman can choose on the last step to be found by women only', async ({
+  server,
+  openPhone,
+}) => {
+  const rider = await server.signIn();
+  const { page } = await openPhone({ rider });
+  const choice = page.getByRole('switch', { name: /^Only women/ });
+  await onboard(page, {
+    name: 'Ana',
+    onStep: async () => (await choice.isVisible()) && choice.click(),
+  });
+  expect((await rider.get('/me')).whoCanAsk).toBe('women');
 });

@@ -1,3 +1,5 @@
+import { json } from 'node:stream/consumers';
+
 import { anaAndBen, bubble, write } from './support/chat.js';
 import { expectOnDisk, onDisk } from './support/disk.js';
 import {
@@ -7,7 +9,7 @@ import {
   ridersNamed,
   test,
 } from './support/fixtures.js';
-import { button, shown } from './support/locators.js';
+import { button, press, shown } from './support/locators.js';
 
 test('deleting an account says what happens, and leaves messages from "Deleted user"', async ({
   server,
@@ -92,12 +94,10 @@ test('a blocked rider can still be reported with their note, and unblocked', asy
   expect((await ana.call('GET', `/riders/${ben.id}`)).status).toBe(200);
 });
 
-test("a real server's mail switches are saved, and its terms are linked", async ({ openPhone }) => {
-  const { page, context, rider, visit } = await openPhone({ path: '/settings/safety' });
-  const termsUrl = new URL('/health', page.url()).href;
-  const about = { ...(await rider.get('/about')), mails: true, termsUrl, privacyUrl: termsUrl };
-  await page.route('**/about', (route) => route.fulfill({ json: about }));
-  await visit('/settings');
+test('mail switches are saved, my data downloads, and the rules are linked', async ({
+  openPhone,
+}) => {
+  const { page, context, rider } = await openPhone({ path: '/settings' });
 
   await page.getByRole('switch', { name: /^Unread messages/ }).click();
   await expect
@@ -109,6 +109,10 @@ test("a real server's mail switches are saved, and its terms are linked", async 
   await expectAccessibleInBothSchemes(page);
 
   const opened = context.waitForEvent('page');
-  await page.getByRole('link', { name: 'Terms of use' }).click();
-  await expect(await opened).toHaveURL(termsUrl);
+  await page.getByRole('link', { name: 'Community rules' }).click();
+  await expect(await opened).toHaveTitle(/Community rules/);
+
+  const download = page.waitForEvent('download');
+  await press(page, 'Download my data');
+  expect((await json(await (await download).createReadStream())).profile.email).toBe(rider.email);
 });

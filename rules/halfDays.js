@@ -41,11 +41,19 @@ export function freeDaysOf({ marks, trips }, today) {
   return days;
 }
 
-/** The `{ resortId, date, slot }` that two calendars have in common, in the first one's order. */
-export function sharedHalfDays(mine, theirs) {
-  return mine.flatMap(({ resortId, date, slot }) => {
-    const their = theirs.find((day) => day.date === date && day.resortId === resortId);
-    const shared = sharedSlot(slot, their?.slot);
+/** How much of a date a calendar is free at any of these resorts. */
+export function slotAcross(calendar, resortIds, date) {
+  const days = calendar.filter((day) => day.date === date && resortIds.includes(day.resortId));
+  return SLOT_BY_BITS[days.reduce((bits, { slot }) => bits | bitsOf(slot), 0)];
+}
+
+/**
+ * The `{ resortId, date, slot }` that two calendars have in common, in the first one's order and at
+ * its resorts. `linkedIdsOf` gives the resorts that count as the same place.
+ */
+export function sharedHalfDays(one, other, linkedIdsOf) {
+  return one.flatMap(({ resortId, date, slot }) => {
+    const shared = sharedSlot(slot, slotAcross(other, linkedIdsOf(resortId), date));
     return shared ? [{ resortId, date, slot: shared }] : [];
   });
 }

@@ -45,6 +45,7 @@ export const LIFETIMES = {
   position: 30 * MINUTE,
   event: 12 * HOUR,
   notice: 14 * DAY,
+  local: 30 * DAY,
   pastRide: 30 * DAY,
   evidence: 30 * DAY,
   deletedAccountTrace: 365 * DAY,

@@ -41,7 +41,7 @@ export function createWorld({ secret, ...given }) {
     lookUpTies: createTieLookup(given),
     lookUpRiders: createRiderLookup(db),
     lookUpSchedules: createScheduleLookup(db),
-    lookUpSession: createSessionLookup(db),
+    lookUpSession: createSessionLookup(given),
   };
   return Object.assign(world, {
     rosters: createRosters(world),

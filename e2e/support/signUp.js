@@ -34,9 +34,9 @@ export async function pick(page, field, name) {
 /** Goes through every step of onboarding. `onStep` runs once each step is filled in. */
 export async function onboard(page, { name, resort = 'Zermatt', gender = 'Woman', onStep }) {
   const choose = (label) => page.getByRole('radio', { name: label }).first().click();
-  async function next(label = 'Continue') {
+  async function next() {
     await onStep?.();
-    await press(page, label);
+    await press(page, 'Continue');
   }
 
   await page.getByLabel('Birth date').fill('1995-02-10');
@@ -45,22 +45,16 @@ export async function onboard(page, { name, resort = 'Zermatt', gender = 'Woman'
   await page.getByLabel('Your name').fill(name);
   await addPhotos(page, PICTURE);
   await page.getByRole('button', { name: 'Main photo' }).waitFor();
-  await next();
-
-  await choose('Ski');
-  await choose('Advanced');
-  await next();
-
-  await pick(page, 'Home resort', resort);
-  await next();
-
-  await page.getByRole('checkbox', { name: 'Powder' }).click();
-  await next();
-
   await choose(gender);
   await pick(page, 'Nationality', 'Switzerland');
   await next();
 
-  await next('Not now');
+  await choose('Ski');
+  await choose('Advanced');
+  await pick(page, 'Home resort', resort);
+  await next();
+
+  await page.getByRole('heading', { name: 'See who is nearby' }).waitFor();
+  await next();
   await page.getByRole('tab', { name: 'Find' }).waitFor();
 }

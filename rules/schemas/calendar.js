@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { daysBetween } from '../days.js';
 import { LIMITS } from '../limits.js';
 import {
+  choiceField,
   dayField,
   instantField,
   pageQuery,
@@ -28,7 +29,17 @@ export const markEditsSchema = z.object({
 
 export const markMoveSchema = z.object({ fromResortId: resortIdField });
 
-export const companyQuery = filtersSchema.safeExtend(resortQuery.shape);
+export const scopeQuery = z.object({
+  scope: choiceField(['resort', 'area'])
+    .optional()
+    .describe('`area` adds the resorts that lifts join to this one'),
+});
+
+export const companyQuery = filtersSchema.safeExtend({
+  ...resortQuery.shape,
+  ...scopeQuery.shape,
+  slot: choiceField(['am', 'pm']).optional(),
+});
 
 export const findQuery = companyQuery.safeExtend({ date: dayField.optional(), ...pageQuery.shape });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
-import { resortQuery } from './calendar.js';
+import { resortQuery, scopeQuery } from './calendar.js';
 import {
   dayField,
   instantField,
@@ -54,4 +54,8 @@ export const eventSchema = eventFields.extend({
 
 export const eventChangeSchema = eventFields.partial();
 
-export const eventsQuery = pageQuery.extend({ ...resortQuery.shape, date: dayField.optional() });
+export const eventsQuery = pageQuery.extend({
+  ...resortQuery.shape,
+  ...scopeQuery.shape,
+  date: dayField.optional(),
+});

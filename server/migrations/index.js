@@ -6,6 +6,7 @@ import * as sharedSpots from './002-shared-spots.js';
 import * as unindexedStamps from './003-unindexed-stamps.js';
 import * as rides from './004-rides.js';
 import * as mailboxes from './005-mailboxes.js';
+import * as lastSeen from './006-last-seen.js';
 
 // Each works on the driver's collections, never on the models, which will have moved on. Each is
 // safe to run twice, since one can be cut short, and two processes can start together.
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '003-unindexed-stamps': unindexedStamps,
   '004-rides': rides,
   '005-mailboxes': mailboxes,
+  '006-last-seen': lastSeen,
 };
 
 /** Brings the database up to this version, and refuses one that is ahead of it. */

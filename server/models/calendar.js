@@ -50,15 +50,15 @@ export const markQueries = (marks) => ({
   schedulesOfRiders: async (ids, from) =>
     byId(await marks.aggregate(schedulesOf({ userId: { $in: ids } }, from))),
 
-  /** The schedules at one resort of some riders, or without `ids` of everyone. */
-  async schedulesAt(resortId, from, ids) {
-    const filter = { resortId, ...(ids && { userId: { $in: ids } }) };
+  /** The schedules at these resorts of some riders, or without `ids` of everyone. */
+  async schedulesAt(resortIds, from, ids) {
+    const filter = { resortId: { $in: resortIds }, ...(ids && { userId: { $in: ids } }) };
     return byId(await marks.aggregate(schedulesOf(filter, from)));
   },
 });
 
-const overlapping = ({ resortId, startDate, endDate }) => ({
-  resortId,
+const overlapping = ({ startDate, endDate }, resortIds) => ({
+  resortId: { $in: resortIds },
   endDate: { $gte: startDate },
   startDate: { $lte: endDate },
 });
@@ -71,9 +71,9 @@ export const tripQueries = (trips) => ({
   ofRiders: (ids) => trips.find({ userId: { $in: ids } }),
 
   /** `{ _id, trips }` for each rider with trips that overlap this one, by rider id. */
-  visitorsDuring: (trip, { exceptIds, afterId = '', limit }) =>
+  visitorsDuring: (trip, { resortIds, exceptIds, afterId = '', limit }) =>
     trips.aggregate([
-      { $match: { ...overlapping(trip), userId: { $nin: exceptIds, $gt: afterId } } },
+      { $match: { ...overlapping(trip, resortIds), userId: { $nin: exceptIds, $gt: afterId } } },
       { $sort: { startDate: 1 } },
       {
         $group: {

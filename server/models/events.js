@@ -53,9 +53,10 @@ export function eventQueries(events) {
     byClientKey: (clientKey) => events.findOne({ clientKey }),
     seenBy: (viewer, _id) => events.findOne({ _id, ...visibleTo(viewer) }),
 
-    pageAt: (viewer, resortId, now, page) => pageFor(viewer, { resortId, ...notPast(now) }, page),
-    pageBetween: (viewer, resortId, [from, until], page) =>
-      pageFor(viewer, { resortId, startsAt: { $gte: from, $lt: until } }, page),
+    pageAt: (viewer, resortIds, now, page) =>
+      pageFor(viewer, { resortId: { $in: resortIds }, ...notPast(now) }, page),
+    pageBetween: (viewer, resortIds, [from, until], page) =>
+      pageFor(viewer, { resortId: { $in: resortIds }, startsAt: { $gte: from, $lt: until } }, page),
     pageJoinedBy: (viewer, now, page) =>
       pageFor(viewer, { attendeeIds: viewer._id, ...notPast(now) }, page),
 

@@ -11,7 +11,7 @@ import { Location, pinQueries } from './pins.js';
 import { EvidencePhoto, evidencePhotoQueries, Report, reportQueries } from './reports.js';
 import { Request, requestQueries } from './request.js';
 import { Resort, ResortList, resortListQueries, resortQueries } from './resort.js';
-import { riderWrites } from './riderWrites.js';
+import { lastSeenWrites, riderWrites } from './riderWrites.js';
 import { Ride, rideQueries } from './rides.js';
 import { RosterLog, rosterLogQueries } from './rosterLog.js';
 import {
@@ -71,7 +71,10 @@ export async function openModels(connection) {
   await Promise.all(
     Object.entries(MODELS).map(([name, [schema]]) => connection.model(name, schema).init()),
   );
-  return queriesOf({ ...MAKERS, personalData: personalDataQueries }, connection);
+  return queriesOf(
+    { ...MAKERS, personalData: personalDataQueries, lastSeen: lastSeenWrites },
+    connection,
+  );
 }
 
 const IN_TRANSACTION = { ...MAKERS, riderWrites };

@@ -107,3 +107,9 @@ const privateWrites = (users) => ({
     users.updateOne({ _id }, { $set: { [`rooms.${chatId}`]: seq } }),
   leaveRoom: (_id, chatId) => users.updateOne({ _id }, { $unset: { [`rooms.${chatId}`]: 1 } }),
 });
+
+/** The one write that needs no transaction: nothing keeps a copy of it, and nothing else changes with it. */
+export const lastSeenWrites = (tableOf) => ({
+  note: (ids, seenAt) =>
+    tableOf('User').updateMany({ _id: { $in: ids }, status: 'active' }, { $set: { seenAt } }),
+});

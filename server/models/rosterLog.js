@@ -31,9 +31,9 @@ async function addTo(logs, riderId, resortIds) {
  * What has happened since the stripes were as in `seen`: the new `seen`, and the `changedIds`,
  * which are null if more has changed than the log remembers.
  */
-async function readChanges(logs, resortId, seen = new Map()) {
+async function readChanges(logs, resortIds, seen = new Map()) {
   const stamps = [...seen.values()].map(({ stamp }) => stamp);
-  const moved = await logs.find({ resortId, stamp: { $nin: stamps } });
+  const moved = await logs.find({ resortId: { $in: resortIds }, stamp: { $nin: stamps } });
   if (moved.length === 0) return { seen, changedIds: [] };
 
   const behindOn = ({ _id, version }) => version - (seen.get(_id)?.version ?? 0);
@@ -47,5 +47,5 @@ async function readChanges(logs, resortId, seen = new Map()) {
 export const rosterLogQueries = (logs) => ({
   add: (riderId, resortIds) => addTo(logs, riderId, resortIds),
   usedResortIdsAmong: (ids) => logs.distinct('resortId', { resortId: { $in: ids } }),
-  changesSince: (resortId, seen) => readChanges(logs, resortId, seen),
+  changesSince: (resortIds, seen) => readChanges(logs, resortIds, seen),
 });

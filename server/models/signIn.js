@@ -30,7 +30,8 @@ export const Throttle = recordSchema('throttles', { count: Number, resetAt: Date
 
 export const sessionQueries = (sessions) => ({
   add: (fields) => sessions.insertOne(fields),
-  noteUse: (_id, lastUsedAt) => sessions.updateOne({ _id }, { $set: { lastUsedAt } }),
+  noteUse: (ids, lastUsedAt) =>
+    sessions.updateMany({ _id: { $in: ids } }, { $set: { lastUsedAt } }),
   remove: (_id) => sessions.deleteOne({ _id }),
   removeOfRider: ({ authId }) => sessions.deleteMany({ authId, role: 'rider' }),
   removeUnusedSince: (instant) => sessions.deleteMany({ lastUsedAt: { $lte: instant } }),

@@ -8,6 +8,8 @@ export const User = recordSchema(
     email: orNull(String),
     status: enumOf(['active', 'suspended', 'deleted'], 'active'),
     createdAt: Date,
+    // When they last used the app, to within a day.
+    seenAt: Date,
     clientKey: String,
     sample: Boolean,
 
@@ -62,6 +64,7 @@ export const User = recordSchema(
   [
     [{ authId: 1 }, { unique: true }],
     [{ mailboxId: 1 }],
+    [{ homeResortId: 1, _id: 1, seenAt: 1 }],
     [{ whoCanAsk: 1, visibility: 1 }],
     wherePresent('deletedAt'),
   ],
@@ -122,6 +125,11 @@ export const riderQueries = (users) => ({
     users.find(
       { whoCanAsk: { $in: ['women', 'nobody'] }, visibility: { $ne: 'hidden' } },
       { projection: { whoCanAsk: 1 } },
+    ),
+  locals: ({ resortIds, seenSince, afterId = '' }, limit) =>
+    users.find(
+      { homeResortId: { $in: resortIds }, _id: { $gt: afterId }, seenAt: { $gt: seenSince } },
+      { sort: { _id: 1 }, limit, projection: { _id: 1 } },
     ),
   activeSamples: () => users.find({ sample: true, status: 'active' }),
   deletedBy: (instant) => users.find({ deletedAt: { $lte: instant } }),

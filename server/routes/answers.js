@@ -35,6 +35,8 @@ export const resort = place.extend({
     .array(shape({ minutes: z.int(), until: instant.nullable() }))
     .describe('How far its clocks are ahead of UTC up to each instant, for the next two years'),
   passIds: z.array(id),
+  area: shape({ id, name: text }).nullable(),
+  linkedIds: z.array(id).describe('The resorts of its area, itself included'),
 });
 
 export const photo = shape({ id, url: text });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { companyQuery, findQuery } from '../../rules/index.js';
-import { findRiders } from '../controllers/find/find.js';
+import { findLocals, findRiders } from '../controllers/find/find.js';
 import { showRider } from '../controllers/find/riders.js';
 import { findNearbyResorts, showTurnout } from '../controllers/find/turnout.js';
 import {
@@ -20,18 +20,24 @@ import {
   shape,
   slot,
   standing,
+  text,
 } from './answers.js';
 
 const fortnight = count.describe(
   'Two bits a day from `today` on, lowest first: morning, afternoon',
 );
 
+const where = {
+  resortId: id,
+  resortName: text.optional().describe('Where it is not the resort that was asked for'),
+};
+
 export const findRoutes = {
   'GET /find': {
     summary: 'The riders who are free at a resort on a date',
     input: findQuery,
     answer: listOf(
-      card.extend({ slot, visiting: flag, fortnight, matchingSlots: count, standing }),
+      card.extend({ ...where, slot, visiting: flag, fortnight, matchingSlots: count, standing }),
       { today: day },
     ),
     itemsAreText: true,
@@ -47,6 +53,13 @@ export const findRoutes = {
       partners: z.array(card.extend({ fortnight })),
     }),
     run: showTurnout,
+  },
+  'GET /find/locals': {
+    summary: 'The riders whose home is there, who used the app lately and are not free on a date',
+    input: findQuery,
+    answer: listOf(card.extend({ ...where, fortnight, matchingSlots: count, standing })),
+    itemsAreText: true,
+    run: findLocals,
   },
   'GET /find/nearby': {
     summary: 'Up to three resorts within 100 km that have riders on a date',

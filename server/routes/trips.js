@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { pageQuery, tripChangeSchema, tripSchema } from '../../rules/index.js';
+import { pageQuery, scopeQuery, tripChangeSchema, tripSchema } from '../../rules/index.js';
 import {
   changeTrip,
   createTrip,
@@ -41,7 +41,7 @@ export const tripRoutes = {
   'DELETE /trips/:id': { summary: 'Delete a trip', run: deleteTrip },
   'GET /trips/:id/riders': {
     summary: 'The riders whose trips overlap this one, with the first and all runs of shared days',
-    input: pageQuery,
+    input: pageQuery.extend(scopeQuery.shape),
     answer: listOf(card.extend({ ...dates, overlaps: z.array(shape(dates)), standing })),
     itemsAreText: true,
     run: listTripVisitors,

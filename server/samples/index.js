@@ -5,7 +5,7 @@ import { uploadPhoto } from '../controllers/shared/photos.js';
 import { findResort, searchPlaces } from '../controllers/shared/resorts.js';
 import { authIdOf } from '../services/identities.js';
 import { drawPicture } from './pictures.js';
-import { ACCOUNTS, RESORT_IDS, SAMPLE_RIDERS, sampleSlot } from './riders.js';
+import { ACCOUNTS, QUIET_RESORT_IDS, RESORT_IDS, SAMPLE_RIDERS, sampleSlot } from './riders.js';
 import { addEvents, addRequestsAndChats, addResortLife, addTrips } from './stories.js';
 
 // Samples go through the controllers, so they obey every rule that real riders do.
@@ -56,11 +56,12 @@ async function addStories(world, resorts, todayAt) {
 async function bringUpToDate(world, resort, locals, today) {
   for (const rider of locals) {
     const days = windowFrom(today)
-      .map((date) => ({ date, slot: sampleSlot(rider.email, date), editedAt: LONG_AGO }))
+      .map((date) => ({ date, slot: sampleSlot(rider, date), editedAt: LONG_AGO }))
       .filter(({ slot }) => slot);
     await saveAvailability(world, rider, { resortId: resort.id, days });
+    await world.db.lastSeen.note([rider._id], world.clock.now());
   }
-  await addEvents(world, resort, locals, today);
+  if (RESORT_IDS.includes(resort.id)) await addEvents(world, resort, locals, today);
 }
 
 /** Whoever tries the app can block, suspend or change a sample. That must not stop a later start. */
@@ -76,18 +77,21 @@ export async function seedSamples(world, onProgress) {
   const progress = world.connection.db.collection('sampleProgress');
   const done = (await progress.findOne()) ?? {};
   const record = (fields) => progress.updateOne({}, { $set: fields }, { upsert: true });
-  const resorts = await Promise.all(RESORT_IDS.map((id) => findResort(world, id)));
+  const findAll = (ids) => Promise.all(ids.map((id) => findResort(world, id)));
+  const [resorts, quietResorts] = [await findAll(RESORT_IDS), await findAll(QUIET_RESORT_IDS)];
   const todayAt = (resort) => todayIn(resort, world.clock.now());
 
-  if (!done.riders) {
+  if (done.riders !== SAMPLE_RIDERS.length) {
     onProgress(`Adding ${SAMPLE_RIDERS.length} sample riders`);
     await Promise.all(SAMPLE_RIDERS.map((sample) => addRider(world, sample)));
     // Recorded first: after an interruption, half the stories are better than a start that fails.
-    await record({ riders: true });
-    await addStories(world, resorts, todayAt);
+    await record({ riders: SAMPLE_RIDERS.length });
+    if (!done.riders) await addStories(world, resorts, todayAt);
   }
 
-  const behind = resorts.filter((resort) => done[resort.id] !== todayAt(resort));
+  const behind = [...resorts, ...quietResorts].filter(
+    (resort) => done[resort.id] !== todayAt(resort),
+  );
   const riders = behind.length > 0 ? await loadSamples(world) : [];
   await Promise.all(
     behind.map(async (resort) => {

@@ -1,4 +1,5 @@
 import { ABILITIES, INTERESTS, SLOTS, SPORTS, weekdayOf } from '../../rules/index.js';
+import { linkedIdsOf } from '../services/bundledData.js';
 import { diceFor } from './dice.js';
 
 const RIDER_COUNT = 200;
@@ -12,6 +13,13 @@ const SCENES = {
 };
 export const RESORT_IDS = Object.keys(SCENES);
 const HOMES = ['zermatt', ...RESORT_IDS];
+
+// Riders without stories: some spread over one linked area, and three who mark no days at a small hill.
+const SMALL_HILL = 'jaun';
+const LINKED = ['val-thorens', 'meribel', 'courchevel'];
+export const QUIET_RESORT_IDS = [...LINKED, SMALL_HILL];
+const QUIET_HOMES = [...Array(6).fill(LINKED).flat(), ...Array(3).fill(SMALL_HILL)];
+const QUIET_SCENE = { passIds: [], countries: ['FR', 'CH', 'GB'] };
 
 const LANGUAGE_BY_COUNTRY = { CH: 'de', DE: 'de', FR: 'fr', IT: 'it', SE: 'sv', JP: 'ja' };
 
@@ -42,8 +50,9 @@ function nextName(resortId, gender) {
 function sampleRider(index) {
   const dice = diceFor(`rider:${index}`);
   const account = ACCOUNTS[index];
-  const homeResortId = account ? HOMES[0] : HOMES[index % HOMES.length];
-  const { passIds, countries } = SCENES[homeResortId];
+  const homeResortId =
+    QUIET_HOMES[index - RIDER_COUNT] ?? HOMES[account ? 0 : index % HOMES.length];
+  const { passIds, countries } = SCENES[homeResortId] ?? QUIET_SCENE;
   const gender = account?.gender ?? (index % 17 ? dice.pick(['woman', 'man']) : 'nonbinary');
   const nationality = dice.pick(countries);
 
@@ -52,7 +61,7 @@ function sampleRider(index) {
     pro: account?.pro ?? dice.chance(0.08),
     pictures: dice.between(1, 3),
     profile: {
-      displayName: `${account?.name ?? nextName(homeResortId, gender)} (sample)`,
+      displayName: `${account?.name ?? nextName(linkedIdsOf(homeResortId)[0], gender)} (sample)`,
       birthDate: `${dice.between(1972, 2005)}-0${dice.between(1, 9)}-${dice.between(10, 28)}`,
       sport: dice.pick(['ski', ...SPORTS]),
       ability: dice.pick([...ABILITIES, 'intermediate', 'advanced']),
@@ -67,10 +76,13 @@ function sampleRider(index) {
   };
 }
 
-export const SAMPLE_RIDERS = Array.from({ length: RIDER_COUNT }, (_, index) => sampleRider(index));
+export const SAMPLE_RIDERS = Array.from({ length: RIDER_COUNT + QUIET_HOMES.length }, (_, index) =>
+  sampleRider(index),
+);
 
 /** A sample's mark for a date never changes. Weekends are busier. */
-export function sampleSlot(email, date) {
+export function sampleSlot({ email, homeResortId }, date) {
+  if (homeResortId === SMALL_HILL) return null;
   const dice = diceFor(`mark:${email}:${date}`);
   return dice.chance(weekdayOf(date) >= 5 ? 0.7 : 0.35) ? dice.pick(SLOTS) : null;
 }

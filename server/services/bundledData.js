@@ -18,6 +18,20 @@ export function readBundledResorts() {
   }));
 }
 
+/** The sets of resorts that lifts or pistes join, by the id of each member. */
+export const AREAS = new Map(
+  readRows('areas.csv').flatMap((row) => {
+    const area = { ...row, resortIds: splitList(row.resortIds) };
+    return area.resortIds.map((id) => [id, area]);
+  }),
+);
+
+/** A resort's id, with those of the others in its area. */
+export const linkedIdsOf = (resortId) => AREAS.get(resortId)?.resortIds ?? [resortId];
+
+export const resortIdsInScope = (resortId, scope) =>
+  scope === 'area' ? linkedIdsOf(resortId) : [resortId];
+
 export const readPasses = () => readRows('passes.csv');
 
 export const bundledResortsDigest = () =>

@@ -54,6 +54,7 @@ const WALK = {
   'GET /places': both(200, { query: { q: 'Zermatt' } }),
 
   'GET /find': listsOwner({ query: DAY_AT }),
+  'GET /find/locals': listsOwner(),
   'GET /find/days': both(200, { query: { resortId: 'zermatt' } }),
   'GET /find/nearby': both(200, { query: { ...DAY_AT, resortId: 'saas-fee' } }),
   'GET /riders/:id': hiddenByBlock(200, { ...onOwner, inCompany }),

@@ -137,6 +137,10 @@ const steps = fc.record({
     url: anyServer,
     day: anyDay,
     limit: oneOf([1, 2, 30]),
+    reach: fc.record(
+      { scope: oneOf(['resort', 'area']), slot: oneOf(['am', 'pm']) },
+      { requiredKeys: ['scope'] },
+    ),
     filters: fc.array(filter, { maxLength: 2 }).map(Object.fromEntries),
   }),
 });
@@ -149,7 +153,7 @@ async function checkRead(riders, { resortId, read: { url, day, limit, filters, .
   const queryWith = (used) => new URLSearchParams({ resortId, ...used });
   if (!allowed) await refused(api.get(`/find?${queryWith(filters)}`), 'limit_filters');
 
-  const used = allowed ? filters : {};
+  const used = { ...(allowed && filters), ...read.reach };
   const expected = referenceDays({ riders, viewer, resortId, filters: used, now });
   const { counts, cards } = expected[day];
   const [company, listed] = await Promise.all([
@@ -161,7 +165,8 @@ async function checkRead(riders, { resortId, read: { url, day, limit, filters, .
     expected.map((one) => one.counts),
   );
   assert.deepEqual(
-    listed.map(({ id, pro, matchingSlots, slot, visiting }) => ({
+    listed.map(({ id, pro, matchingSlots, slot, visiting, resortId: at }) => ({
+      resortId: at,
       id,
       pro,
       matchingSlots,

@@ -31,6 +31,7 @@ async function assertWhole(dataDir, { now, token, email }) {
     assert.deepEqual([user.displayName, user.tier], ['Ann', 'pro']);
     assert.notEqual((await ann.get(user.photos[0].url)).length, 0);
     assert.equal((await only('/find?date=2027-02-11')).slot, 'am');
+    assert.equal((await only('/find/locals?date=2027-02-11')).standing.state, 'waiting');
     for (const path of ['/requests', '/trips', '/me/events', '/blocks', '/map']) await only(path);
     const chat = await only('/chats');
     await (await ann.connect()).say(chat.id, 'Still on?');

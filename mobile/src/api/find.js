@@ -12,6 +12,12 @@ export const ridersFreeList = (search) => ({
   params: search,
 });
 
+export const localList = (search) => ({
+  queryKey: [...FIND_KEY, 'locals', search],
+  path: '/find/locals',
+  params: search,
+});
+
 export const nearbyResortsQuery = (search) => ({
   queryKey: [...FIND_KEY, 'nearby', search],
   queryFn: ({ signal }) => http.get('/find/nearby', { params: search, signal }),

@@ -4,6 +4,9 @@ import { createAccountStore } from './accountStorage';
 
 export const useSavedFilters = createAccountStore('find-filters', { filters: {} });
 
+/** Whether lists and counts look at a resort's whole `area`, or only at the `resort`. */
+export const useSavedScope = createAccountStore('scope', { scope: 'area' });
+
 export const useRecentResorts = createAccountStore(
   'recent-resorts',
   { ids: [] },

@@ -13,7 +13,7 @@ export const MOST_CHARACTERS = 600_000;
 const MOST_PAGES = 3;
 
 // Raise this when a cached answer changes shape, and older caches are dropped.
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 
 const firstPages = ({ pages, pageParams }) => ({
   pages: pages.slice(0, MOST_PAGES),

@@ -7,8 +7,9 @@ export const tripList = { queryKey: [...TRIPS_KEY, 'list'], path: '/trips' };
 
 export const tripQuery = (id) => listedRecordQuery(TRIPS_KEY, id);
 
-export const tripVisitorList = (id) => ({
-  queryKey: [...TRIPS_KEY, 'visitors', id],
+export const tripVisitorList = (id, scope) => ({
+  queryKey: [...TRIPS_KEY, 'visitors', id, scope],
+  params: { scope },
   path: `/trips/${id}/riders`,
 });
 

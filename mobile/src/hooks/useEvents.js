@@ -17,6 +17,7 @@ import { openPaywall } from '../utils/paywall';
 import { useAction } from './useAction';
 import { useEditor } from './useEditor';
 import { useMe } from './useMe';
+import { useScope } from './useScope';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 
 const invalidates = [EVENTS_KEY];
@@ -24,8 +25,13 @@ const invalidates = [EVENTS_KEY];
 const keep = (event) => queryClient.setQueryData(eventQuery(event.id).queryKey, event);
 
 /** A resort's events, on one date or from now on. With `mine`, those where I have a seat. */
-export const useEvents = ({ mine, resortId, date }, enabled) =>
-  usePagedList({ ...(mine ? ownEventList : eventListAt({ resortId, date })), enabled });
+export function useEvents({ mine, resortId, date }, enabled) {
+  const { scope } = useScope();
+  return usePagedList({
+    ...(mine ? ownEventList : eventListAt({ resortId, date, scope })),
+    enabled,
+  });
+}
 
 // The socket tells only those who have a seat, so an onlooker's screen has to ask.
 export const useEvent = (id) => useScreenQuery({ ...eventQuery(id), refetchInterval: 10 * SECOND });

@@ -18,8 +18,7 @@ import { whenIs } from '../components/requests/rideWords';
 import { clashOf, wordsForFriend } from '../components/rides/rideFacts';
 import { useMinute } from '../context/time';
 import { handOverFile } from '../services/files';
-import { shareText } from '../services/share';
-import { showToast } from '../services/toasts';
+import { shareWithFriend } from '../services/shareWithFriend';
 import { useAction } from './useAction';
 
 /** Stores my rides for as long as I am signed in, whether or not a screen shows them. */
@@ -93,9 +92,4 @@ export async function offerToCallOff(isAffected) {
   if (rides.length > 0) await askToCallOff(rides);
 }
 
-export function tellFriend(rider, rides = []) {
-  return shareText(wordsForFriend(rider, rides)).then(
-    ({ copied }) => copied && showToast({ message: 'Copied. Paste it to a friend.', tone: 'good' }),
-    () => showToast({ message: 'Sharing is not available on this device.', tone: 'alarm' }),
-  );
-}
+export const tellFriend = (rider, rides = []) => shareWithFriend(wordsForFriend(rider, rides));

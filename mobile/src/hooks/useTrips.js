@@ -18,6 +18,7 @@ import { openPaywall } from '../utils/paywall';
 import { useAction } from './useAction';
 import { useEditor } from './useEditor';
 import { usePerks } from './useMe';
+import { useScope } from './useScope';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
 
 const SHOWS_TRIPS = [CALENDAR_KEY, TURNOUT_KEY, FIND_KEY, RIDERS_KEY, suggestedRoomsQuery.queryKey];
@@ -26,7 +27,7 @@ export const useTrips = () => usePagedList(tripList);
 
 export const useTrip = (id) => useScreenQuery(tripQuery(id));
 
-export const useTripVisitors = (id) => usePagedList(tripVisitorList(id));
+export const useTripVisitors = (id) => usePagedList(tripVisitorList(id, useScope().scope));
 
 /** Opens the editor for a new trip, or the Paywall if my tier has no room for one. */
 export function usePlanTrip() {

@@ -85,6 +85,7 @@ export async function createProfile(world, { authId, email }, { clientId, ...ask
       email,
       clientKey,
       createdAt: now,
+      seenAt: now,
       mailboxId,
       firstId: kin[0]?.firstId ?? kin[0]?._id,
       trialUsed: kin.some(({ trialUsed }) => trialUsed),

@@ -1,4 +1,5 @@
 import { freeDaysOf, mayMarkAt, sharedHalfDays, shiftDay, todayIn } from '../../../rules/index.js';
+import { linkedIdsOf } from '../../services/bundledData.js';
 import { zoneNamed } from '../../services/zones.js';
 
 const byDate = (one, other) => (one.date > other.date) - (one.date < other.date);
@@ -13,10 +14,10 @@ function resortIdsIn(schedules) {
 }
 
 /** A rider's free days at one resort. Marks that the tier hides are left out. */
-export function freeDaysAt(resort, rider, { marks, trips }, now) {
-  const isHere = (row) => row.resortId === resort.id;
-  const shownMarks = mayMarkAt(rider, resort.id, now) ? marks.filter(isHere) : [];
-  return freeDaysOf({ marks: shownMarks, trips: trips.filter(isHere) }, todayIn(resort, now));
+export function freeDaysAt(resortId, today, rider, { marks, trips }, now) {
+  const isHere = (row) => row.resortId === resortId;
+  const shownMarks = mayMarkAt(rider, resortId, now) ? marks.filter(isHere) : [];
+  return freeDaysOf({ marks: shownMarks, trips: trips.filter(isHere) }, today);
 }
 
 /** No resort's today is earlier than this. */
@@ -36,7 +37,7 @@ async function calendarsFrom(world, riders, schedules) {
     const trips = schedule.trips.filter((trip) => trip.endDate >= todayAt(trip.resortId));
     const days = [];
     for (const resortId of resortIdsIn([schedule])) {
-      for (const day of freeDaysAt(resorts.get(resortId), rider, schedule, now)) {
+      for (const day of freeDaysAt(resortId, todayAt(resortId), rider, schedule, now)) {
         days.push(Object.assign(day, { resortId }));
       }
     }
@@ -91,16 +92,16 @@ export function overlapsWith(trip, others) {
   return overlaps;
 }
 
-/** Each run of days on which two riders are on trips to the same resort. */
+/** Each run of days on which two riders are on trips to the same resort or area. */
 const sharedTripsOf = (mine, theirs) =>
   mine.flatMap(({ resortId, ...trip }) =>
     overlapsWith(
       trip,
-      theirs.filter((other) => other.resortId === resortId),
+      theirs.filter((other) => linkedIdsOf(resortId).includes(other.resortId)),
     ).map((run) => ({ resortId, ...run })),
   );
 
 export const sharedTimeOf = (mine, theirs) => ({
-  halfDays: sharedHalfDays(mine.days, theirs.days),
+  halfDays: sharedHalfDays(theirs.days, mine.days, linkedIdsOf),
   trips: sharedTripsOf(mine.trips, theirs.trips),
 });

@@ -9,6 +9,7 @@ import {
   WINDOW_DAYS,
   windowFrom,
 } from '../../../rules/index.js';
+import { linkedIdsOf } from '../../services/bundledData.js';
 import { retractNews, tellNews } from '../shared/news.js';
 import { reminderTimeFor } from '../shared/reminders.js';
 import { findResort, requireResort } from '../shared/resorts.js';
@@ -31,7 +32,9 @@ export async function checkRide(tx, riderIds, ride, fieldPrefix = '') {
 
   const isInReach =
     windowFrom(todayIn(resort, now)).includes(ride.date) ||
-    (await tx.db.trips.ofRiders(riderIds)).some((trip) => tripCovers(trip, ride));
+    (await tx.db.trips.ofRiders(riderIds)).some((trip) =>
+      linkedIdsOf(ride.resortId).some((resortId) => tripCovers(trip, { ...ride, resortId })),
+    );
   if (!isInReach) {
     throw refusal(
       'date',

@@ -65,7 +65,7 @@ async function firstAskable(tx, subscriber, matches) {
 }
 
 async function alertAt(world, resort, saves) {
-  const roster = await world.rosters.current(resort);
+  const roster = await world.rosters.current(resort, 'area');
   await retractClearedAlerts(world, resort, saves, roster);
   const now = world.clock.now();
   const news = newsIn(saves, roster, now);

@@ -12,8 +12,7 @@ const NO_ROWS = [];
 export const SCORE_AND_ID = z.tuple([z.int().min(0).max(TOP_SCORE), z.string()]);
 
 /** The rows of one tier's riders on a day, in a list for each score. It reads the columns only. */
-function rowsByScore({ fortnights, interestBits, paidCount }, isPro, dayIndex, mine) {
-  const dayBits = 3 << (2 * dayIndex);
+function rowsByScore({ fortnights, interestBits, paidCount }, isPro, dayBits, mine) {
   const byScore = new Array(PRO_WEIGHT);
   const end = isPro ? paidCount : fortnights.length;
   for (let row = isPro ? 0 : paidCount; row < end; row += 1) {
@@ -30,13 +29,13 @@ function rowsByScore({ fortnights, interestBits, paidCount }, isPro, dayIndex, m
  * The next `count` of a day's riders that `shows` lets through, as `{ score, listing }`.
  * Free riders are not scored at all while paid ones fill the page.
  */
-export function bestRiders({ table, shows }, dayIndex, mine, after = [TOP_SCORE, ''], count) {
+export function bestRiders({ table, shows }, dayBits, mine, after = [TOP_SCORE, ''], count) {
   const [afterScore, afterId] = after;
   const tiers = [];
   const best = [];
   for (let score = afterScore; score >= 0; score -= 1) {
     const isPro = Number(score >= PRO_WEIGHT);
-    tiers[isPro] ??= rowsByScore(table, isPro, dayIndex, mine);
+    tiers[isPro] ??= rowsByScore(table, isPro, dayBits, mine);
     for (const row of tiers[isPro][score % PRO_WEIGHT] ?? NO_ROWS) {
       const listing = table.listings[row];
       if ((score < afterScore || listing.id > afterId) && shows(listing))

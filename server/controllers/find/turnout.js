@@ -1,4 +1,5 @@
 import { metresBetween, windowFrom } from '../../../rules/index.js';
+import { resortIdsInScope } from '../../services/bundledData.js';
 import { requireResort, resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
 import { sightOf } from '../shared/visibility.js';
@@ -6,10 +7,10 @@ import { requireAllowedFilters, rosterSeenBy } from './filters.js';
 
 const NEARBY = { metres: 100_000, searchedAtOnce: 8, shown: 3 };
 
-function countDays({ table, hidden, today }) {
+function countDays({ table, hidden, today }, slot) {
   return table.countSlotsWithout(hidden()).map(({ am, pm, all }, day) => ({
     date: windowFrom(today)[day],
-    riders: am + pm + all,
+    riders: all + ({ am, pm }[slot] ?? am + pm),
     am: am + all,
     pm: pm + all,
   }));
@@ -18,7 +19,10 @@ function countDays({ table, hidden, today }) {
 /** How many riders are free on each day and half-day, and which of my partners are. */
 export async function showTurnout(world, me, { resortId = me.homeResortId, ...filters }) {
   const resort = await requireResort(world, resortId);
-  const [whole, sight] = await Promise.all([world.rosters.current(resort), sightOf(world, me)]);
+  const [whole, sight] = await Promise.all([
+    world.rosters.current(resort, filters.scope),
+    sightOf(world, me),
+  ]);
   const now = world.clock.now();
   const roster = rosterSeenBy(sight, whole, filters, now);
   const partners = [...sight.ties]
@@ -29,7 +33,7 @@ export async function showTurnout(world, me, { resortId = me.homeResortId, ...fi
   return {
     resort: resortView(resort, now),
     today: roster.today,
-    days: countDays(roster),
+    days: countDays(roster, filters.slot),
     partners,
   };
 }
@@ -46,18 +50,29 @@ export async function findNearbyResorts(
   const resorts = await world.catalogue.including([]);
   const metresTo = new Map(
     [...resorts.values()]
-      .filter((resort) => resort !== origin && Math.abs(resort.lat - origin.lat) < 1)
+      .filter((resort) => Math.abs(resort.lat - origin.lat) < 1)
       .map((resort) => [resort.id, metresBetween(origin, resort)])
       .filter(([, metres]) => metres <= NEARBY.metres),
   );
   const usedIds = await world.db.rosterLog.usedResortIdsAmong([...metresTo.keys()]);
   const sight = await sightOf(world, me);
-  const unsearched = usedIds.sort((a, b) => metresTo.get(a) - metresTo.get(b));
+  const placeOf = (id) => resortIdsInScope(id, filters.scope)[0];
+  // An area is offered once, by its nearest resort.
+  const unsearched = [resortId, ...usedIds.sort((a, b) => metresTo.get(a) - metresTo.get(b))]
+    .filter((id, index, ids) => ids.findIndex((other) => placeOf(other) === placeOf(id)) === index)
+    .slice(1);
 
   async function countAt(id) {
     const resort = resorts.get(id);
-    const roster = rosterSeenBy(sight, await world.rosters.current(resort), filters, now);
-    const day = countDays(roster).find((counts) => counts.date === (date ?? roster.today));
+    const roster = rosterSeenBy(
+      sight,
+      await world.rosters.current(resort, filters.scope),
+      filters,
+      now,
+    );
+    const day = countDays(roster, filters.slot).find(
+      (counts) => counts.date === (date ?? roster.today),
+    );
     const km = Math.round(metresTo.get(id) / 1000);
     return { resort: resortView(resort, now), km, riders: day?.riders ?? 0 };
   }

@@ -1,5 +1,6 @@
 import { Refusal, shiftDay, startOfDayIn } from '../../../rules/index.js';
 import { eventStateAt } from '../../models/events.js';
+import { resortIdsInScope } from '../../services/bundledData.js';
 import { guardListing } from '../shared/harvest.js';
 import { requireResort, resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
@@ -60,13 +61,14 @@ async function viewPage(world, me, { items, nextCursor }) {
 }
 
 /** A resort's events on one of its dates, or without a date all that are not past. */
-export async function listEvents(world, me, { resortId = me.homeResortId, date, ...page }) {
+export async function listEvents(world, me, { resortId = me.homeResortId, scope, date, ...page }) {
+  const resortIds = resortIdsInScope(resortId, scope);
   const resort = await requireResort(world, resortId);
   await guardListing(world, me, resortId, { date, ...page });
   const boundsOf = (day) => [day, shiftDay(day, 1)].map((one) => startOfDayIn(resort, one));
   const found = date
-    ? await world.db.events.pageBetween(me, resortId, boundsOf(date), page)
-    : await world.db.events.pageAt(me, resortId, world.clock.now(), page);
+    ? await world.db.events.pageBetween(me, resortIds, boundsOf(date), page)
+    : await world.db.events.pageAt(me, resortIds, world.clock.now(), page);
   return viewPage(world, me, found);
 }
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../rules/index.js';
 import { mapPage, pageOfList } from '../../models/pages.js';
-import { readPasses } from '../../services/bundledData.js';
+import { AREAS, linkedIdsOf, readPasses } from '../../services/bundledData.js';
 import { createPlaceSearch, placeOf } from '../../services/search/placeSearch.js';
 import { createResortSearch } from '../../services/search/resortSearch.js';
 import { offsetsAround } from '../../services/zones.js';
@@ -29,11 +29,15 @@ function fromLatestResorts(build) {
 const resortSearchOf = fromLatestResorts(createResortSearch);
 const placeSearchOf = fromLatestResorts(createPlaceSearch);
 
+const areaView = (area) => (area ? { id: area.id, name: area.name } : null);
+
 export const resortView = (resort, now) =>
   Object.assign(placeOf(resort), {
     timeZone: resort.timeZone,
     utcOffsets: offsetsAround(resort, now),
     passIds: resort.passIds,
+    area: areaView(AREAS.get(resort.id)),
+    linkedIds: linkedIdsOf(resort.id),
   });
 
 export const findResort = async ({ catalogue }, id) => (await catalogue.including([id])).get(id);

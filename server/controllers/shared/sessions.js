@@ -1,6 +1,6 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 
-import { drawPinOffset, HOUR, LIFETIMES, Refusal } from '../../../rules/index.js';
+import { DAY, drawPinOffset, HOUR, LIFETIMES, Refusal } from '../../../rules/index.js';
 import { inBatches } from '../../services/batches.js';
 import { discardUploads } from './photos.js';
 
@@ -8,10 +8,24 @@ const RANDOM_STEPS = 2 ** 47;
 
 export const sessionIdOf = (token) => hash('sha256', token);
 
-/** Looks up sessions with their riders, one query for all the calls that arrive together. */
-export const createSessionLookup = (db) =>
+const idsOf = (records) => records.map(({ _id }) => _id);
+
+async function noteUse(db, sessions, now) {
+  const unused = sessions.filter(({ lastUsedAt }) => now - lastUsedAt >= HOUR);
+  const unseen = sessions.flatMap(({ users }) => users).filter(({ seenAt }) => now - seenAt >= DAY);
+  await Promise.all([
+    unused.length > 0 && db.sessions.noteUse(idsOf(unused), now),
+    unseen.length > 0 && db.lastSeen.note(idsOf(unseen), now),
+  ]);
+}
+
+/** Looks up live sessions with their riders, one query for all the calls that arrive together. */
+export const createSessionLookup = ({ db, clock }) =>
   inBatches(async (ids) => {
-    const sessions = await db.sessions.withUsers(ids);
+    const now = clock.now();
+    const found = await db.sessions.withUsers(ids);
+    const sessions = found.filter(({ lastUsedAt }) => now - lastUsedAt < LIFETIMES.idleSession);
+    await noteUse(db, sessions, now);
     return ids.map((id) => sessions.find((session) => session._id === id));
   });
 
@@ -34,16 +48,12 @@ export const suspensionWords = ({ settings }) =>
 /** The token's session. Its `rider` is undefined before onboarding. */
 export async function requireSession(world, token) {
   const found = typeof token === 'string' && (await world.lookUpSession(sessionIdOf(token)));
-  const now = world.clock.now();
-  if (!found || now - found.lastUsedAt >= LIFETIMES.idleSession) throw new Refusal('signed_out');
+  if (!found) throw new Refusal('signed_out');
 
   const { users, ...session } = found;
   const [user] = users;
   if (user?.suspended && session.role === 'rider') {
     throw new Refusal('signed_out', { message: suspensionWords(world), suspended: true });
-  }
-  if (now - session.lastUsedAt >= HOUR) {
-    await world.db.sessions.noteUse(session._id, now);
   }
   return { ...session, rider: user?.status === 'active' ? user : undefined };
 }

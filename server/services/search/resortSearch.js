@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import MiniSearch from 'minisearch';
 
+import { AREAS } from '../bundledData.js';
 import {
   areaWords,
   MAX_MATCHES,
@@ -39,7 +40,10 @@ function indexResorts(resorts) {
       id,
       name: termsOf([resort.name]),
       aliases: termsOf(resort.aliases),
-      area: areaWords(resort).join(' '),
+      area: [
+        ...areaWords(resort),
+        termsOf(AREAS.has(resort.id) ? [AREAS.get(resort.id).name] : []),
+      ].join(' '),
     })),
   );
   return index;

@@ -3,7 +3,8 @@
 const DAY = 86_400_000;
 const HALVES = { am: ['am'], pm: ['pm'], all: ['am', 'pm'] };
 
-export const ZONES = { zermatt: 'Europe/Zurich', vail: 'America/Denver' };
+export const ZONES = { zermatt: 'Europe/Zurich', cervinia: 'Europe/Rome', vail: 'America/Denver' };
+const LINKED = ['zermatt', 'cervinia'];
 
 const dateIn = (timeZone, now) => now.toLocaleDateString('sv-SE', { timeZone });
 
@@ -15,7 +16,16 @@ export const isPaid = (rider, now) => new Date(rider.proUntil) > now;
 const windowAt = (resortId, now) =>
   Array.from({ length: 14 }, (_, at) => dateAt(resortId, now, at));
 
-function dayOf(rider, resortId, date, now) {
+function dayOf(rider, resortIds, date, now) {
+  const days = resortIds.flatMap((resortId) => {
+    const day = dayAt(rider, resortId, date, now);
+    return day ? { resortId, ...day } : [];
+  });
+  const halves = new Set(days.flatMap(({ slot }) => HALVES[slot]));
+  return { days, slot: halves.size > 1 ? 'all' : [...halves][0] };
+}
+
+function dayAt(rider, resortId, date, now) {
   const shown = rider.homeResortId === resortId || isPaid(rider, now);
   const slot = shown && rider.marks[`${resortId} ${date}`];
   if (slot) return { slot, visiting: false };
@@ -53,11 +63,18 @@ function isFoundBy(viewer, rider, now) {
 }
 
 /** The 14 days of a resort as a viewer should get them: each with its counts and ranked `cards`. */
-export function referenceDays({ riders, viewer, resortId, filters, now }) {
+export function referenceDays({
+  riders,
+  viewer,
+  resortId,
+  filters: { scope, slot: half, ...filters },
+  now,
+}) {
+  const resortIds = scope === 'area' && LINKED.includes(resortId) ? LINKED : [resortId];
   const dates = windowAt(resortId, now);
   const halvesOf = (rider) =>
     dates.flatMap((date) =>
-      (HALVES[dayOf(rider, resortId, date, now)?.slot] ?? []).map((half) => date + half),
+      (HALVES[dayOf(rider, resortIds, date, now).slot] ?? []).map((half) => date + half),
     );
   const inCommon = (mine, theirs) => mine.filter((value) => theirs.includes(value)).length;
 
@@ -82,10 +99,12 @@ export function referenceDays({ riders, viewer, resortId, filters, now }) {
 
   return dates.map((date) => {
     const cards = ranked.flatMap(({ rider, pro, matchingSlots }) => {
-      const day = dayOf(rider, resortId, date, now);
-      return day ? { id: rider.id, pro, matchingSlots, ...day } : [];
+      const { days, slot } = dayOf(rider, resortIds, date, now);
+      const day = days.find((one) => !half || HALVES[one.slot].includes(half));
+      return day ? { id: rider.id, pro, matchingSlots, ...day, slot } : [];
     });
-    const freeIn = (half) => cards.filter(({ slot }) => HALVES[slot].includes(half)).length;
+    const freeIn = (part) =>
+      ranked.filter(({ rider }) => halvesOf(rider).includes(date + part)).length;
     return { counts: { date, riders: cards.length, am: freeIn('am'), pm: freeIn('pm') }, cards };
   });
 }

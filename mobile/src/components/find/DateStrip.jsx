@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors, corners }) => ({
   days: { paddingTop: space.xs, paddingBottom: space.sm },
   chip: {
     alignItems: 'center',
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     paddingHorizontal: space.xs,
     borderRadius: corners.lg,
     borderWidth: 1,

@@ -1,4 +1,4 @@
-import { Callout, Card, ListRow } from '..';
+import { Button, Callout, Row, Words } from '..';
 
 /** For a rider whose saved filters went beyond the free ones when Pro lapsed. */
 export function RestingFiltersNote({ onForget }) {
@@ -15,16 +15,13 @@ export function RestingFiltersNote({ onForget }) {
 }
 
 /** For a rider with no days marked, whom nobody can find. */
-export function UnseenNote({ onAddDays }) {
+export function UnseenNote({ onMark }) {
   return (
-    <Card variant="rows">
-      <ListRow
-        icon="calendar-plus"
-        tone="warm"
-        title="When can you ride?"
-        detail="Mark your days, so that these riders find you too."
-        onPress={onAddDays}
-      />
-    </Card>
+    <Row spread wrap>
+      <Words variant="small" color="inkSoft">
+        You have no days yet.
+      </Words>
+      <Button compact label="I'm free then too" onPress={onMark} />
+    </Row>
   );
 }

@@ -8,7 +8,7 @@ import { Title, Words } from '../Words';
 const OVERLAP = 28;
 
 /** The navy top of a tab. With `overlap`, the card that follows rides up onto it. */
-export function Band({ overline, title, actions, overlap = true, children }) {
+export function Band({ overline, title, actions, slim, overlap = !slim, children }) {
   const styles = useStyles();
   const largeText = useLargeText();
   return (
@@ -16,6 +16,7 @@ export function Band({ overline, title, actions, overlap = true, children }) {
       style={[
         styles.band,
         overlap ? styles.overlapped : styles.clear,
+        slim && styles.slim,
         { paddingHorizontal: useGutter() },
       ]}
     >
@@ -45,6 +46,13 @@ const useStyles = createStyles(({ colors, corners, sizes, space }) => ({
   },
   overlapped: { paddingBottom: space.xl + OVERLAP, marginBottom: -OVERLAP },
   clear: { paddingBottom: space.xxl, marginBottom: space.lg },
+  slim: {
+    gap: space.xs,
+    paddingBottom: space.xs,
+    marginBottom: 0,
+    borderBottomLeftRadius: corners.lg,
+    borderBottomRightRadius: corners.lg,
+  },
   stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   actions: { justifyContent: 'flex-end' },
 }));

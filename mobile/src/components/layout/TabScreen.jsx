@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../context/account';
 import { useUnread } from '../../context/unread';
-import { createStyles, sizes, space, useGutter } from '../../theme';
+import { createStyles, sizes, space, useGutter, useLargeText } from '../../theme';
 import { Avatar } from '../Avatar';
 import { RoundButton } from '../RoundButton';
 import { Tappable } from '../Tappable';
@@ -38,9 +38,11 @@ function SettingsButton() {
 
 /**
  * A tab: the band, with `band` inside it, over a body that ends clear of the tab bar. `notes` float
- * above the tab bar, where they are seen at once and move nothing from under a thumb.
+ * above the tab bar, where they are seen at once and move nothing from under a thumb. A `slim` band stays while the body
+ * scrolls, unless large text makes it too tall for that.
  */
-export function TabScreen({ overline, title, actions, band, overlap, notes, ...body }) {
+export function TabScreen({ overline, title, actions, band, slim, overlap, notes, ...body }) {
+  const bandStays = !useLargeText() && slim;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const sides = useGutter();
@@ -53,14 +55,16 @@ export function TabScreen({ overline, title, actions, band, overlap, notes, ...b
       <SettingsButton />
     </>
   );
+  const top = (
+    <Band overline={overline} title={title} actions={buttons} slim={slim} overlap={overlap}>
+      {band}
+    </Band>
+  );
   return (
     <ScreenFrame title={title} topColor="band">
+      {bandStays && top}
       <ScreenBody
-        top={
-          <Band overline={overline} title={title} actions={buttons} overlap={overlap}>
-            {band}
-          </Band>
-        }
+        top={!bandStays && top}
         bottomSpace={bottom + sizes.tabBar + space.xxxl + notesHeight}
         {...body}
       />

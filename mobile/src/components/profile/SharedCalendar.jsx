@@ -1,4 +1,4 @@
-import { sharedSlot, slotLeftOf, windowFrom } from '@ski-buddy/rules';
+import { sharedSlot, slotAcross, slotLeftOf, windowFrom } from '@ski-buddy/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, HalfDayTile, Icon, ListRow, Row, Tappable, Words } from '..';
@@ -57,7 +57,7 @@ export function SharedCalendar({ rider, resort, onPick }) {
   function dayOn(date) {
     const isThis = (day) => day.date === date && day.resortId === resort.id;
     const { slot: theirs, visiting } = rider.calendar.find(isThis) ?? {};
-    const mine = rider.myCalendar.find(isThis)?.slot;
+    const mine = slotAcross(rider.myCalendar, resort.linkedIds, date) ?? undefined;
     const shared = sharedSlot(theirs, mine);
     const leftOf = (slot) => slotLeftOf({ date, slot }, resort, now);
     const ride = { resortId: resort.id, date, slot: leftOf(shared) ?? leftOf(theirs) };

@@ -45,9 +45,10 @@ function stepFor(rider, ride, steps) {
 
 /**
  * The right next step with a rider who has a `standing`. `steps` comes from useNextSteps, and
- * `ride` is what the composer should preselect. A `compact` one is a lone button for a list's row.
+ * `ride` is what the composer should preselect. A `compact` one is a lone button for a list's row,
+ * and a `bare` one has no icon.
  */
-export function NextStep({ rider, ride, steps, compact, style }) {
+export function NextStep({ rider, ride, steps, compact, bare, style }) {
   const { whom, status, urgent, ...step } = stepFor(rider, ride, steps);
   const busy = steps.busyIds.includes(rider.id);
 
@@ -62,6 +63,7 @@ export function NextStep({ rider, ride, steps, compact, style }) {
         busy={busy}
         style={!proposed && style}
         {...step}
+        icon={!bare && step.icon}
       />
     );
     if (!proposed) return button;

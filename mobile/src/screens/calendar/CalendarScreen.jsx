@@ -2,6 +2,7 @@ import { windowFrom } from '@ski-buddy/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { Chip, QueryState, Row, Section, TabScreen } from '../../components';
+import { AreaChip } from '../../components/calendar/AreaChip';
 import { ComingUp } from '../../components/calendar/ComingUp';
 import { MyResorts } from '../../components/calendar/MyResorts';
 import { ResortChip } from '../../components/calendar/ResortChip';
@@ -11,6 +12,7 @@ import { useOwnCalendar, useTurnout } from '../../hooks/useCalendar';
 import { useMe, usePerks } from '../../hooks/useMe';
 import { useResortChoices } from '../../hooks/useResortChoices';
 import { useRides } from '../../hooks/useRides';
+import { useScope } from '../../hooks/useScope';
 import { useToday } from '../../hooks/useToday';
 import { openPaywall } from '../../utils/paywall';
 import { describeDays } from './describeDays';
@@ -27,6 +29,7 @@ export default function CalendarScreen() {
   const { resortId } = useLocalSearchParams();
   const choices = useResortChoices(resortId);
   const resort = anyResort ? choices.resort : homeResort;
+  const reach = useScope();
   const own = useOwnCalendar();
   const turnout = useTurnout(resort.id);
   const today = useToday(resort, turnout.data?.today);
@@ -86,10 +89,12 @@ export default function CalendarScreen() {
         )}
       </QueryState>
       {comingUp.data?.length > 0 && <ComingUp plans={comingUp.data} />}
-      <Section
-        title="Where the company is"
-        hint={`Riders free at ${resort.name}. Pick a day to meet them.`}
-      >
+      <Section title="Where the company is" hint="Pick a day to meet the riders who are free.">
+        {resort.area && (
+          <Row>
+            <AreaChip resort={resort} {...reach} />
+          </Row>
+        )}
         <QueryState query={turnout}>
           {(data) => (
             <TurnoutList

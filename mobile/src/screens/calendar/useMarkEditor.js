@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { isOnMyTrip, markOn, queueMarks } from '../../api/marks';
-import { sameDay } from '../../components/requests/RideChoices';
 import { offerToCallOff } from '../../hooks/useRides';
 import { runBetween, setTo } from '../../utils/fortnight';
 
@@ -12,7 +11,9 @@ import { runBetween, setTo } from '../../utils/fortnight';
 function saveMarks(resortId, days) {
   queueMarks(resortId, days);
   const isCleared = (ride) =>
-    days.some(({ date, slot }) => !slot && sameDay({ resortId, date }, ride));
+    days.some(
+      ({ date, slot }) => !slot && date === ride.date && ride.resort.linkedIds.includes(resortId),
+    );
   offerToCallOff((ride) => isCleared(ride) && !isOnMyTrip(ride));
 }
 

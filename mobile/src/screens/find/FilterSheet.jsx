@@ -13,11 +13,11 @@ import { openPaywall } from '../../utils/paywall';
 import { counted } from '../../utils/words';
 
 /** Shown while mounted. Its button tells how many riders the choices so far would leave. */
-export function FilterSheet({ filters, choices, date, onPickResort, onClose }) {
+export function FilterSheet({ filters, choices, date, slot, onPickResort, onClose }) {
   const [resort, setResort] = useState(choices.resort);
   const form = useSchemaForm(filterFormSchema, { ...BLANK_FILTERS, ...filters.saved });
   const draft = filterFormSchema.safeParse(useWatch({ control: form.control })).data;
-  const turnout = useTurnout(resort.id, filters.allowedOf(draft ?? {}));
+  const turnout = useTurnout(resort.id, { ...filters.allowedOf(draft ?? {}), slot });
   const riders = draft && countsOn(turnout.data, date)?.riders;
   const passes = usePasses();
 

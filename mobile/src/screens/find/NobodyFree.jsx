@@ -14,7 +14,7 @@ import { useNearbyResorts } from './useFind';
 const MOST_DAYS = 3;
 
 /** How I can be found at this resort: by marks where my tier allows them, and else by a trip. */
-function useWaysToBeFound(resortId, onAddDays) {
+function useWaysToBeFound({ id: resortId, linkedIds }, onAddDays) {
   const { homeResortId } = useMe();
   const { anyResort } = usePerks();
   const planTrip = usePlanTrip();
@@ -24,7 +24,7 @@ function useWaysToBeFound(resortId, onAddDays) {
   const byTrip = hasTrip
     ? { label: 'See my trips', onPress: () => router.push('/trips') }
     : { label: 'Plan a trip here', onPress: () => planTrip({ resortId }) };
-  const atHome = resortId === homeResortId;
+  const atHome = linkedIds.includes(homeResortId);
   return atHome || anyResort
     ? {
         hint: 'Mark your days, and others will find you.',
@@ -36,15 +36,17 @@ function useWaysToBeFound(resortId, onAddDays) {
 
 /** An empty day, and the ways out of it: other days, other resorts, or fewer filters. */
 export function NobodyFree({
+  resort,
   search,
   turnout,
+  onMark,
   today,
   onAddDays,
   onClearFilters,
   onPickDate,
   onPickResort,
 }) {
-  const ways = useWaysToBeFound(search.resortId, onAddDays);
+  const ways = useWaysToBeFound(resort, onAddDays);
   const nearby = useNearbyResorts(search);
   const busy = (turnout?.days ?? []).filter(({ date, riders }) => riders > 0 && date >= today);
   const otherDays = [
@@ -59,8 +61,9 @@ export function NobodyFree({
         icon="weather-snowy"
         title="No riders free here that day"
         message={filtered ? 'At least, none who fit your filters.' : ways.hint}
-        action={ways.first}
+        action={onMark ? { label: "I'm free that day", onPress: onMark } : ways.first}
       >
+        {onMark && <Button variant="soft" {...ways.first} />}
         {filtered && <Button variant="outline" label="Clear filters" onPress={onClearFilters} />}
         {ways.second && <Button variant="soft" {...ways.second} />}
       </EmptyState>

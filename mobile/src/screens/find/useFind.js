@@ -2,7 +2,7 @@ import { FREE_FILTERS, todayIn, usesPaidFilters } from '@ski-buddy/rules';
 import { useEffect } from 'react';
 
 import { meQuery } from '../../api/accounts';
-import { nearbyResortsQuery, ridersFreeList } from '../../api/find';
+import { localList, nearbyResortsQuery, ridersFreeList } from '../../api/find';
 import { useSavedFilters } from '../../api/preferences';
 import { invalidate } from '../../api/queryClient';
 import { useMinute } from '../../context/time';
@@ -39,6 +39,21 @@ export function useRidersFree(search) {
   }, [lapsed]);
 
   return riders;
+}
+
+export const LOCALS_HEADING = { id: 'locals' };
+
+/** One list: the riders who are free, and once those are all here, a heading and the locals. */
+export function useWithLocals(riders, search) {
+  const isWhole = riders.data?.pages.at(-1).nextCursor === null;
+  const locals = usePagedList({ ...localList(search), enabled: isWhole });
+  const unlisted = locals.items.filter((local) => !riders.items.some(({ id }) => id === local.id));
+  if (!isWhole || !locals.data) return riders;
+  return {
+    ...locals,
+    items: unlisted.length > 0 ? [...riders.items, LOCALS_HEADING, ...unlisted] : riders.items,
+    refetch: () => Promise.all([riders.refetch(), locals.refetch()]),
+  };
 }
 
 /** The closest other resorts that have riders for this search. */

@@ -2,8 +2,10 @@ import { windowFrom } from '@ski-buddy/rules';
 import { useState } from 'react';
 
 import { Chip, ChipGroup, ResortSheet, Row, Sheet } from '../../components';
+import { AreaChip } from '../../components/calendar/AreaChip';
 import { ResortDayNote } from '../../components/calendar/ResortDayNote';
 import { useResortChoices } from '../../hooks/useResortChoices';
+import { useScope } from '../../hooks/useScope';
 import { useToday } from '../../hooks/useToday';
 import { relativeDay } from '../../utils/dates';
 
@@ -14,6 +16,7 @@ export function EventFilters({ filters: { resort, date, mine }, onChange }) {
   const { finder, suggested } = useResortChoices(resort.id);
   const [choosing, setChoosing] = useState(null);
   const today = useToday(resort);
+  const reach = useScope();
   const days = windowFrom(today).map((day) => ({ value: day, label: relativeDay(day, today) }));
   const opener = { variant: 'band', endIcon: 'chevron-down', 'aria-haspopup': 'dialog' };
 
@@ -39,6 +42,7 @@ export function EventFilters({ filters: { resort, date, mine }, onChange }) {
         selected={mine}
         onPress={() => handlePick({ mine: !mine })}
       />
+      {!mine && <AreaChip variant="band" resort={resort} {...reach} />}
       {!mine && <ResortDayNote resort={resort} />}
       <ResortSheet
         open={choosing === 'resort'}

@@ -1,6 +1,6 @@
 import { LIMITS, requestSchema, sharedSlot } from '@ski-buddy/rules';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -10,6 +10,7 @@ import {
   ListRow,
   PushedScreen,
   RiderIdentity,
+  SwitchRow,
   TextField,
   useLeaveGuard,
   useSchemaForm,
@@ -21,6 +22,7 @@ import { RideProposal } from '../../components/requests/RideProposal';
 import { ridesOnOffer } from '../../components/requests/ridesOnOffer';
 import { SafetyButton } from '../../components/safety/SafetyButton';
 import { useDateIn, useMinute } from '../../context/time';
+import { useMarkOffer } from '../../hooks/useMarkOffer';
 import { usePerks } from '../../hooks/useMe';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useResort } from '../../hooks/useResorts';
@@ -80,6 +82,8 @@ export function RequestForm({ rider, lookedAt, allowance }) {
   const covers = (day) => sameDay(day, picked) && sharedSlot(day.slot, picked.slot) === picked.slot;
   const ride = picked === null || offer.rides.some(covers) ? picked : offer.first;
   const resort = resorts.find(({ id }) => id === (ride ?? offer.rides[0])?.resortId);
+  const markMe = useMarkOffer(resort, ride ?? undefined);
+  const [marking, setMarking] = useState(false);
   const today = useDateIn();
   const resortToday = useDateIn(resort);
   const { note: mayNote } = usePerks();
@@ -87,6 +91,7 @@ export function RequestForm({ rider, lookedAt, allowance }) {
 
   const sending = useSendRequest({
     onSuccess(outcome) {
+      if (marking) markMe?.();
       showToast(OUTCOMES[outcome]);
       allowLeaving();
       goBack(`/riders/${rider.id}`);
@@ -144,6 +149,14 @@ export function RequestForm({ rider, lookedAt, allowance }) {
             today={resortToday}
             value={ride}
             onChange={(next) => form.setValue('ride', next)}
+          />
+        )}
+        {markMe && (
+          <SwitchRow
+            title="Mark me as free then"
+            detail="Other riders can then find you too"
+            value={marking}
+            onChange={setMarking}
           />
         )}
       </Card>

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EmptyState, PushedScreen, QueryState, Section, whereIs } from '../../components';
+import { EmptyState, PushedScreen, QueryState, Row, Section, whereIs } from '../../components';
+import { AreaChip } from '../../components/calendar/AreaChip';
 import { RiderRow } from '../../components/nearby/RiderRow';
 import { NextStep } from '../../components/requests/NextStep';
 import { useNextSteps } from '../../hooks/useNextSteps';
 import { useSafety } from '../../hooks/useSafety';
+import { useScope } from '../../hooks/useScope';
 import { useTrip, useTripVisitors } from '../../hooks/useTrips';
 import { dayRange } from '../../utils/dates';
 import { TripSummary } from './TripSummary';
@@ -23,6 +25,7 @@ export default function TripScreen() {
   const visitors = useTripVisitors(id);
   const steps = useNextSteps();
   const safety = useSafety();
+  const reach = useScope();
   const trip = query.data;
 
   function renderRider(rider) {
@@ -49,6 +52,11 @@ export default function TripScreen() {
     >
       <QueryState query={query}>{() => <TripSummary trip={trip} />}</QueryState>
       {trip && <Section title="Also visiting" hint="Riders whose trips there overlap yours" />}
+      {trip?.resort.area && (
+        <Row>
+          <AreaChip resort={trip.resort} {...reach} />
+        </Row>
+      )}
     </PushedScreen>
   );
 }

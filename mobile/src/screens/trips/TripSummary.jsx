@@ -12,7 +12,9 @@ export function TripSummary({ trip }) {
   const removal = useDeleteTrip({
     onSuccess() {
       goBack('/trips');
-      offerToCallOff((ride) => tripCovers(trip, ride));
+      offerToCallOff(({ resort, date }) =>
+        resort.linkedIds.some((resortId) => tripCovers(trip, { resortId, date })),
+      );
     },
   });
 

@@ -1,0 +1,5 @@
+import { useSavedScope } from '../api/preferences';
+
+const setScope = (scope) => useSavedScope.setState({ scope });
+
+export const useScope = () => ({ scope: useSavedScope().scope, setScope });
