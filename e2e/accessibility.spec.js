@@ -1,6 +1,12 @@
 import { dayOf } from './support/calendar.js';
 import { expect, expectAccessibleInBothSchemes, markDays, test } from './support/fixtures.js';
-import { setTextScale, smallTargets, wordsCutOff, wordsUnder } from './support/layout.js';
+import {
+  iconsWithoutGlyph,
+  setTextScale,
+  smallTargets,
+  wordsCutOff,
+  wordsUnder,
+} from './support/layout.js';
 import { shown, tab } from './support/locators.js';
 import { SCREENS, setScene } from './support/scene.js';
 import { askForCode, codeInput, onboard } from './support/signUp.js';
@@ -63,6 +69,7 @@ async function checkWithDialogs(page, screen, check) {
 async function expectUsable(page) {
   await expectAccessibleInBothSchemes(page);
   expect(await smallTargets(page)).toEqual([]);
+  await expect.poll(() => iconsWithoutGlyph(page)).toEqual([]);
 }
 
 async function expectDoubledAndWhole(page) {
@@ -127,6 +134,7 @@ test('a dark phone gets a dark page before any script has run', async ({ openPho
   const { page } = await openPhone({ rider: null, colorScheme: 'dark' });
   await page.route('**/*.js', (route) => route.abort());
   await page.reload();
+  await expect(shown(page, 'Ski Buddy')).toBeVisible();
   // Light default text means that the browser has chosen its dark canvas.
   await expect(page.locator('body')).toHaveCSS('color', 'rgb(255, 255, 255)');
 });

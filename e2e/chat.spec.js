@@ -1,4 +1,5 @@
 import { MINUTE } from '../rules/index.js';
+import { createGate } from '../server/tests/support/gate.js';
 import {
   anaAndBen,
   bubble,
@@ -13,7 +14,6 @@ import {
 } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
 import { button, shown, tab } from './support/locators.js';
-import { createGate } from './support/signal.js';
 
 test.use({ serverOptions: { rates: { messages: { max: 1000, per: MINUTE } } } });
 

@@ -8,7 +8,7 @@ test('a list keeps its place while a rider is looked at', async ({ server, openP
   const { displayName } = (await rider.get('/find')).items[15];
   const row = page.getByRole('button', { name: new RegExp(`^${displayName},`) });
 
-  await page.getByRole('heading', { level: 1 }).hover();
+  await page.getByRole('group').first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 300);
     await expect(row).toBeInViewport({ timeout: 300 });

@@ -1,8 +1,8 @@
 import { DAY } from '../rules/index.js';
+import { createGate } from '../server/tests/support/gate.js';
 import { PICTURE } from '../server/tests/support/riders.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, press } from './support/locators.js';
-import { createGate } from './support/signal.js';
 import { addPhotos, onboard, signIn } from './support/signUp.js';
 import { doubleTap } from './support/thumb.js';
 

@@ -1,9 +1,9 @@
 import { DAY, MINUTE, SECOND } from '../rules/index.js';
+import { createGate } from '../server/tests/support/gate.js';
 import { messageBox } from './support/chat.js';
 import { expectOnDisk } from './support/disk.js';
 import { expect, expectAccessible, markDays, ridersNamed, test } from './support/fixtures.js';
 import { button, press, shown, tab } from './support/locators.js';
-import { createGate } from './support/signal.js';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 

@@ -34,7 +34,7 @@ async function shotsFor(rider) {
   ];
 }
 
-buildWebIfStale();
+await buildWebIfStale();
 await mkdir(FOLDER, { recursive: true });
 const server = await startTestServer({ now: MONDAY_MORNING, samples: true });
 const browser = await chromium.launch(launchOptions());

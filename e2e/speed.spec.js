@@ -1,9 +1,9 @@
+import { createGate } from '../server/tests/support/gate.js';
 import { openCrowdedFind } from './support/crowd.js';
 import { expectOnDisk } from './support/disk.js';
 import { expect, test } from './support/fixtures.js';
 import { button, shown } from './support/locators.js';
 import { LISTS, SCREENS, setScene } from './support/scene.js';
-import { createGate } from './support/signal.js';
 
 const SCREENS_PER_TEST = 9;
 
@@ -33,8 +33,9 @@ async function watchReads(page) {
   await page.route(
     ({ pathname }) => !/^\/(app|health|photos|favicon)/.test(pathname),
     async (route) => {
-      const { pathname, search } = new URL(route.request().url());
-      if (route.request().method() === 'GET') asked.add(pathname + search);
+      const { pathname, search, searchParams } = new URL(route.request().url());
+      const reads = pathname === '/bundle' ? searchParams.getAll('path') : [pathname + search];
+      if (route.request().method() === 'GET') reads.forEach((read) => asked.add(read));
       await gate?.opened;
       await route.fallback();
     },
@@ -49,7 +50,7 @@ async function watchReads(page) {
 
 /** Lets the app's short timers run, and waits behind any call that they make. */
 async function settle({ page, context }) {
-  await context.clock.runFor(500);
+  await context.clock.runFor(1600);
   await page.evaluate(() => fetch('/health'));
 }
 
@@ -85,9 +86,10 @@ for (let first = 0; first < FETCHING.length; first += SCREENS_PER_TEST) {
         await expect(content).toBeVisible();
         await settle(phone);
 
-        // Notices, and recent chats, are read behind every screen, and nothing waits for them.
+        // Recent chats are read behind every screen, and locals come under the riders who are free.
         const isBackground = (path) =>
-          path.startsWith('/notices') || (path.startsWith('/chats/') && screen !== '/chats/[id]');
+          path.startsWith('/find/locals') ||
+          (path.startsWith('/chats/') && screen !== '/chats/[id]');
         expect([...asked].filter((path) => !atOnce.includes(path) && !isBackground(path))).toEqual(
           [],
         );
@@ -114,4 +116,29 @@ test('scrolling through 5,000 riders keeps a handful of rows mounted', async ({
     expect(await cards.count()).toBeLessThan(20);
   }
   await expect(button(page, 'Request to ride with Rider 4999')).toBeAttached();
+});
+
+test('a launch makes at most 8 calls, and a message in a room makes none', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, stranger } = await setScene(server);
+  const [{ chatId }] = await Promise.all(
+    [ana, stranger].map((one) => one.post('/rooms/join', { type: 'resort', refId: 'zermatt' })),
+  );
+  const phone = await openPhone({ rider: ana });
+  await expectOnDisk(phone.page, 'vouched');
+  const calls = [];
+  phone.page.on('request', (call) => /\/(app|photos)\//.test(call.url()) || calls.push(call.url()));
+
+  await phone.page.reload();
+  await expect.poll(() => calls.join()).toMatch(/^(?=.*bundle)(?=.*locals)/);
+  await settle(phone);
+  const ownCalls = () => calls.splice(0).slice(0, -1);
+  expect(ownCalls().length).toBeLessThanOrEqual(8);
+
+  await (await stranger.connect()).say(chatId, 'Powder day');
+  await expectOnDisk(phone.page, 'Powder day');
+  await settle(phone);
+  expect(ownCalls()).toEqual([]);
 });

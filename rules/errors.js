@@ -40,6 +40,15 @@ export const ERRORS = {
   report_changed: [409, 'Another moderator has acted on this. Have another look first.'],
   too_many_rides: [409, `You two can have ${LIMITS.ridesPerPair} rides planned at a time.`],
   too_many_rooms: [409, `You can be in ${LIMITS.rooms} rooms. Leave one to join another.`],
+  too_many_resorts: [
+    409,
+    `You can have days marked at ${LIMITS.markedResorts} resorts. Clear one to mark another.`,
+  ],
+  too_many_trips: [409, `You can have ${LIMITS.trips} trips at a time. Delete one to add another.`],
+  too_many_sockets: [
+    409,
+    `Ski Buddy is open in ${LIMITS.sockets} places. Close one to use it here.`,
+  ],
   event_full: [409, 'This event is full.'],
   event_over: [409, 'This event is over or was cancelled.'],
   host_stays: [409, 'A host cannot leave. Cancel the event instead.'],
@@ -70,5 +79,11 @@ export class Refusal extends Error {
     return { code: this.code, message: this.message, ...this.details };
   }
 }
+
+export const tooBusy = () =>
+  new Refusal('unavailable', {
+    message: 'Ski Buddy is very busy. Please try again in a moment.',
+    retryAfter: 3,
+  });
 
 export const opensPaywall = (code) => Boolean(code?.startsWith('limit_'));

@@ -1,3 +1,3 @@
 import { buildWebIfStale } from './lib/webApp.js';
 
-buildWebIfStale();
+await buildWebIfStale();

@@ -20,8 +20,9 @@ async function freePort() {
 
 endWithNpm();
 installIfStale();
-// This module needs packages that a fresh clone has only just been given.
+// These modules need packages that a fresh clone has only just been given.
 const { createDevProxy } = await import('./lib/devProxy.js');
+await (await import('./lib/webAssets.js')).writeWebAssets();
 
 const [serverPort, metroPort] = await Promise.all([freePort(), freePort()]);
 await once(createDevProxy({ serverPort, metroPort }).listen(values.port, '127.0.0.1'), 'listening');

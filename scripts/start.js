@@ -4,7 +4,7 @@ import { buildWebIfStale } from './lib/webApp.js';
 
 endWithNpm();
 installIfStale();
-buildWebIfStale();
+await buildWebIfStale();
 
 announce('Starting the server');
 // In this process, so that signals reach the server with nothing in between.

@@ -37,7 +37,7 @@ async function runStep(script, totals) {
 }
 
 installIfStale();
-buildWebIfStale();
+await buildWebIfStale();
 // This module needs packages that a fresh clone has only just been given.
 const { installChromiumIfMissing } = await import('./lib/chromium.js');
 installChromiumIfMissing();

@@ -5,16 +5,19 @@ import { createDelivery } from './controllers/chats/delivery.js';
 import { createAfterMarkSave } from './controllers/find/afterMarkSaves.js';
 import { createPinScan } from './controllers/nearby/mapClusters.js';
 import { createMailQueue } from './controllers/shared/mailQueue.js';
+import { createSmallPhotoCache } from './controllers/shared/photos.js';
 import { createSessionLookup } from './controllers/shared/sessions.js';
 import { createTieLookup } from './controllers/shared/visibility.js';
 import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
 import { openModels } from './models/index.js';
 import { createRiderLookup, createScheduleLookup } from './models/riderCache.js';
+import { createAdmission } from './services/admission.js';
 import { createApple } from './services/apple.js';
 import { createBackground } from './services/background.js';
 import { localStore, noStore } from './services/billing.js';
 import { keyedHashWith } from './services/identities.js';
+import { createMetrics } from './services/metrics.js';
 import { createPhotoFiles } from './services/photoFiles.js';
 
 /** Brings a database up to date, and returns its models and its secret. */
@@ -28,8 +31,12 @@ export async function prepareDatabase(connection, mode) {
 /** Everything outside itself that a controller may use. It is each controller's first argument. */
 export function createWorld({ secret, ...given }) {
   const { db, connection, settings, clock, log } = given;
+  const metrics = createMetrics(given);
   const world = {
     ...given,
+    metrics,
+    admit: createAdmission((rank) => metrics.shed.inc({ rank })),
+    smallPhotos: createSmallPhotoCache(),
     catalogue: createCatalogue(db),
     photoFiles: createPhotoFiles(connection),
     billing: settings.mode === 'local' ? localStore : noStore,

@@ -64,3 +64,13 @@ export const wordsUnder = (page, pixels) =>
         .map((text) => text.textContent),
     pixels,
   );
+
+/** The icons on the page that the built font lacks. */
+export const iconsWithoutGlyph = (page) =>
+  page
+    .locator('[data-icon]')
+    .evaluateAll((icons) =>
+      icons
+        .filter((icon) => getComputedStyle(icon, '::before').content === 'none')
+        .map((icon) => icon.dataset.icon),
+    );

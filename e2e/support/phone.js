@@ -3,6 +3,8 @@ import { paceTaps } from './thumb.js';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
+  // A worker would answer in place of the tests' routes. startUp.spec.js turns it on.
+  serviceWorkers: 'block',
   locale: 'en-GB',
   timezoneId: 'Europe/Zurich',
 };

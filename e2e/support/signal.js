@@ -5,7 +5,7 @@ import { Refusal } from '../../rules/index.js';
 const UNAVAILABLE = { status: 503, json: { error: new Refusal('unavailable') } };
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 
-// A phone holds its own code, so the app's files stay reachable whatever the signal.
+// A phone holds its own code, so these stay reachable. startUp.spec.js takes them away too.
 const isAppFile = (url) => url.pathname.startsWith('/app/');
 
 /** Stands between a browser and the server, and returns the controls of its signal. */
@@ -70,13 +70,6 @@ export async function controlSignal(context) {
       await dropAll();
     },
   };
-}
-
-/** A promise for a route to wait on, and the way to let it through. */
-export function createGate() {
-  let open;
-  const opened = new Promise((resolve) => (open = resolve));
-  return { opened, open };
 }
 
 /** Does something whose call arrives and whose answer is lost, and then has no signal. */

@@ -9,6 +9,8 @@
     <!-- The browser paints a dark page before any script runs. -->
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/generated/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/generated/icon-192.png" />
     <style>
       html,
       body,
@@ -25,10 +27,35 @@
       main div {
         scroll-padding-bottom: 100px;
       }
+    #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        text-align: center;
+        font: 1rem system-ui, sans-serif;
+        background: Canvas;
+      }
+      #splash b {
+        font-size: 2rem;
+      }
+      #splash p {
+        visibility: hidden;
+        animation: appear 0s 8s forwards;
+      }
+      @keyframes appear {
+        to {
+          visibility: visible;
+        }
+      }
     </style>
   </head>
   <body>
-    <noscript>Ski Buddy needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="splash">
+      <b>Ski Buddy</b>
+      <noscript>It needs JavaScript.</noscript>
+      <p>Still loading. <a href="">Try again</a></p>
+    </div>
   </body>
 </html>

@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import { createProxyServer } from 'http-proxy-3';
 
 const OF_METRO =
-  /^\/(node_modules|mobile|rules|assets|_expo|hot|message|symbolicate|favicon\.ico)\b/;
-const SERVER_PAGES = /^\/(moderator|unsubscribe|photos|health|openapi\.json)\b/;
+  /^\/(node_modules|mobile|rules|assets|generated|_expo|hot|message|symbolicate|favicon\.ico)\b/;
+const SERVER_PAGES = /^\/(moderator|policies|unsubscribe|photos|health|openapi\.json)\b/;
 const APP_BASE = /^\/app\b\/*/;
 
 // Under Metro the app's screens are at the root, where /chats is a call too. A page asks for HTML.

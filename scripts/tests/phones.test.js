@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -23,15 +23,22 @@ function runExpo(args, options) {
 const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
 const skip = lacksCompiler && 'On Linux the Hermes compiler is built for x64 only.';
 
-test('the iOS and Android bundles compile to Hermes bytecode', { skip }, () => {
-  const output = path.join(scratch, 'export');
-  runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output]);
+test(
+  'the iOS and Android bundles compile to Hermes bytecode, and each export is under 12 MB',
+  { skip },
+  () => {
+    const output = path.join(scratch, 'export');
+    runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output]);
 
-  const { ios, android } = JSON.parse(read('export/metadata.json')).fileMetadata;
-  for (const { bundle } of [ios, android]) {
-    assert.equal(readFileSync(path.join(output, bundle)).toString('hex', 0, 8), HERMES_MAGIC);
-  }
-});
+    const { ios, android } = JSON.parse(read('export/metadata.json')).fileMetadata;
+    for (const { bundle, assets } of [ios, android]) {
+      const files = [bundle, ...assets.map((asset) => asset.path)];
+      const bytes = files.reduce((sum, file) => sum + statSync(path.join(output, file)).size, 0);
+      assert.ok(bytes < 12_000_000, `It is ${bytes} bytes.`);
+      assert.equal(readFileSync(path.join(output, bundle)).toString('hex', 0, 8), HERMES_MAGIC);
+    }
+  },
+);
 
 test('the native projects ask only for the permissions in use, each with a reason', () => {
   const project = path.join(scratch, 'project');

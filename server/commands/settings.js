@@ -36,6 +36,7 @@ const OPTIONAL = z
     PRIVACY_URL: webAddress('must be a web address'),
     CHILD_SAFETY_URL: webAddress('must be a web address'),
     DELETION_URL: webAddress('must be a web address'),
+    METRICS_TOKEN: z.string().min(16, 'must have 16 characters or more'),
     REVIEW_EMAIL: address.pipe(emailField),
     REVIEW_CODE: z.string().regex(/^\d{6}$/, 'must be six digits'),
     LOG_LEVEL: z.enum(LOG_LEVELS, saying(`must be one of ${LOG_LEVELS.join(', ')}`)),
@@ -104,6 +105,7 @@ const sharedSettings = (values) => ({
   termsUrl: values.TERMS_URL,
   privacyUrl: values.PRIVACY_URL,
   childSafetyUrl: values.CHILD_SAFETY_URL,
+  metricsToken: values.METRICS_TOKEN,
   deletionUrl: values.DELETION_URL,
   review: values.REVIEW_EMAIL && { email: values.REVIEW_EMAIL, code: values.REVIEW_CODE },
   apple: values.APPLE_CLIENT_ID && {

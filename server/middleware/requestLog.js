@@ -1,13 +1,19 @@
-/** Logs the route's pattern, never the URL, which can hold a position, a search or a key. */
-export const requestLog = (log) => (request, response, next) => {
-  const startedAt = performance.now();
-  response.on('finish', () =>
-    log.info({
-      method: request.method,
-      route: request.route?.path,
-      status: response.statusCode,
-      ms: Math.round(performance.now() - startedAt),
-    }),
-  );
-  next();
-};
+import { SECOND } from '../../rules/index.js';
+
+/** Logs and counts the route's pattern, never the URL, which can hold a position, a search or a key. */
+export const requestLog =
+  ({ log, metrics }) =>
+  (request, response, next) => {
+    const startedAt = performance.now();
+    response.on('finish', () => {
+      const ms = performance.now() - startedAt;
+      const call = {
+        method: request.method,
+        route: request.route?.path ?? 'other',
+        status: response.statusCode,
+      };
+      metrics.calls.observe(call, ms / SECOND);
+      log.info({ ...call, ms: Math.round(ms) });
+    });
+    next();
+  };

@@ -45,6 +45,8 @@ export const markQueries = (marks) => ({
       memberIds.map((id) => markIdOf(id, resortId, date));
     return marks.find({ _id: { $in: rides.flatMap(idsUnder) } });
   },
+  resortIdsOf: (userId, from) =>
+    marks.distinct('resortId', { userId, date: { $gte: from }, slot: { $gt: '' } }),
   resortIdsBefore: (date) => marks.distinct('resortId', { date: { $lt: date } }),
 
   schedulesOfRiders: async (ids, from) =>

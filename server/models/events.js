@@ -15,6 +15,7 @@ export const Event = recordSchema(
     state: enumOf(['open', 'full', 'cancelled', 'past'], 'open'),
     attendeeIds: [String],
     hidden: Boolean,
+    changes: Object,
     remindAt: orNull(Date),
     clientKey: String,
   },

@@ -101,6 +101,8 @@ const mailQueries = (notices) => ({
       })),
     ),
 
+  oldestUnmailed: () => notices.findOne({ mailAt: { $exists: true } }, { sort: { createdAt: 1 } }),
+
   dropMailsMadeSince: (instant) =>
     notices.updateMany({ createdAt: { $gte: instant } }, { $unset: { mailAt: 1 } }),
 });

@@ -115,6 +115,7 @@ export const reportQueries = (reports) => ({
   add: (fields) => reports.insertOne(fields),
   byId: (_id) => reports.findOne({ _id }),
   byClientKey: (clientKey) => reports.findOne({ clientKey }),
+  oldestOpen: () => reports.findOne({ state: 'open' }, { sort: { createdAt: 1 } }),
   countOpen: () => reports.count({ state: 'open' }),
   pageIn: (state, page) =>
     state === 'open'

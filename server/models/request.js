@@ -45,10 +45,12 @@ const involving = (riderId) => ({ $or: [{ fromId: riderId }, { toId: riderId }] 
 const BOXES = {
   incoming: (riderId, now) => ({ toId: riderId, ...stillPending(now) }),
   outgoing: (riderId, now) => ({ fromId: riderId, ...stillPending(now) }),
+  // A row goes when its sender may ask again, which for an expired request is at once.
   closed: (riderId, now) => ({
     fromId: riderId,
+    state: 'declined',
+    createdAt: { $gt: new Date(now - LIFETIMES.askAgainWait) },
     voided: null,
-    $or: [{ state: { $in: ['declined', 'expired'] } }, overdue(now)],
   }),
 };
 

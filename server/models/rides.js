@@ -19,6 +19,7 @@ export const Ride = recordSchema(
     version: Number,
     // Counts every revision, for calendar apps.
     sequence: { type: Number, default: 0 },
+    changes: Object,
     remindAt: orNull(Date),
   },
   [[{ chatId: 1, date: 1 }, { unique: true }], [{ memberIds: 1, date: 1 }], [{ remindAt: 1 }]],

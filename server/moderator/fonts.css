@@ -1,21 +1,21 @@
-/* The web app's own font files, whose names hold their hashes. A test checks that they load. */
+/* The web app's own font files. A test checks that they load. */
 @font-face {
   font-family: Inter;
   font-weight: 400;
   font-display: swap;
-  src: url('/app/assets/_node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.51b6ad87261f18b6433ec52871ddfabc.ttf');
+  src: url("/app/generated/Inter_400Regular.latin.woff2");
 }
 
 @font-face {
   font-family: Inter;
   font-weight: 600;
   font-display: swap;
-  src: url('/app/assets/_node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.a5f35888d2da465de352e0dcfaf33324.ttf');
+  src: url("/app/generated/Inter_600SemiBold.latin.woff2");
 }
 
 @font-face {
   font-family: Inter;
   font-weight: 700;
   font-display: swap;
-  src: url('/app/assets/_node_modules/@expo-google-fonts/inter/700Bold/Inter_700Bold.6e237de4f1f413afa2fcc45c77ac343a.ttf');
+  src: url("/app/generated/Inter_700Bold.latin.woff2");
 }

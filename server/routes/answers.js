@@ -110,6 +110,7 @@ export const message = shape({
   seq: count,
   clientId: text,
   sender: shape({ id, displayName: text }),
+  inRoom: z.literal(true).optional(),
   kind: z.literal('plan').optional(),
   wasNote: z.literal(true).optional(),
   folded: z.literal(true).optional().describe('It may be offensive. Show it only when asked'),

@@ -1,4 +1,5 @@
 import { promisify } from 'node:util';
+import { gzipSync } from 'node:zlib';
 
 import express from 'express';
 
@@ -6,9 +7,11 @@ import { LIMITS } from '../../rules/index.js';
 import {
   requireAccount,
   requireModerator,
+  requireOperator,
   requireRiderSession,
   requireSession,
 } from '../controllers/shared/sessions.js';
+import { createFloodGuard } from '../services/admission.js';
 import { pageTextOf } from '../services/jsonText.js';
 import { ROUTES } from './index.js';
 
@@ -18,6 +21,7 @@ const GUARDS = {
   riderSession: requireRiderSession,
   account: requireAccount,
   moderator: requireModerator,
+  operator: requireOperator,
   anySession: requireSession,
   public: (_world, _token, request) => ({ networkAddress: request.ip }),
 };
@@ -37,9 +41,16 @@ function inputReaderFor({ inQuery, input, readBody = readJson }) {
   };
 }
 
+// A shorter answer fits in a packet or two as it is.
+const WORTH_COMPRESSING = 2000;
+
 // Without `response.json`, which copies the text once more and checks for a cached copy.
-const sendJsonText = (response, text) =>
-  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(text);
+function sendJsonText(response, text) {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  if (text.length < WORTH_COMPRESSING || !response.req.acceptsEncodings('gzip'))
+    return response.end(text);
+  return response.setHeader('Content-Encoding', 'gzip').end(gzipSync(text, { level: 1 }));
+}
 
 const sendJson = (response, answer) => sendJsonText(response, JSON.stringify(answer));
 
@@ -51,8 +62,17 @@ function senderFor({ send, creates, answer, itemsAreText }) {
   return answer ? sendJson : (response) => response.status(204).end();
 }
 
-/** Every call goes the same way: guard, validation, controller, reply. */
+/**
+ * Every call goes the same way: guard, validation, controller, reply. A body arrives between two
+ * admissions, so that a slow upload takes no room.
+ */
 export function mountRoutes(app, world) {
+  const countWrite = createFloodGuard(
+    world.rates.writes,
+    world.clock,
+    'That is a lot of changes at once. Wait a moment.',
+  );
+
   for (const route of ROUTES) {
     const guard = GUARDS[route.access];
     const readInput = inputReaderFor(route);
@@ -61,9 +81,16 @@ export function mountRoutes(app, world) {
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       response.setHeader('Server-Time', world.clock.now().getTime());
-      const caller = await guard(world, tokenOf(request), request);
+      const caller = await world.admit(route.rank, async () =>
+        guard(world, tokenOf(request), request),
+      );
+      if (route.method !== 'get' && caller.authId) countWrite(caller.authId);
       const input = { ...(await readInput(request, response)), ...request.params };
-      send(response, await route.run(world, caller, input));
+      if (request.socket.destroyed) return;
+      send(
+        response,
+        await world.admit(route.rank, async () => route.run(world, caller, input), route.patience),
+      );
     });
   }
 }

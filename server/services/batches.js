@@ -2,6 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 
 const LARGEST_BATCH = 256;
 
+/** A batch's result for one item, as a promise. */
+export const settled = (result) => (result instanceof Error ? Promise.reject(result) : result);
+
 /** The second turn of the event loop reads the calls that arrived while the first was busy. */
 async function twoTurns() {
   await setImmediate();
@@ -26,16 +29,14 @@ export function inBatches(handleAll, gather = twoTurns) {
       const results = await handleAll(calls.map(({ item }) => item)).catch((error) =>
         calls.map(() => error),
       );
-      calls.forEach(({ resolve, reject }, index) =>
-        (results[index] instanceof Error ? reject : resolve)(results[index]),
-      );
+      calls.forEach(({ resolve }, index) => resolve(settled(results[index])));
     }
     draining = false;
   }
 
   return (item) =>
-    new Promise((resolve, reject) => {
-      waiting.push({ item, resolve, reject });
+    new Promise((resolve) => {
+      waiting.push({ item, resolve });
       if (!draining) drain();
     });
 }

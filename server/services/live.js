@@ -22,6 +22,7 @@ export const createLive = (io) => ({
   },
   enterRoom: (riderId, chatId) => io.in(riderChannel(riderId)).socketsJoin(roomChannel(chatId)),
   leaveRoom: (riderId, chatId) => io.in(riderChannel(riderId)).socketsLeave(roomChannel(chatId)),
+  countSockets: () => io.of('/').sockets.size,
   dropRider: (riderId) => io.in(riderChannel(riderId)).disconnectSockets(),
   dropSession: (sessionId) => io.in(sessionChannel(sessionId)).disconnectSockets(),
   /** False also when a process that has just died fails to answer. */

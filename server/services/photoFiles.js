@@ -2,22 +2,26 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
+import AsyncLock from 'async-lock';
 import { mongo } from 'mongoose';
 import sharp from 'sharp';
 
-import { LIMITS, Refusal } from '../../rules/index.js';
+import { LIMITS, Refusal, tooBusy } from '../../rules/index.js';
 
 const SIZES = {
   large: { width: 1440, height: 1440, fit: 'inside', withoutEnlargement: true },
-  small: { width: 240, height: 240, fit: 'outside', withoutEnlargement: true },
+  small: { width: 320, height: 320, fit: 'inside', withoutEnlargement: true },
 };
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+
+// No picture is read twice, so a cache would only hold on to memory.
+sharp.cache(false);
 
 const unreadable = () =>
   Refusal.ofField('photo', 'That photo cannot be read. Use a JPEG, PNG or WebP picture.');
 
 /** Every size as an upright JPEG without metadata, which may hold where the photo was taken. */
-export async function renderPhoto(bytes) {
+async function render(bytes) {
   const refuse = () => Promise.reject(unreadable());
   if (bytes.length === 0) throw unreadable();
   const image = sharp(bytes, { autoOrient: true, limitInputPixels: false });
@@ -28,12 +32,26 @@ export async function renderPhoto(bytes) {
     throw Refusal.ofField('photo', message, 'too_large');
   }
 
-  const render = (size) => image.clone().resize(size).flatten({ background: 'white' }).jpeg();
-  const sizes = Object.entries(SIZES).map(async ([name, size]) => [
-    name,
-    await render(size).toBuffer().catch(refuse),
-  ]);
-  return Object.fromEntries(await Promise.all(sizes));
+  const large = await image
+    .resize(SIZES.large)
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(refuse);
+  return { large, small: await sharp(large).resize(SIZES.small).jpeg().toBuffer() };
+}
+
+const LONGEST_QUEUE = 6 * LIMITS.photoBytes;
+const decoder = new AsyncLock({ maxPending: Infinity });
+let queuedBytes = 0;
+
+/** One picture at a time, since decoding a large one takes hundreds of megabytes. */
+export async function renderPhoto(bytes) {
+  if (queuedBytes > LONGEST_QUEUE) throw tooBusy();
+  queuedBytes += bytes.length;
+  return decoder
+    .acquire('picture', () => render(bytes))
+    .finally(() => (queuedBytes -= bytes.length));
 }
 
 export function createPhotoFiles(connection) {

@@ -33,6 +33,7 @@ const wrongCode = { body: { email: owner.email, code: '000000' } };
 const WALK = {
   'GET /health': open(200),
   'GET /about': open(200),
+  'GET /metrics': open(404),
   'GET /photos/:id': open(200, on(owner.user.photos[0])),
   'POST /auth/code': open(204, { body: () => ({ email: newEmail() }) }),
   'POST /auth/verify': open(400, wrongCode),
@@ -58,6 +59,13 @@ const WALK = {
   'GET /find/days': both(200, { query: { resortId: 'zermatt' } }),
   'GET /find/nearby': both(200, { query: { ...DAY_AT, resortId: 'saas-fee' } }),
   'GET /riders/:id': hiddenByBlock(200, { ...onOwner, inCompany }),
+  'GET /bundle': listsOwner({
+    query: [
+      ['path', `/events/${event.id}`],
+      ['path', `/chats/${chatId}`],
+      ['path', '/moderation/reports'],
+    ],
+  }),
   'GET /map': listsOwner(),
   'GET /map/clusters': both(403),
   'DELETE /photos': both(204),

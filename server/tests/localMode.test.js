@@ -6,6 +6,7 @@ import { after, test } from 'node:test';
 import { DAY } from '../../rules/index.js';
 import { createServer } from '../createServer.js';
 import { seedSamples } from '../samples/index.js';
+import { RESORT_IDS } from '../samples/riders.js';
 import { refused } from './support/client.js';
 import { newEmail } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
@@ -81,7 +82,10 @@ test('a start weeks later finds riders on every day, whatever became of the samp
   server.clock.advance(30 * DAY);
 
   await seedSamples(world, assert.fail);
-  for (const resortId of await server.db.User.distinct('homeResortId', { sample: true })) {
+  assert.equal((await ben.get('/find/locals?resortId=jaun')).items.length, 3);
+  const { items } = await ben.get('/find?resortId=meribel&scope=area');
+  assert.ok(new Set(items.map(({ resortId }) => resortId)).size > 1);
+  for (const resortId of RESORT_IDS) {
     const { days } = await ben.get(`/find/days?resortId=${resortId}`);
     assert.ok(
       days.every(({ riders }) => riders > 0),

@@ -28,9 +28,9 @@ test('a sideways photo with GPS tags is served upright, with no metadata', async
   assert.equal((await sharp(taken).metadata()).orientation, 6);
 
   const { url } = await upload(await server.signIn(), taken);
-  for (const size of ['large', 'small']) {
+  for (const [size, upright] of Object.entries({ large: [200, 400], small: [160, 320] })) {
     const { width, height, exif, xmp, iptc, icc } = await describePhoto(`${url}?size=${size}`);
-    assert.deepEqual([width, height], [200, 400]);
+    assert.deepEqual([width, height], upright);
     assert.deepEqual([exif, xmp, iptc, icc].filter(Boolean), []);
   }
 });
@@ -40,7 +40,7 @@ test('any usual format becomes a JPEG, in a large size and one for lists', async
   for (const format of ['png', 'webp']) {
     const { url } = await upload(account, await plainPicture(2000, 1000)[format]().toBuffer());
     const [large, small] = [await describePhoto(url), await describePhoto(`${url}?size=small`)];
-    assert.deepEqual([large.format, large.width, small.width], ['jpeg', 1440, 480]);
+    assert.deepEqual([large.format, large.width, small.width], ['jpeg', 1440, 320]);
   }
 });
 

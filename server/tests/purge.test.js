@@ -10,7 +10,7 @@ const GONE = 'the blocked rider';
 
 // Ids that name no rider. Any other field that ends in Id or Ids is taken for a rider's.
 const OF_OTHER_THINGS =
-  /^(account|chat|client|event|fixedPlace|homeResort|pass|ref|request|resort)Ids?$/;
+  /^(account|chat|client|event|fixedPlace|homeResort|linked|pass|ref|request|resort)Ids?$/;
 // These are about the caller, or are for blocking and reporting.
 const KEEPS_RIDERS = /^GET \/(me|me\/contacts|blocks|moderation\/.*)$/;
 

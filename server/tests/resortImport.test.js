@@ -70,6 +70,8 @@ test('an import adds new areas to a running server, once, and brings its credit'
   const [{ id, ...added }] = await search('雪兎');
   assert.deepEqual(added, {
     name: 'Yukiusagi Kogen',
+    area: null,
+    linkedIds: [id],
     country: 'JP',
     region: 'Akita',
     lat: 39.5051,

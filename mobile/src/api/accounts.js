@@ -1,5 +1,6 @@
 import { UNKNOWN_ZONE } from '@ski-buddy/rules';
 
+import { getBundled } from './bundle';
 import { http } from './http';
 import { invalidate, queryClient } from './queryClient';
 import { onServerEvent } from './socket';
@@ -11,13 +12,13 @@ function nullBeforeOnboarding(failure) {
 
 export const meQuery = {
   queryKey: ['me'],
-  queryFn: ({ signal }) => http.get('/me', { signal }).catch(nullBeforeOnboarding),
+  queryFn: () => getBundled('/me').catch(nullBeforeOnboarding),
   meta: { essential: true },
 };
 
 export const badgesQuery = {
   queryKey: ['badges'],
-  queryFn: ({ signal }) => http.get('/me/badges', { signal }),
+  queryFn: () => getBundled('/me/badges'),
 };
 
 export const aboutQuery = { queryKey: ['about'], queryFn: () => http.get('/about') };
@@ -45,12 +46,9 @@ export const changeProfile = (change) => http.patch('/me', change);
 
 onServerEvent('me:update', () => queryClient.invalidateQueries());
 
-for (const name of [
-  'request:update',
-  'message:new',
-  'message:removed',
-  'chat:update',
-  'chat:read',
-]) {
-  onServerEvent(name, () => invalidate(badgesQuery.queryKey));
-}
+const refreshBadges = () => invalidate(badgesQuery.queryKey);
+
+for (const name of ['request:update', 'chat:update']) onServerEvent(name, refreshBadges);
+// Rooms count in no badge.
+for (const name of ['message:new', 'chat:read'])
+  onServerEvent(name, ({ inRoom }) => inRoom || refreshBadges());

@@ -1,4 +1,5 @@
 import { badgesQuery } from './accounts';
+import { getBundled } from './bundle';
 import { cachedRows, reviseRows } from './cachedLists';
 import { isOnline } from './connectivity';
 import { http } from './http';
@@ -9,11 +10,15 @@ import { onServerEvent } from './socket';
 
 export const CHATS_KEY = ['chats'];
 
-export const chatList = { queryKey: [...CHATS_KEY, 'list'], path: '/chats' };
+export const chatList = {
+  queryKey: [...CHATS_KEY, 'list'],
+  path: '/chats',
+  meta: { essential: true },
+};
 
 export const chatQuery = (id) => ({
   queryKey: [...CHATS_KEY, 'one', id],
-  queryFn: ({ signal }) => http.get(`/chats/${id}`, { signal }),
+  queryFn: () => getBundled(`/chats/${id}`),
 });
 
 export const suggestedRoomsQuery = {

@@ -10,7 +10,11 @@ export const EVENTS_KEY = ['events'];
 
 const LISTS = [...EVENTS_KEY, 'list'];
 
-export const ownEventList = { queryKey: [...LISTS, 'mine'], path: '/me/events' };
+export const ownEventList = {
+  queryKey: [...LISTS, 'mine'],
+  path: '/me/events',
+  meta: { essential: true },
+};
 
 export const eventListAt = (params) => ({ queryKey: [...LISTS, params], path: '/events', params });
 

@@ -1,5 +1,6 @@
 import { LIMITS, ROOM_TYPES } from '@ski-buddy/rules';
 
+import { getBundled } from './bundle';
 import { cachedChat, chatQuery, isInView } from './chats';
 import { http } from './http';
 import { onRiderGone } from './purge';
@@ -32,8 +33,10 @@ const inOrder = (messages) =>
     (one, other) => one.seq - other.seq,
   );
 
-async function readNewest(chatId, signal) {
-  const { items, nextCursor } = await readPage(chatId, {}, signal);
+async function readNewest(chatId) {
+  const { items, nextCursor } = await getBundled(`/chats/${chatId}/messages`, {
+    params: { limit: PAGE },
+  });
   return { items, from: nextCursor ? items[0].seq : 0, vouched: items.at(-1)?.seq ?? 0 };
 }
 
@@ -49,7 +52,7 @@ async function catchUp(chatId, { from, vouched }, signal) {
       return { items: [...held, ...missed], from, vouched: lastRead() };
     }
   }
-  return readNewest(chatId, signal);
+  return readNewest(chatId);
 }
 
 const visits = new Map();
@@ -62,7 +65,7 @@ async function readRecent(chatId, signal) {
   const before = cachedRecent(chatId);
   const read = await (visit && before?.visit === visit
     ? catchUp(chatId, before, signal)
-    : readNewest(chatId, signal));
+    : readNewest(chatId));
   // The chat was opened while it was being read ahead.
   if (visits.has(chatId) && visits.get(chatId) !== visit) return readRecent(chatId, signal);
 

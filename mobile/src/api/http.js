@@ -34,7 +34,7 @@ function throwFailure(error) {
   const { status, data } = error.response ?? {};
   // An error in any other form came from a proxy or a captive portal, not from our server.
   const refusal = data?.error?.code ? data.error : null;
-  if (!refusal || status >= 500) noteSilence();
+  if (!refusal || (status >= 500 && !refusal.retryAfter)) noteSilence();
   if (status === 401) expireToken(error.config.token, refusal);
   throw refusal ? new Failure(refusal) : unreachable();
 }

@@ -3,6 +3,7 @@ import './listeners';
 import { forgetLanding } from '../services/landing';
 import { meQuery } from './accounts';
 import { createAccountStore, eraseOtherAccounts, switchStorageTo } from './accountStorage';
+import { refetchMissed } from './catchUp';
 import { onForegroundChange, onOnlineChange, watchConnectivity } from './connectivity';
 import { finishDeletion, forgetDeletion, isDeletionUnanswered } from './deletion';
 import { dispatchAll, markAllFailed, startCourier, stopCourier } from './outbox/courier';
@@ -73,10 +74,8 @@ export function launch() {
     onOnlineChange((online) => (online ? catchUp() : markAllFailed())),
     onForegroundChange((foreground) => (foreground ? catchUp() : storeCacheNow())),
     onForegroundChange(sayPresence),
-    onSocketConnect(() => {
-      queryClient.invalidateQueries();
-      dispatchAll();
-    }),
+    onSocketConnect(refetchMissed),
+    onSocketConnect(dispatchAll),
   ];
   sendSignOuts();
   // Storing starts only now, or the still empty cache could overwrite the stored one.

@@ -1,6 +1,7 @@
 import { supersedes, tripCovers } from '@ski-buddy/rules';
 
 import { createAccountStore } from './accountStorage';
+import { getBundled } from './bundle';
 import { serverNow } from './clock';
 import { FIND_KEY } from './find';
 import { http } from './http';
@@ -19,7 +20,7 @@ export const BURST_MS = 700;
 /** My free days at every resort, as the server last told them. */
 export const ownCalendarQuery = {
   queryKey: [...CALENDAR_KEY, 'everywhere'],
-  queryFn: ({ signal }) => http.get('/me/calendar', { signal }),
+  queryFn: () => getBundled('/me/calendar'),
   meta: { essential: true },
 };
 

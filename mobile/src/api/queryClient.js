@@ -1,6 +1,7 @@
-import { DAY } from '@ski-buddy/rules';
+import { DAY, SECOND } from '@ski-buddy/rules';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
+import { spread } from '../utils/spread';
 import { isOnline } from './connectivity';
 
 const RETRIES = 2;
@@ -20,10 +21,11 @@ export const queryClient = new QueryClient({
     // Calls never pause while offline. They fail, so that a screen can say what happened.
     queries: {
       networkMode: 'always',
-      refetchOnReconnect: true,
+      refetchOnReconnect: ({ state }) => state.status === 'error',
       gcTime: KEPT_FOR,
       retry: (failures, error) =>
-        Boolean(error.retryable) && !error.retryAfter && isOnline() && failures < RETRIES,
+        Boolean(error.retryable) && error.code !== 'too_soon' && isOnline() && failures < RETRIES,
+      retryDelay: (failures, { retryAfter = 0.75 }) => spread(retryAfter * SECOND * 2 ** failures),
     },
     mutations: { networkMode: 'always' },
   },

@@ -14,6 +14,7 @@ export const requestBox = (box) => ({
   queryKey: [...REQUESTS_KEY, box],
   path: '/requests',
   params: { box },
+  meta: { essential: true },
 });
 
 export const allowanceQuery = {

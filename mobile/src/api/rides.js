@@ -1,6 +1,7 @@
 import { LIMITS, MINUTE } from '@ski-buddy/rules';
 
 import { bySoonest } from '../utils/lists';
+import { getBundled } from './bundle';
 import { refreshChat } from './chats';
 import { serverNow } from './clock';
 import { http } from './http';
@@ -9,17 +10,17 @@ import { holdUntil } from './outbox/undo';
 import { invalidate, queryClient } from './queryClient';
 import { callSocket, onServerEvent } from './socket';
 
-async function readAllRides(cursor, signal) {
+async function readAllRides(cursor) {
   const params = { limit: LIMITS.page.max, cursor };
-  const { items, nextCursor } = await http.get('/me/rides', { params, signal });
-  return nextCursor ? [...items, ...(await readAllRides(nextCursor, signal))] : items;
+  const { items, nextCursor } = await getBundled('/me/rides', { params });
+  return nextCursor ? [...items, ...(await readAllRides(nextCursor))] : items;
 }
 
 /** Every ride to come. All screens read this one copy, so that no two can disagree. */
 export const ridesQuery = {
   queryKey: ['rides'],
-  queryFn: async ({ signal }) => ({
-    items: await readAllRides(null, signal),
+  queryFn: async () => ({
+    items: await readAllRides(),
     checkedAt: serverNow(),
   }),
   staleTime: MINUTE,

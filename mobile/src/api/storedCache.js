@@ -27,11 +27,15 @@ function lastAnswerOf({ state, ...query }) {
   return { ...query, state: { ...state, ...settled, data } };
 }
 
-const byWorth = (one, other) =>
-  Boolean(other.meta?.essential) - Boolean(one.meta?.essential) ||
-  other.state.dataUpdatedAt - one.state.dataUpdatedAt;
+const OF_CHATS = ['chats', 'messages'];
 
-/** Essential queries, then the newest, for as long as there is room. */
+const worthOf = ({ meta, queryKey }) =>
+  meta?.essential ? 2 : Number(OF_CHATS.includes(queryKey[0]));
+
+const byWorth = (one, other) =>
+  worthOf(other) - worthOf(one) || other.state.dataUpdatedAt - one.state.dataUpdatedAt;
+
+/** Essential queries, then chats, then the newest, for as long as there is room. */
 function serialize({ clientState, ...envelope }) {
   let room = MOST_CHARACTERS;
   const queries = clientState.queries

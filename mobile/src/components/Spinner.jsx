@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '../services/motion';
 import { useTheme } from '../theme';
 import { Icon } from './Icon';
 

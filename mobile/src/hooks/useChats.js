@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 
 import {
   cachedChat,
@@ -11,12 +10,9 @@ import {
   leaveRoom,
   suggestedRoomsQuery,
 } from '../api/chats';
-import { readAhead } from '../api/history';
 import { discardUnsent, messageOutbox, useDrafts } from '../api/messages';
 import { useAction } from './useAction';
 import { usePagedList, useScreenQuery } from './useScreenQuery';
-
-const READ_AHEAD = 5;
 
 /** The list, with what this phone alone knows of each chat: its draft, and unsent messages. */
 export function useChats() {
@@ -26,16 +22,6 @@ export function useChats() {
     drafts,
     unsentIds: messageOutbox.useLanes(),
   };
-}
-
-/** Stores the latest direct chats while there is signal, so they open on a lift that has none. */
-export function useChatsAhead() {
-  const { firstPage } = usePagedList(chatList);
-
-  useEffect(() => {
-    const direct = firstPage?.items.filter(({ type }) => type === 'direct') ?? [];
-    direct.slice(0, READ_AHEAD).forEach(readAhead);
-  }, [firstPage]);
 }
 
 /** Until the chat itself is known, its row of the list stands in for it. */

@@ -21,9 +21,6 @@ import { handOverFile } from '../services/files';
 import { shareWithFriend } from '../services/shareWithFriend';
 import { useAction } from './useAction';
 
-/** Stores my rides for as long as I am signed in, whether or not a screen shows them. */
-export const useRidesAhead = () => void useQuery({ ...ridesQuery, notifyOnChangeProps: [] });
-
 const toCome = (rides, now) => rides.filter(({ endsAt }) => now < Date.parse(endsAt));
 
 /**

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { getBundled } from '../api/bundle';
 import { http } from '../api/http';
 import { useIsFocused } from '../services/navigation';
 
@@ -14,11 +15,12 @@ const rowsOf = (pages) => [
   ...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
 ];
 
-/** Reads a `{ items, nextCursor }` list from `path`, a page at a time. */
+/** Reads a `{ items, nextCursor }` list from `path`, a page at a time. Essential lists are read together. */
 export function usePagedList({ path, params, ...options }) {
+  const get = options.meta?.essential ? getBundled : http.get;
   const query = useInfiniteQuery({
     queryFn: ({ pageParam, signal }) =>
-      http.get(path, { params: { ...params, cursor: pageParam }, signal }),
+      get(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     subscribed: useIsFocused(),

@@ -1,4 +1,4 @@
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
@@ -8,9 +8,11 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 }
 export const corners = { sm: 10, md: 14, lg: 18, xl: 24, dialog: 28, band: 34, pill: 999 };
 export const sizes = { target: 44, control: 54, banner: 20, tabBar: 76, dialog: 420, column: 480 };
 
-const REGULAR = 'Inter_400Regular';
-const SEMIBOLD = 'Inter_600SemiBold';
-const BOLD = 'Inter_700Bold';
+// A browser needs telling what to use until the face is here, and for scripts that it lacks.
+const face = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+const REGULAR = face('Inter_400Regular');
+const SEMIBOLD = face('Inter_600SemiBold');
+const BOLD = face('Inter_700Bold');
 
 // Face, size, line height, and the rest.
 const TEXT_STYLES = {

@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   mayMarkAt,
   Refusal,
   supersedes,
@@ -39,6 +40,13 @@ export async function showOwnCalendar(world, me) {
   };
 }
 
+const anyMarked = (marks) => [...marks.values()].some(({ slot }) => slot);
+
+async function checkRoomForResort(tx, me, today) {
+  const resortIds = await tx.db.marks.resortIdsOf(me._id, today);
+  if (resortIds.length >= LIMITS.markedResorts) throw new Refusal('too_many_resorts');
+}
+
 async function applyEdits(tx, me, resort, edits) {
   const now = tx.clock.now();
   const resortId = resort.id;
@@ -55,6 +63,7 @@ async function applyEdits(tx, me, resort, edits) {
     const mark = { date, slot, editedAt: timeOfEdit(editedAt, marks.get(date)?.editedAt, now) };
     if (supersedes(mark, marks.get(date))) marks.set(date, mark);
   }
+  if (anyMarked(marks) && !anyMarked(before)) await checkRoomForResort(tx, me, today);
   const written = [...marks.values()].filter((mark) => mark !== before.get(mark.date));
   const changes = written
     .map(({ date, slot }) => ({ date, slot, was: before.get(date)?.slot ?? null }))

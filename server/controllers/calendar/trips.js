@@ -56,6 +56,7 @@ async function checkDates(world, { resortId, startDate, endDate }) {
 function checkRoomForOneMore(trips, me, now) {
   const current = trips.filter((trip) => trip.status !== 'past');
   if (current.length >= perksOf(me, now).trips) throw new Refusal('limit_trips');
+  if (current.length >= LIMITS.trips) throw new Refusal('too_many_trips');
 }
 
 /** Tells my devices of a trip that is new, changed or gone, and treats its days like saved marks. */

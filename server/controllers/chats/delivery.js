@@ -1,7 +1,7 @@
 import { Refusal, SECOND, spendRate } from '../../../rules/index.js';
 import { messageIdOf } from '../../models/messages.js';
 import { byId, newId } from '../../models/record.js';
-import { inBatches } from '../../services/batches.js';
+import { inBatches, settled } from '../../services/batches.js';
 import { isCoarse } from '../../services/wordFilter.js';
 import { tellNews } from '../shared/news.js';
 import { flagWords } from '../shared/reportQueue.js';
@@ -10,7 +10,7 @@ import { inTransaction } from '../shared/transactions.js';
 import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.js';
 import { checkRoomMessage } from './roomRules.js';
 
-const RETRY_FOR_MS = SECOND;
+const RETRY_FOR_MS = 5 * SECOND;
 
 export const messageView = (message, sender) => ({
   id: message._id,
@@ -18,6 +18,7 @@ export const messageView = (message, sender) => ({
   seq: message.seq,
   clientId: message.clientId,
   sender: { id: message.senderId, displayName: nameOf(sender) },
+  inRoom: message.inRoom,
   kind: message.kind,
   wasNote: message.wasNote,
   folded: message.folded,
@@ -120,23 +121,33 @@ async function storeAll(tx, drafts) {
 
 /**
  * Stores and delivers messages in the order they arrive. Those that arrive together share a commit.
- * If that fails, each chat tries alone, so one that a dead process still holds stops no other.
+ 
+ * That is tried once. After a conflict each of its chats goes on in a lane of its own until it has
+ * caught up, and the next commit does not wait for them.
  */
 export function createDelivery(world) {
-  const commit = (drafts) => inTransaction(world, (tx) => storeAll(tx, drafts), RETRY_FOR_MS);
+  const commit = (drafts, retryForMs) =>
+    inTransaction(world, (tx) => storeAll(tx, drafts), retryForMs);
+  const laneOf = (chatId) => `delivery:${chatId}`;
 
-  async function commitChatByChat(drafts) {
-    const results = new Map();
-    const commitChat = async (chatId) => {
-      const own = drafts.filter((draft) => draft.chatId === chatId);
-      const outcomes = await commit(own).catch((error) => own.map(() => error));
-      own.forEach((draft, index) => results.set(draft, outcomes[index]));
-    };
-    await Promise.all(idsOf(drafts, 'chatId').map(commitChat));
+  return inBatches(async (drafts) => {
+    const together = drafts.filter(({ chatId }) => !world.locks.isBusy(laneOf(chatId)));
+    const outcomes = together.length > 0 ? await commit(together, 0).catch(() => []) : [];
+    const results = new Map(outcomes.map((outcome, index) => [together[index], outcome]));
+
+    const left = drafts.filter((draft) => !results.has(draft));
+    for (const chatId of idsOf(left, 'chatId')) {
+      const own = left.filter((draft) => draft.chatId === chatId);
+      const committed = world.locks.acquire(laneOf(chatId), () => commit(own, RETRY_FOR_MS));
+      own.forEach((draft, index) =>
+        results.set(
+          draft,
+          committed.then((all) => settled(all[index])),
+        ),
+      );
+    }
     return drafts.map((draft) => results.get(draft));
-  }
-
-  return inBatches((drafts) => commit(drafts).catch(() => commitChatByChat(drafts)));
+  });
 }
 
 export function sendMessage(world, senderId, input) {

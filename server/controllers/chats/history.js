@@ -58,6 +58,6 @@ export const markRead = (world, { _id }, { id, seq: claimed }) =>
       seq,
     );
     const position = { chatId: id, seq, unread };
-    tx.live.tell([_id], 'chat:read', position);
+    tx.live.tell([_id], 'chat:read', { ...position, ...(!isDirect(chat) && { inRoom: true }) });
     return position;
   });

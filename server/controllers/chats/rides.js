@@ -13,6 +13,7 @@ import { linkedIdsOf } from '../../services/bundledData.js';
 import { retractNews, tellNews } from '../shared/news.js';
 import { reminderTimeFor } from '../shared/reminders.js';
 import { findResort, requireResort } from '../shared/resorts.js';
+import { oneMoreChangeTo } from '../shared/throttles.js';
 import { actingAs } from '../shared/transactions.js';
 import { dayWords } from '../shared/words.js';
 import { announceChat, isOpen, partnerIdIn, requireDirectChat } from './chatAccess.js';
@@ -119,6 +120,7 @@ export const proposeRide = (world, caller, { id, movedFrom, version, ...fields }
 
     const ride = await storeRide(tx, chat, before, {
       ...fields,
+      changes: before && oneMoreChangeTo(tx, before),
       proposedBy: me._id,
       confirmed: false,
     });

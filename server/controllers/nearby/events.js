@@ -3,6 +3,7 @@ import {
   hostAgainAt,
   LIMITS,
   Refusal,
+  spendRate,
   todayIn,
   weeklyReset,
   withOneMore,
@@ -14,6 +15,7 @@ import { createOnce } from '../shared/creation.js';
 import { reminderTimeFor } from '../shared/reminders.js';
 import { flagWords } from '../shared/reportQueue.js';
 import { findResort, requireResort } from '../shared/resorts.js';
+import { oneMoreChangeTo } from '../shared/throttles.js';
 import { actingAs } from '../shared/transactions.js';
 import { tellOfEdit } from './eventNews.js';
 import { callOff, giveUpSeat, saveEvent } from './eventSeats.js';
@@ -46,7 +48,14 @@ async function countHosting(tx, me) {
   const tally = me.tallies.events;
   if (hostAgainAt(me, now)) throw new Refusal('limit_events');
   const events = withOneMore(tally, now, weeklyReset(tally, zoneOf(me), now));
-  await tx.db.riderWrites.saveTallies([{ _id: me._id, events }]);
+  const rate = tx.rates.newEvents;
+  const newEvents = spendRate(
+    me.tallies.newEvents,
+    rate,
+    now,
+    `You can create ${rate.max} events in a day.`,
+  );
+  await tx.db.riderWrites.saveTallies([{ _id: me._id, events, newEvents }]);
   tx.live.tell([me._id], 'me:update', {});
 }
 
@@ -137,5 +146,9 @@ export const changeEvent = (world, caller, { id, ...input }) =>
     const edited = { ...event, ...change };
     await flagCoarseWords(tx, me, edited, change);
     await tellOfEdit(tx, event, edited);
-    return saveEvent(tx, event, { ...change, ...(await reminderOf(tx, edited)) });
+    return saveEvent(tx, event, {
+      ...change,
+      changes: oneMoreChangeTo(tx, event),
+      ...(await reminderOf(tx, edited)),
+    });
   });

@@ -1,7 +1,10 @@
+import { LRUCache } from 'lru-cache';
+
 import { LIFETIMES, LIMITS, Refusal } from '../../../rules/index.js';
 import { renderPhoto } from '../../services/photoFiles.js';
 import { createOnce } from './creation.js';
 import { photoView, shownPhotoIds } from './riderViews.js';
+import { loadRiders } from './visibility.js';
 
 export async function removeDiscardedPhotos({ db, clock, photoFiles }) {
   const ids = await db.photos.dueIds(clock.now());
@@ -40,17 +43,37 @@ export function uploadPhoto(world, { authId }, { photo, clientId }) {
   });
 }
 
-export async function readPhoto({ db, clock, photoFiles }, _visitor, { id, size }) {
+/** The `bytes` and `ownerId` of small profile photos. Neither ever changes. */
+export const createSmallPhotoCache = () =>
+  new LRUCache({
+    maxSize: 64 * 2 ** 20,
+    maxEntrySize: 2 ** 18,
+    sizeCalculation: ({ bytes }) => bytes.length,
+  });
+
+function requireShown(owner, id) {
+  if (owner?.status !== 'active' || !shownPhotoIds(owner).includes(id))
+    throw new Refusal('not_found');
+}
+
+/** The owner is checked on every call, so a photo is gone at once when it is hidden or deleted. */
+export async function readPhoto(world, _visitor, { id, size }) {
+  const { db, clock, photoFiles, smallPhotos } = world;
+  const held = size === 'small' && smallPhotos.get(id);
+  if (held) {
+    requireShown((await loadRiders(world, [held.ownerId])).get(held.ownerId), id);
+    return held.bytes;
+  }
+
   const photo = await db.photos.kept(id, clock.now());
   if (!photo) throw new Refusal('not_found');
+  if (photo.discardAt) return photoFiles.read(id, size);
 
-  if (!photo.discardAt) {
-    const owner = await db.riders.ofAccount(photo.authId);
-    if (owner?.status !== 'active' || !shownPhotoIds(owner).includes(id)) {
-      throw new Refusal('not_found');
-    }
-  }
-  return photoFiles.read(id, size);
+  const owner = await db.riders.ofAccount(photo.authId);
+  requireShown(owner, id);
+  const bytes = await photoFiles.read(id, size);
+  if (size === 'small') smallPhotos.set(id, { bytes, ownerId: owner._id });
+  return bytes;
 }
 
 /** Puts these uploads on the account's profile, and marks the photos they replace for removal. */

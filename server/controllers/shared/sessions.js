@@ -81,6 +81,12 @@ export async function requireModerator(world, token) {
   return session;
 }
 
+/** Hashes are compared, so that the time taken tells nothing of the token. */
+export function requireOperator({ settings: { metricsToken }, keyedHash }, token) {
+  if (!metricsToken) throw new Refusal('not_found');
+  if (keyedHash(token ?? '') !== keyedHash(metricsToken)) throw new Refusal('signed_out');
+}
+
 export async function signOut(world, { _id, authId, role, rider }) {
   const { db, live } = world;
   // Whoever leaves without a profile leaves no photos behind.

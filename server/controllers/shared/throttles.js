@@ -19,3 +19,12 @@ export async function withinRate(world, key, rate, work) {
     throw error;
   }
 }
+
+/** The tally of a ride's or event's `changes` after one more, each of which is news to others. */
+export const oneMoreChangeTo = ({ rates, clock }, plan) =>
+  spendRate(
+    plan.changes,
+    rates.planChanges,
+    clock.now(),
+    `This can be changed ${rates.planChanges.max} times in an hour. Try again later.`,
+  );

@@ -21,10 +21,11 @@ export async function inTransaction(world, work, retryForMs = RETRY_FOR_MS) {
   const { connection, settings, rates, clock, catalogue, billing, keyedHash } = world;
   const shared = { settings, rates, clock, catalogue, billing, keyedHash };
   const effects = [];
+  let tries = 0;
 
   const result = await connection.getClient().withSession((session) =>
     session.withTransaction(async () => {
-      if (performance.now() > deadline) throw new Refusal('unavailable');
+      if (tries++ > 0 && performance.now() > deadline) throw new Refusal('unavailable');
       effects.length = 0;
       return work({
         ...shared,

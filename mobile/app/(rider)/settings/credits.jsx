@@ -1,1 +1,3 @@
-export { default } from '../../../src/screens/settings/CreditsScreen';
+import { signedInScreen } from '../../../src/screens/shell/signedInPart';
+
+export default signedInScreen('CreditsScreen');

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, Row, Words } from '..';
+import { useReducedMotion } from '../../services/motion';
 import { createStyles, space, useGutter, useLargeText } from '../../theme';
 import { dayNumber, longMonth, shortWeekday } from '../../utils/dates';
 import { DayButton } from '../calendar/DayButton';

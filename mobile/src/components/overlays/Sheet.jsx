@@ -1,12 +1,11 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardState } from '../../services/keyboard';
+import { useReducedMotion } from '../../services/motion';
 import { useIsFocused } from '../../services/navigation';
 import { createStyles, space, useGutter } from '../../theme';
+import { SlidingPanel } from '../gestures';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
 import { Words } from '../Words';
@@ -14,7 +13,6 @@ import { ConfirmHost } from './confirm';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 
-const SLIDE = { duration: 220 };
 const GAP_ABOVE = 56;
 
 // The library's own handle and background announce themselves as sliders.
@@ -50,42 +48,33 @@ function OpenSheet({ title, onClose, footer, fill, children }) {
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
-      <GestureHandlerRootView pointerEvents="box-none" style={styles.column}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          animateOnMount={!reducedMotion}
-          animationConfigs={SLIDE}
-          handleComponent={Grabber}
-          backgroundComponent={Ground}
-          onClose={onClose}
-        >
-          <BottomSheetView>
-            <View style={frame}>
-              <Row spread style={[styles.header, sides]}>
-                <Words variant="heading" level={2}>
-                  {title}
-                </Words>
-                <RoundButton icon="close" label="Close" onPress={onClose} />
-              </Row>
-              {fill ? (
-                children
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={[styles.content, sides]}
-                >
-                  {children}
-                </ScrollView>
-              )}
-              {footer && <View style={[styles.footer, sides]}>{footer}</View>}
-            </View>
-          </BottomSheetView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+      <SlidingPanel
+        style={styles.column}
+        animateOnMount={!reducedMotion}
+        handleComponent={Grabber}
+        backgroundComponent={Ground}
+        onClose={onClose}
+      >
+        <View style={frame}>
+          <Row spread style={[styles.header, sides]}>
+            <Words variant="heading" level={2}>
+              {title}
+            </Words>
+            <RoundButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, sides]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={[styles.footer, sides]}>{footer}</View>}
+        </View>
+      </SlidingPanel>
       <ConfirmHost />
     </Overlay>
   );

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useReducedMotion } from '../../services/motion';
 import { hideToast, resumeToast } from '../../services/toasts';
 import { createStyles, space } from '../../theme';
 import { announce } from '../announce';

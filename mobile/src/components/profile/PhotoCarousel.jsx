@@ -1,15 +1,24 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon, RoundButton, Row, Words } from '..';
 import { photoUrl } from '../../config/photoUrl';
+import { useReducedMotion } from '../../services/motion';
 import { createStyles } from '../../theme';
 
-// Reanimated skips the slide by itself when the rider has asked for reduced motion.
-const SLIDE = { duration: 220 };
+function useSlideTo(toValue) {
+  const [position] = useState(() => new Animated.Value(toValue));
+  const duration = useReducedMotion() ? 0 : 220;
+  useEffect(() => {
+    Animated.timing(position, {
+      toValue,
+      duration,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [position, toValue, duration]);
+  return { transform: [{ translateX: position }] };
+}
 
 function Photo({ photo, label, shown }) {
   const styles = useStyles();
@@ -36,32 +45,28 @@ export function PhotoCarousel({ photos, name }) {
   const index = count > 0 ? ((steps % count) + count) % count : 0;
   const step = (by) => setSteps((taken) => taken + by);
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(14)
-    .onEnd(({ x }, completed) => completed && step(x < width / 2 ? -1 : 1));
-
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(-index * width, SLIDE) }],
-  }));
+  const slide = useSlideTo(-index * width);
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Icon name="account" size={96} color="outline" />
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.strip, { width: `${count * 100}%` }, slide]}>
-            {photos.map((photo, at) => (
-              <Photo
-                key={photo.id}
-                photo={photo}
-                label={`${name}, photo ${at + 1} of ${count}`}
-                shown={at === index}
-              />
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <View style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.strip, { width: `${count * 100}%` }, slide]}>
+          {photos.map((photo, at) => (
+            <Photo
+              key={photo.id}
+              photo={photo}
+              label={`${name}, photo ${at + 1} of ${count}`}
+              shown={at === index}
+            />
+          ))}
+        </Animated.View>
+      </View>
+      <View aria-hidden style={styles.halves}>
+        {[-1, 1].map((by) => (
+          <Pressable key={by} tabIndex={-1} style={styles.photo} onPress={() => step(by)} />
+        ))}
+      </View>
       {count > 1 && (
         <Row spread style={styles.controls}>
           <RoundButton
@@ -92,6 +97,7 @@ const useStyles = createStyles(({ colors, corners, space }) => ({
   },
   strip: { flex: 1, flexDirection: 'row' },
   photo: { flex: 1 },
+  halves: { ...StyleSheet.absoluteFillObject, flexDirection: 'row' },
   controls: {
     position: 'absolute',
     left: space.md,

@@ -2,7 +2,8 @@ import { digitsOf, LIMITS } from '@ski-buddy/rules';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Row, Words } from '..';
+import { Row } from '../Row';
+import { Words } from '../Words';
 import { useBoxStyles } from '../forms/boxStyles';
 
 const PLACES = Array.from({ length: LIMITS.codeDigits }, (_, place) => place);

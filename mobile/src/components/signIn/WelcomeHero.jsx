@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { Column, Title, Words } from '..';
 import { createStyles } from '../../theme';
+import { Column } from '../Column';
+import { Title, Words } from '../Words';
 
 const RANGE = require('../../../assets/range.png');
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Callout } from '../../components';
 import { Composer, QuickReplies } from '../../components/chat/Composer';
+import { useKeyboardState } from '../../services/keyboard';
 import { useMessageDraft } from './useMessageDraft';
 
 function Closed({ chat: { rider, endedByMe } }) {

@@ -1,4 +1,4 @@
-import { EmptyState } from '../../components';
+import { EmptyState } from '../../components/States';
 import { CentredPage } from '../../components/layout/CentredPage';
 
 export default function CrashScreen({ retry }) {

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 
-import { EmptyState, PushedScreen } from '../../components';
+import { EmptyState } from '../../components/States';
+import { PushedPage } from '../../components/layout/PushedPage';
 
 export default function NotFoundScreen() {
   return (
-    <PushedScreen title="Off piste">
+    <PushedPage title="Off piste">
       <EmptyState
         icon="sign-direction"
         title="There is no such page"
         message="The link may be old or mistyped."
         action={{ label: 'Go to Ski Buddy', onPress: () => router.replace('/') }}
       />
-    </PushedScreen>
+    </PushedPage>
   );
 }

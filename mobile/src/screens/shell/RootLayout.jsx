@@ -1,40 +1,50 @@
-import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ErrorState } from '../../components';
+import { useSessionStore } from '../../api/session';
+import { Spinner } from '../../components/Spinner';
+import { GestureRoot } from '../../components/gestures';
 import { CentredPage } from '../../components/layout/CentredPage';
 import { ConfirmHost } from '../../components/overlays/confirm';
 import { ToastHost } from '../../components/overlays/toast';
+import { ErrorState } from '../../components/States';
 import { useAccount } from '../../context/account';
 import { DataProviders } from '../../context/DataProviders';
+import { KeyboardProvider } from '../../services/keyboard';
+import { PART_FAILURE } from '../../services/lazyPart';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '../../services/navigation';
+import { hideSplash } from '../../services/splash';
 import { createStyles, useTheme } from '../../theme';
-import { FONT_FILES } from '../../theme/fonts';
+import { useFontsReady } from '../../theme/fonts';
+import { useSignedInPart } from './signedInPart';
 import { useLanding } from './useLanding';
 import { useStackOptions } from './useStackOptions';
 
-SplashScreen.preventAutoHideAsync();
-
 function Routes() {
   const { status, failure, retry } = useAccount();
-  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  const fontsReady = useFontsReady();
   const screenOptions = useStackOptions();
-  const waiting = !(fontsLoaded || fontFailure) || (status === 'loading' && !failure);
-  useLanding(status);
+  const isInside = Boolean(useSessionStore().session);
+  const { part, failed } = useSignedInPart(isInside);
+  const trouble = failure ? { error: failure, onRetry: retry } : isInside && failed && PART_FAILURE;
+  const waiting = !fontsReady || (!trouble && (status === 'loading' || (isInside && !part)));
+  useLanding(status === 'ready' && waiting ? 'loading' : status);
 
   useEffect(() => {
-    if (!waiting) SplashScreen.hideAsync();
+    if (!waiting) hideSplash();
   }, [waiting]);
 
-  if (waiting) return null;
-  if (failure) {
+  if (waiting)
     return (
       <CentredPage>
-        <ErrorState error={failure} onRetry={retry} />
+        <Spinner />
+      </CentredPage>
+    );
+  if (trouble) {
+    return (
+      <CentredPage>
+        <ErrorState {...trouble} />
       </CentredPage>
     );
   }
@@ -63,7 +73,7 @@ export default function RootLayout() {
   }, [colors.page]);
 
   return (
-    <GestureHandlerRootView style={styles.column}>
+    <GestureRoot style={styles.column}>
       <KeyboardProvider>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
           <DataProviders>
@@ -73,7 +83,7 @@ export default function RootLayout() {
           </DataProviders>
         </ThemeProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useReducedMotion } from '../../services/motion';
 
 // In a browser the stack otherwise collapses the screen below, and its list loses its place.
 const PRESENTATION = Platform.select({ web: 'transparentModal', default: 'card' });

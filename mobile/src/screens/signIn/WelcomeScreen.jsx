@@ -3,17 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSessionStore } from '../../api/session';
-import {
-  Button,
-  Callout,
-  Card,
-  Column,
-  Row,
-  TextField,
-  useSchemaForm,
-  Words,
-} from '../../components';
-import { ScreenBody } from '../../components/layout/ScreenBody';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { Row } from '../../components/Row';
+import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { Words } from '../../components/Words';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { AppleButton } from '../../components/signIn/AppleButton';
 import { WelcomeHero } from '../../components/signIn/WelcomeHero';
@@ -57,7 +55,7 @@ export default function WelcomeScreen() {
 
   return (
     <ScreenFrame title="Sign in">
-      <ScreenBody bottomSpace={bottom} top={<View style={{ height: space.lg }} />}>
+      <ScrollBody bottomSpace={bottom} top={<View style={{ height: space.lg }} />}>
         {suspension && (
           <Callout
             role="alert"
@@ -87,7 +85,7 @@ export default function WelcomeScreen() {
           {apple.offered && <AppleButton onPress={apple.start} />}
           <SmallPrint />
         </Card>
-      </ScreenBody>
+      </ScrollBody>
     </ScreenFrame>
   );
 }

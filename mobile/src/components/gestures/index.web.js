@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { lazyPart } from '../../services/lazyPart';
+
+// Taps work without the libraries. Sliding and dragging start once they are here.
+const useGestures = lazyPart(() => import('./gestures'));
+
+export const GestureRoot = View;
+
+export function DragFrom(props) {
+  const { part } = useGestures();
+  return part ? <part.DragFrom {...props} /> : props.children;
+}
+
+function StillPanel({ style, handleComponent: Handle, backgroundComponent: Ground, children }) {
+  return (
+    <View style={[style, styles.low]}>
+      <View>
+        <Ground style={StyleSheet.absoluteFill} />
+        <Handle />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function SlidingPanel(props) {
+  const { part } = useGestures();
+  // An open panel stays as it is, or what was typed in it would go.
+  const [Panel] = useState(() => part?.SlidingPanel ?? StillPanel);
+  return <Panel {...props} />;
+}
+
+const styles = StyleSheet.create({
+  low: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

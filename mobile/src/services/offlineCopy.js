@@ -1,0 +1,2 @@
+/** A phone holds its own code. */
+export function keepOfflineCopy() {}

@@ -1,0 +1,5 @@
+import { SplashScreen } from 'expo-router';
+
+SplashScreen.preventAutoHideAsync();
+
+export const hideSplash = () => SplashScreen.hideAsync();
