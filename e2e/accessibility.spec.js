@@ -147,7 +147,7 @@ async function placesOfOpeningSheet(page) {
     new MutationObserver(() => {
       const top = document.querySelector('[role=dialog] h2')?.getBoundingClientRect().top;
       if (top > 0 && top < innerHeight) window.places.add(Math.round(top));
-    }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+    }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['style'] });
   });
   await page.getByRole('button', { name: 'Filters' }).click();
   await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeInViewport();
@@ -169,11 +169,11 @@ test('a day is spoken with the words and numbers that it is drawn with', async (
   const drawingOf = (control) => control.locator('xpath=preceding-sibling::*');
 
   const chip = page.getByRole('radio', { name: 'Sat 13 February, 1 rider free' });
-  await expect(drawingOf(chip)).toHaveText(/^Sat13\P{L}1$/u);
+  await expect(drawingOf(chip)).toHaveText('Sat131');
 
   await tab(page, 'Calendar').click();
   await expect(dayOf(page, 13)).toHaveAccessibleName(
     /^Saturday,? 13 February, not free, 1 rider free$/,
   );
-  await expect(drawingOf(dayOf(page, 13))).toHaveText(/^13\P{L}1$/u);
+  await expect(drawingOf(dayOf(page, 13))).toHaveText('131');
 });

@@ -83,8 +83,7 @@ test("riders' text stays text in the queue, which is accessible in light, dark a
   const chatId = await connectRiders(rider, reporter, { note });
   const socket = await rider.connect();
   for (const line of lines) await socket.say(chatId, line);
-  const [{ requestId }] = (await reporter.get('/me/contacts')).items;
-  const filed = { targetType: 'user', targetId: rider.id, requestId, reason: 'spam' };
+  const filed = { targetType: 'user', targetId: rider.id, reason: 'spam' };
   await reporter.post('/reports', { ...filed, text: '<u>why</u>' });
 
   await page.setViewportSize({ width: 320, height: 640 });

@@ -19,6 +19,8 @@ import { version } from './version.js';
 import { createWorld, prepareDatabase } from './world.js';
 
 const GRACE_MS = 10 * SECOND;
+// After a restart every phone connects at once, and one that finds no room waits seconds to try again.
+const WAITING_CONNECTIONS = 4096;
 const systemClock = { now: () => new Date() };
 
 function createApp(world) {
@@ -76,7 +78,7 @@ export async function createServer({
 
     /** Returns the port, which the system chooses if `port` is 0. */
     async listen(port, host) {
-      await once(http.listen(port, host), 'listening');
+      await once(http.listen({ port, host, backlog: WAITING_CONNECTIONS }), 'listening');
       settings.publicUrl ??= `http://localhost:${http.address().port}`;
       stopJobs = startJobs(world);
       return http.address().port;

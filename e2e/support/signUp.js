@@ -28,7 +28,8 @@ export async function pick(page, field, name) {
   await page.getByRole('button', { name: `${field}:` }).click();
   const sheet = page.getByRole('dialog', { name: field });
   await sheet.getByRole('textbox').or(sheet.getByRole('searchbox')).fill(name);
-  await sheet.getByText(name).first().click();
+  // Until it is the first row, after Close, the search is still to answer.
+  await sheet.getByRole('button').nth(1).filter({ hasText: name }).click();
 }
 
 /** Goes through every step of onboarding. `onStep` runs once each step is filled in. */

@@ -1,13 +1,14 @@
 /**
  * Playwright taps faster than any thumb, so the app would take two single taps on one spot for a
- * double tap. This dates each single tap a second later than the last.
+ * double tap. This dates each single tap a second later than the last, and a second tap just
+ * after its first, however busy the machine is.
  */
 export const paceTaps = (context) =>
   context.addInitScript(() => {
-    let lead = 0;
+    let tappedAt = 0;
     function redate(event) {
-      if (event.type === 'mousedown' && event.detail < 2) lead += 1000;
-      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + lead });
+      if (event.type === 'mousedown') tappedAt += event.detail < 2 ? 1000 : 150;
+      Object.defineProperty(event, 'timeStamp', { value: tappedAt });
     }
     for (const type of ['mousedown', 'mouseup', 'click']) addEventListener(type, redate, true);
   });

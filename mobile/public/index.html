@@ -27,13 +27,15 @@
       main div {
         scroll-padding-bottom: 100px;
       }
-    #splash {
+      #splash {
         position: fixed;
         inset: 0;
         display: grid;
         place-content: center;
         text-align: center;
-        font: 1rem system-ui, sans-serif;
+        font:
+          1rem system-ui,
+          sans-serif;
         background: Canvas;
       }
       #splash b {

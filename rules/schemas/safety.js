@@ -15,7 +15,6 @@ import {
 export const reportSchema = z.object({
   targetType: choiceField(REPORT_TARGETS),
   targetId: idField(),
-  requestId: blankable(idField()),
   reason: choiceField(REPORT_REASONS, 'Choose a reason.'),
   text: blankable(textField('The report', { max: LIMITS.reportText })),
   ...repeatable,

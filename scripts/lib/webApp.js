@@ -29,6 +29,11 @@ function compress(file) {
   writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
 }
 
+export const compressBuild = (folder) =>
+  filesIn(folder)
+    .filter((file) => COMPRESSIBLE.test(file))
+    .forEach(compress);
+
 export async function buildWebIfStale() {
   const sources = hashOfSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
@@ -40,8 +45,6 @@ export async function buildWebIfStale() {
   // Progress goes to stderr, since `npm pack` prints the tarball's name on stdout for scripts.
   run(...expo(['export', '--platform', 'web'], { stdio: ['ignore', 2, 2] }));
   await writeServiceWorker(DIST);
-  filesIn(DIST)
-    .filter((file) => COMPRESSIBLE.test(file))
-    .forEach(compress);
+  compressBuild(DIST);
   writeFileSync(STAMP, sources);
 }

@@ -15,7 +15,9 @@ export function setToken(token) {
 
 function bodyOf(response) {
   if (response.status === 204) return {};
-  return response.headers.get('content-type').startsWith('image/') ? response.blob() : response.json();
+  return response.headers.get('content-type').startsWith('image/')
+    ? response.blob()
+    : response.json();
 }
 
 /** Resolves to the answer's body, and rejects with `{ code, message }`. */

@@ -24,5 +24,4 @@ const moments = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeSt
 
 export const moment = (instant) => moments.format(new Date(instant));
 
-
 export const counted = (count, thing) => `${count} ${thing}${count === 1 ? '' : 's'}`;

@@ -1,7 +1,14 @@
 import { call } from './api.js';
 import { counted, element, moment } from './dom.js';
 
-const QUOTED = { message: 'Message', room: 'Room', note: 'Notes', title: 'Title', when: 'When and where', meetPoint: 'Meeting point' };
+const QUOTED = {
+  message: 'Message',
+  room: 'Room',
+  note: 'Notes',
+  title: 'Title',
+  when: 'When and where',
+  meetPoint: 'Meeting point',
+};
 
 const quote = (text) => element('blockquote', { dir: 'auto' }, text);
 
@@ -33,11 +40,7 @@ function transcript({ evidence, reporter }) {
   return element(
     'details',
     {},
-    element(
-      'summary',
-      {},
-      `Read ${counted(lines.length, 'message')}`,
-    ),
+    element('summary', {}, `Read ${counted(lines.length, 'message')}`),
     element('ol', { className: 'conversation' }, ...lines),
   );
 }
@@ -59,9 +62,14 @@ export function describeEvidence(report) {
     .flat();
 }
 
-
 /** A rider's age, how long they have been here, and what moderators have done so far. */
 export const describeRecord = ({ age, joinedAt, reports, warnings, hidings }) =>
-  [age && `Says they are ${age}`, joinedAt && `Joined ${moment(joinedAt)}`, `${counted(reports, 'report')} in all`, warnings && counted(warnings, 'warning'), hidings && `Content hidden ${counted(hidings, 'time')}`]
+  [
+    age && `Says they are ${age}`,
+    joinedAt && `Joined ${moment(joinedAt)}`,
+    `${counted(reports, 'report')} in all`,
+    warnings && counted(warnings, 'warning'),
+    hidings && `Content hidden ${counted(hidings, 'time')}`,
+  ]
     .filter(Boolean)
     .join(' · ');

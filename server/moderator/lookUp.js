@@ -11,7 +11,11 @@ function riderRow({ id: riderId, displayName, status, ...record }) {
     openQueue({ riderId });
   }
   const buttons = [
-    element('button', { hidden: record.reports === 0, onclick: () => openQueue({ riderId }) }, 'See reports'),
+    element(
+      'button',
+      { hidden: record.reports === 0, onclick: () => openQueue({ riderId }) },
+      'See reports',
+    ),
     element('button', { onclick: () => attempt(found, problem, openCase) }, 'Open a report'),
   ];
   return element(
@@ -26,7 +30,10 @@ function riderRow({ id: riderId, displayName, status, ...record }) {
 query.form.addEventListener('submit', (event) => {
   event.preventDefault();
   attempt(query.form, problem, async () => {
-    const { items } = await call('GET', `/moderation/riders?${new URLSearchParams({ q: query.value })}`);
+    const { items } = await call(
+      'GET',
+      `/moderation/riders?${new URLSearchParams({ q: query.value })}`,
+    );
     found.replaceChildren(...items.map(riderRow));
     if (items.length === 0) problem.textContent = 'No rider has that name or address.';
   });

@@ -27,7 +27,9 @@ async function loadPage(view) {
     view.cards.forEach((card) => card.showStanding(accused));
     recount();
   }
-  const added = items.filter(({ id }) => !view.cards.some((card) => card.id === id)).map((report) => createReportCard(report, { onChange }));
+  const added = items
+    .filter(({ id }) => !view.cards.some((card) => card.id === id))
+    .map((report) => createReportCard(report, { onChange }));
   view.cards.push(...added);
   view.cursor = nextCursor;
   list.append(...added.map((card) => card.item));

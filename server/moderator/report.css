@@ -96,7 +96,6 @@ summary {
   border-top: 1px solid var(--hairline);
 }
 
-
 #found li {
   margin-top: 16px;
 }

@@ -9,7 +9,12 @@ const OUTCOMES = {
   gone: ', but it was no longer there',
 };
 
-const hidingOf = (what) => [`Hide ${what}`, `Undo hiding ${what}`, `hid ${what}`, `undid hiding ${what}`];
+const hidingOf = (what) => [
+  `Hide ${what}`,
+  `Undo hiding ${what}`,
+  `hid ${what}`,
+  `undid hiding ${what}`,
+];
 
 /** For each action: its button, its undo button, and what the log says of either. */
 function wordsFor({ content, evidence: { photoIds = [] } }) {
@@ -17,7 +22,9 @@ function wordsFor({ content, evidence: { photoIds = [] } }) {
   return {
     dismiss: ['Dismiss', 'Undo dismissal', 'dismissed this', 'undid the dismissal'],
     ...((content !== 'photos' || photoIds.length > 0) && { hide: hidingOf(content) }),
-    ...Object.fromEntries(singly.map((_, index) => [`hide-photo-${index + 1}`, hidingOf(`photo ${index + 1}`)])),
+    ...Object.fromEntries(
+      singly.map((_, index) => [`hide-photo-${index + 1}`, hidingOf(`photo ${index + 1}`)]),
+    ),
     'hide-name': hidingOf('name'),
     warn: ['Warn', 'Undo warning', 'warned the user', 'undid the warning'],
     suspend: ['Suspend user', 'Undo suspension', 'suspended the user', 'undid the suspension'],
@@ -43,7 +50,11 @@ export function createReportCard(report, { onChange }) {
 
   function logLine({ action, undo, outcome, by, at }) {
     const [, , did, undid] = words[action] ?? hidingOf('photos');
-    return element('li', {}, `${by} ${undo ? undid : did}${OUTCOMES[outcome] ?? ''} · ${moment(at)}`);
+    return element(
+      'li',
+      {},
+      `${by} ${undo ? undid : did}${OUTCOMES[outcome] ?? ''} · ${moment(at)}`,
+    );
   }
 
   function showStanding({ id, status, ...record }) {
@@ -78,7 +89,9 @@ export function createReportCard(report, { onChange }) {
     await attempt(part('actions'), part('problem'), async () => {
       const [path, seen] = [`/moderation/reports/${report.id}/${action}`, report.log.length];
       try {
-        show(await (inForce ? call('DELETE', `${path}?seen=${seen}`) : call('PUT', path, { seen })));
+        show(
+          await (inForce ? call('DELETE', `${path}?seen=${seen}`) : call('PUT', path, { seen })),
+        );
       } catch (failure) {
         if (failure.report) show(failure.report);
         throw failure;

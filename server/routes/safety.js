@@ -14,8 +14,7 @@ export const safetyRoutes = {
   'PUT /blocks/:riderId': { summary: 'Block a rider', run: blockRider },
   'DELETE /blocks/:riderId': { summary: 'Unblock a rider', run: unblockRider },
   'POST /reports': {
-    summary:
-      'Report a rider, a message or an event. A note is reported as its rider, with `requestId`',
+    summary: 'Report a rider, a message or an event. A note is reported as its rider',
     input: reportSchema,
     answer: shape({ id }),
     creates: true,

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import normalizeEmail from 'validator/lib/normalizeEmail.js';
+import canonicalAddress from 'validator/lib/normalizeEmail.js';
 
 export const keyedHashWith = (secret) => (value) =>
   createHmac('sha256', secret).update(value).digest('hex').slice(0, 32);
@@ -12,5 +12,5 @@ export const authIdOf = ({ keyedHash }, email) => keyedHash(`email:${email}`);
 export function mailboxIdOf(world, email) {
   // The library drops a +tag only at the large providers, and would cut a Yahoo name at its hyphen.
   const untagged = email.replace(/(?<=.)\+.*@/, '@');
-  return authIdOf(world, normalizeEmail(untagged, { yahoo_remove_subaddress: false }) || email);
+  return authIdOf(world, canonicalAddress(untagged, { yahoo_remove_subaddress: false }) || email);
 }

@@ -82,12 +82,12 @@ export const recentQuery = (chatId) => ({
 });
 
 /** Stores what is new in a chat of the list, so that it can be opened without signal. */
-export function readAhead({ id, lastMessage }) {
-  queryClient.prefetchQuery({ ...chatQuery(id), staleTime: Infinity });
+export function readAhead({ id, open, lastMessage }) {
   const held = cachedRecent(id);
-  if (!held || (held.items.at(-1)?.seq ?? 0) < lastMessage?.seq) {
-    queryClient.prefetchQuery(recentQuery(id));
-  }
+  const isBehind = !held || (held.items.at(-1)?.seq ?? 0) < lastMessage?.seq;
+  if (isBehind) queryClient.prefetchQuery(recentQuery(id));
+  if (isBehind || queryClient.getQueryData(chatQuery(id).queryKey)?.open !== open)
+    queryClient.prefetchQuery(chatQuery(id));
 }
 
 /** The pages above the recent part, each fetched on demand. */

@@ -15,6 +15,7 @@ export async function requireEvent({ db }, me, id) {
 }
 
 export async function viewEvents(world, me, events) {
+  if (events.length === 0) return [];
   const now = world.clock.now();
   const [{ finds }, riders, resorts] = await Promise.all([
     sightOf(world, me),

@@ -14,13 +14,11 @@ const found = (record) => record ?? Promise.reject(new Refusal('not_found'));
 /** The latest messages of a chat, up to a number, oldest first. */
 async function conversationIn(world, chat, accusedId, upToSeq = chat.lastSeq) {
   const messages = await world.db.messages.upTo(chat._id, upToSeq, MESSAGES_IN_EVIDENCE);
-  return messages
-    .reverse()
-    .map(({ senderId, text, createdAt }) => ({
-      byAccused: senderId === accusedId,
-      text,
-      createdAt,
-    }));
+  return messages.reverse().map(({ senderId, text, createdAt }) => ({
+    byAccused: senderId === accusedId,
+    text,
+    createdAt,
+  }));
 }
 
 async function ridesOf(world, chat) {

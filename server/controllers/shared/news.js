@@ -63,10 +63,11 @@ export async function retractNews(tx, having, keeping) {
 
 export async function listNews({ db, clock }, me, input) {
   const since = new Date(clock.now() - LIFETIMES.notice);
-  const [page, unread] = await Promise.all([
-    db.notices.pageFor(me._id, since, input),
-    db.notices.countUnread(me._id, since),
-  ]);
+  const page = await db.notices.pageFor(me._id, since, input);
+  const isAll = !input.cursor && !page.nextCursor;
+  const unread = isAll
+    ? page.items.filter(({ read }) => !read).length
+    : await db.notices.countUnread(me._id, since);
   return { ...mapPage(page, noticeView), unread };
 }
 

@@ -3,9 +3,10 @@ import { isAddressRejected } from '../../services/mailer.js';
 import { layOutMail } from '../../services/mailLayout.js';
 import { NEWS_KINDS, pathOfNotice } from './newsKinds.js';
 import { reminderLines } from './reminders.js';
+import { withinRate } from './throttles.js';
 import { unsubscribePathOf } from './unsubscribe.js';
 
-const GATHER_FOR = 15 * MINUTE;
+const REQUEST_MAILS = { max: 1, per: 15 * MINUTE };
 // Longer than a socket takes to notice that its phone has lost the signal.
 const LOOK_AGAIN_AFTER = MINUTE;
 const FIRST_RETRY = 30 * SECOND;
@@ -57,7 +58,7 @@ async function holdWhilePresent(world, notices) {
 
 /** Sends a rider's claimed notices of one kind as one mail, or puts them off, or drops them. */
 async function mailTogether(world, rider, kind, claimed) {
-  const { db, clock, live, mailer, log } = world;
+  const { db, live, mailer, log } = world;
   const linesEach = await Promise.all(
     claimed.map((notice) => (wantsMail(rider, kind) ? linesOf(world, rider, notice) : [])),
   );
@@ -70,14 +71,15 @@ async function mailTogether(world, rider, kind, claimed) {
   if (kind !== 'reminders' && (await live.isPresent(rider._id)))
     return holdWhilePresent(world, notices);
 
-  const gatherKey = kind === 'requests' && `mail:${rider._id}`;
-  const gathering = gatherKey && (await db.throttles.byKey(gatherKey));
-  if (gathering?.resetAt > clock.now())
-    return db.notices.settleMails(notices, { mailAt: gathering.resetAt });
-
+  const rateKey = `mail:${rider._id}`;
+  const send = () => mailer.send(mailOf(world, rider, notices, linesEach.flat()));
   try {
-    await mailer.send(mailOf(world, rider, notices, linesEach.flat()));
+    await (kind === 'requests' ? withinRate(world, rateKey, REQUEST_MAILS, send) : send());
   } catch (error) {
+    if (error.code === 'too_soon') {
+      const { resetAt } = await db.throttles.byKey(rateKey);
+      return db.notices.settleMails(notices, { mailAt: resetAt });
+    }
     log.error({ error }, 'a mail was not sent');
     const wait = Math.min(FIRST_RETRY * 2 ** (notices[0].mailTries - 1), LONGEST_RETRY);
     return db.notices.settleMails(
@@ -85,8 +87,7 @@ async function mailTogether(world, rider, kind, claimed) {
       isAddressRejected(error) ? { mailed: false } : { mailAt: later(world, wait) },
     );
   }
-  if (gatherKey)
-    await db.throttles.save(gatherKey, { count: 1, resetAt: later(world, GATHER_FOR) });
+
   await db.notices.settleMails(notices, { mailed: true });
 }
 

@@ -21,10 +21,10 @@ export default function RequestsScreen() {
   const safety = useSafety();
   const steps = useNextSteps();
 
-  const cardProps = (request, target) => ({
+  const cardProps = (request) => ({
     request,
     passes,
-    end: <SafetyButton variant="plain" rider={request.rider} target={target} safety={safety} />,
+    end: <SafetyButton variant="plain" rider={request.rider} safety={safety} />,
     onOpenRider: () => router.push(`/riders/${request.rider.id}`),
   });
   const lists = {

@@ -17,7 +17,7 @@ export function useIncomingList(cardProps, steps) {
     }
     return (
       <IncomingRequest
-        {...cardProps(request, { requestId: id })}
+        {...cardProps(request)}
         busy={steps.busyIds.includes(rider.id)}
         onUnfold={unfoldedIds.includes(id) ? null : () => setUnfoldedIds([...unfoldedIds, id])}
         onAccept={() => steps.accept(request)}

@@ -20,7 +20,10 @@ import { useReport } from '../../hooks/useSafety';
 import { showToast } from '../../services/toasts';
 
 const SUBJECTS = {
-  user: { title: 'Report a rider', evidence: 'their profile and your latest messages with them' },
+  user: {
+    title: 'Report a rider',
+    evidence: 'their profile and notes, and your rides and latest messages',
+  },
   message: { title: 'Report a message', evidence: 'the message' },
   event: { title: 'Report an event', evidence: 'the event' },
 };
@@ -31,13 +34,12 @@ const OUTCOMES = {
 };
 
 export default function ReportScreen() {
-  const { targetType, targetId, requestId, riderId, name, reason = '' } = useLocalSearchParams();
+  const { targetType, targetId, riderId, name, reason = '' } = useLocalSearchParams();
   const { title, evidence } = SUBJECTS[targetType] ?? SUBJECTS.user;
   const [blocking, setBlocking] = useState(false);
   const form = useSchemaForm(reportSchema, {
     targetType,
     targetId,
-    requestId,
     reason,
     text: '',
   });
@@ -94,7 +96,7 @@ export default function ReportScreen() {
           control={form.control}
           name="text"
           label="What happened? (optional)"
-          hint={`Moderators get a copy of ${requestId ? `their note, ${evidence}` : evidence}. The rider is not told who reported them.`}
+          hint={`Moderators get a copy of ${evidence}. The rider is not told who reported them.`}
           limit={LIMITS.reportText}
           multiline
         />

@@ -7,7 +7,6 @@ import { dayOfInstant } from '../../utils/dates';
 
 export default function PastContactsScreen() {
   const safety = useSafety();
-  const openReport = ({ requestId, ...rider }) => safety.report(rider, requestId && { requestId });
 
   return (
     <PushedScreen
@@ -19,7 +18,7 @@ export default function PastContactsScreen() {
           <PersonCard
             name={contact.displayName}
             detail={`Last contact on ${dayOfInstant(contact.at)}`}
-            action={{ label: 'Report', onPress: () => openReport(contact) }}
+            action={{ label: 'Report', onPress: () => safety.report(contact) }}
           />
         ),
         empty: <EmptyState icon="flag-outline" title="Nobody has contacted you lately" />,
