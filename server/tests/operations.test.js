@@ -7,7 +7,7 @@ import { refused } from './support/client.js';
 import { startMailingServer } from './support/mailingServer.js';
 import { connectRiders } from './support/riders.js';
 
-const server = await startMailingServer();
+const server = await startMailingServer({ env: { METRICS_TOKEN: 'a-token-for-the-operator' } });
 const { visitor, logs, world } = server;
 after(server.stop);
 

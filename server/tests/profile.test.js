@@ -55,7 +55,9 @@ test('before onboarding, a session can do only what onboarding needs', async () 
   await refused(account.connect(), 'onboarding_needed');
 
   const open = [];
-  for (const { name, method, path } of ROUTES.filter(({ access }) => access !== 'public')) {
+  for (const { name, method, path } of ROUTES.filter(
+    ({ access }) => !['public', 'operator'].includes(access),
+  )) {
     const caller = name === 'POST /auth/sign-out' ? await server.signIn() : account;
     const { status } = await caller.call(method.toUpperCase(), path);
     if (status !== 403) open.push(name);
