@@ -42,11 +42,10 @@ let testCount = 0;
 beforeEach(async () => {
   jest.useFakeTimers();
   let saved = [];
-  jest.spyOn(http, 'get').mockImplementation(async () => ({
-    calendar: saved.map(({ date, slot }) => ({ resortId, date, slot })),
-    trips: [],
-    resorts: [],
-  }));
+  jest.spyOn(http, 'get').mockImplementation(async () => {
+    const calendar = saved.map(({ date, slot }) => ({ resortId, date, slot }));
+    return { answers: [{ body: { calendar, trips: [], resorts: [] } }] };
+  });
   jest.spyOn(http, 'put').mockImplementation(async (_, { days }) => {
     saved = days;
     return { resortId, days, rejected: [] };

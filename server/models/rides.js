@@ -27,7 +27,8 @@ export const Ride = recordSchema(
 
 export const rideQueries = (rides) => ({
   inChats: (chatIds) => rides.find({ chatId: { $in: chatIds } }),
-  ofRiders: (ids, from) => rides.find({ memberIds: { $in: ids }, date: { $gte: from } }),
+  ofRiders: (ids, from, having) =>
+    rides.find({ ...having, memberIds: { $in: ids }, date: { $gte: from } }),
   confirmedOn: (riderId, date) => rides.find({ memberIds: riderId, date, confirmed: true }),
   add: (fields) => rides.insertOne(fields),
   revise: (_id, fields) => rides.updateAndGet({ _id }, { $set: fields, $inc: { sequence: 1 } }),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { up as migrateMailboxes } from '../migrations/005-mailboxes.js';
 import { refused } from './support/client.js';
 import { photoForm, PROFILE } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
@@ -68,4 +69,16 @@ test('a trace from before mailboxes still matches its exact address', async () =
   await server.db.User.updateOne({ _id: rider.id }, { mailboxId: rider.accountId });
 
   assert.equal(await sees(await server.newRider({ email: rider.email }), blocker), false);
+});
+
+test('the migration blocks an account that was made to get round a block', async () => {
+  const [blocker, pest, again] = await server.newRiders(3);
+  await blocker.put(`/blocks/${pest.id}`);
+  await again.post('/requests', { toId: blocker.id });
+  const before = { email: pest.email.replace('@', '+2@'), $unset: { mailboxId: 1 } };
+  await server.db.User.updateOne({ _id: again.id }, before);
+
+  await migrateMailboxes(server.world.connection.db);
+  assert.equal(await sees(again, blocker), false);
+  assert.equal((await blocker.get('/me/badges')).requests, 0);
 });

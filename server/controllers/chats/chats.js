@@ -43,7 +43,7 @@ async function viewChats(world, me, chats, rides) {
 export async function listChats(world, me, page) {
   const [{ items, nextCursor }, rides] = await Promise.all([
     world.db.chats.pageOf(me, page),
-    ridesToComeOf(world, [me._id]),
+    ridesToComeOf(world, [me._id], { confirmed: false }),
   ]);
   return { items: await viewChats(world, me, items, rides), nextCursor };
 }

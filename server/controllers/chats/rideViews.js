@@ -32,10 +32,11 @@ export async function sortRides({ catalogue, clock }, records) {
 export const ridesIn = async (world, chatIds) =>
   sortRides(world, await world.db.rides.inChats(chatIds));
 
-export async function ridesToComeOf(world, riderIds) {
+/** With `having`, only those with these field values. */
+export async function ridesToComeOf(world, riderIds, having) {
   // A late ride runs past its resort's midnight.
   const from = shiftDay(earliestToday(world.clock.now()), -1);
-  return (await sortRides(world, await world.db.rides.ofRiders(riderIds, from))).toCome;
+  return (await sortRides(world, await world.db.rides.ofRiders(riderIds, from, having))).toCome;
 }
 
 /** The ride on a date, or without one the next. */

@@ -86,6 +86,7 @@ function requireWholeMap(me, now) {
 export async function listMapClusters(world, me, asked) {
   requireWholeMap(me, world.clock.now());
   const origin = await originOf(world, me, asked);
+  await guardListing(world, me, await placeIdAt(world, me, origin), asked);
   const [{ pins, guarded }, { finds }] = await Promise.all([world.scanPins(), sightOf(world, me)]);
   const unfoundIds = guarded.filter((rider) => !finds(rider)).map(({ _id }) => _id);
   return {
