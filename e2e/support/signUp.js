@@ -29,7 +29,12 @@ export async function pick(page, field, name) {
   const sheet = page.getByRole('dialog', { name: field });
   await sheet.getByRole('textbox').or(sheet.getByRole('searchbox')).fill(name);
   // Until it is the first row, after Close, the search is still to answer.
-  await sheet.getByRole('button').nth(1).filter({ hasText: name }).click();
+  await sheet
+    .getByRole('button')
+    .or(sheet.getByRole('checkbox'))
+    .nth(1)
+    .filter({ hasText: name })
+    .click();
 }
 
 /** Goes through every step of onboarding. `onStep` runs once each step is filled in. */
