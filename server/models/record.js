@@ -32,6 +32,8 @@ export const clientKeyOf = (ownerId, clientId) => clientId && `${ownerId}:${clie
 export const pairOf = (oneId, otherId) =>
   oneId < otherId ? `${oneId}:${otherId}` : `${otherId}:${oneId}`;
 
+export const idsOf = (records) => records.map(({ _id }) => _id);
+
 export const byId = (records) => new Map(records.map((record) => [record._id, record]));
 
 /** Records whose `remindAt` has come. It is cleared, so a transaction takes each only once. */

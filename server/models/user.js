@@ -104,6 +104,9 @@ const SENDER_FIELDS = {
 };
 const LISTING_FIELDS = { ...PROFILE_FIELDS, alertsOn: 1, alertFilters: 1 };
 
+/** A mailbox's first account, which names its owner through every deletion. */
+export const personIdOf = (rider) => rider?.firstId ?? rider?._id;
+
 export const sameMailboxAs = ({ authId, mailboxId }) => ({
   $or: [{ authId }, { mailboxId: mailboxId ?? authId }],
 });

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SLOT_ICONS, SLOT_LABELS } from '../config/labels';
+import { SLOT_ICONS } from '../config/labels';
 import { useTheme } from '../theme';
 import { Icon } from './Icon';
-import { Row } from './Row';
 import { Words } from './Words';
 
 const SHORT_LABELS = { am: 'AM', pm: 'PM', all: 'All' };
@@ -92,16 +91,6 @@ export function HalfDayTile({ slot, over, tone = 'mine', size = 'medium', word, 
   );
 }
 
-/** A small tile with its word: "Morning", or the given label. */
-export function SlotMark({ slot, tone, label = SLOT_LABELS[slot] }) {
-  return (
-    <Row style={styles.mark}>
-      <HalfDayTile slot={slot} tone={tone} size="small" />
-      <Words variant="label">{label}</Words>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   stretched: { alignSelf: 'stretch' },
   empty: { flex: 1, borderWidth: 1 },
@@ -113,5 +102,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 1,
   },
-  mark: { flexShrink: 1 },
 });

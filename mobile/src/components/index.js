@@ -25,7 +25,7 @@ export { TextBox } from './forms/TextBox';
 export { TextField } from './forms/TextField';
 export { useLeaveGuard } from './forms/useLeaveGuard';
 export { useSchemaForm } from './forms/useSchemaForm';
-export { HalfDayTile, SlotMark } from './HalfDayTile';
+export { HalfDayTile } from './HalfDayTile';
 export { Icon } from './Icon';
 export { IconTile } from './IconTile';
 export { goBack } from './layout/PushedPage';

@@ -13,6 +13,7 @@ import {
 } from '../../../rules/index.js';
 import { roomIdOf } from '../../models/chats.js';
 import { clientKeyOf, newId } from '../../models/record.js';
+import { personIdOf } from '../../models/user.js';
 import { isCoarse } from '../../services/wordFilter.js';
 import { zoneNamed, zoneOf } from '../../services/zones.js';
 import { leaveRooms } from '../chats/rooms.js';
@@ -87,7 +88,7 @@ export async function createProfile(world, { authId, email }, { clientId, ...ask
       createdAt: now,
       seenAt: now,
       mailboxId,
-      firstId: kin[0]?.firstId ?? kin[0]?._id,
+      firstId: personIdOf(kin[0]),
       trialUsed: kin.some(({ trialUsed }) => trialUsed),
     });
     if (kin.length > 0) await inheritBlocks(tx, kin, _id);

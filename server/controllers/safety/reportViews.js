@@ -1,5 +1,6 @@
 import { emailField, Refusal } from '../../../rules/index.js';
 import { byId } from '../../models/record.js';
+import { personIdOf } from '../../models/user.js';
 import { authIdOf, mailboxIdOf } from '../../services/identities.js';
 import { ageOf, nameOf } from '../shared/riderViews.js';
 import { contentOf } from './hiddenContent.js';
@@ -54,8 +55,6 @@ export async function viewReports(world, reports) {
     createdAt: report.createdAt,
   }));
 }
-
-const personIdOf = (rider) => rider?.firstId ?? rider?._id;
 
 export async function listReports(world, _moderator, { state, riderId, ...page }) {
   const { reports, riders } = world.db;

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, URGENT_REASONS } from '../../../rules/index.js';
+import { personIdOf } from '../../models/user.js';
 import { layOutMail } from '../../services/mailLayout.js';
 import { nameOf } from './riderViews.js';
 
@@ -35,7 +36,7 @@ export function queueReport(tx, accused, { evidence, ...report }) {
     targetType: 'user',
     targetId: accused._id,
     accusedId: accused._id,
-    personId: accused.firstId ?? accused._id,
+    personId: personIdOf(accused),
     evidence: { displayName: nameOf(accused), ...evidence },
     createdAt: now,
     mailAt: now,

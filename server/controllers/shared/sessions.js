@@ -1,6 +1,7 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 
 import { DAY, drawPinOffset, HOUR, LIFETIMES, Refusal } from '../../../rules/index.js';
+import { idsOf } from '../../models/record.js';
 import { inBatches } from '../../services/batches.js';
 import { discardUploads } from './photos.js';
 
@@ -8,11 +9,12 @@ const RANDOM_STEPS = 2 ** 47;
 
 export const sessionIdOf = (token) => hash('sha256', token);
 
-const idsOf = (records) => records.map(({ _id }) => _id);
+const isUnused = ({ lastUsedAt }, now) => now - lastUsedAt >= HOUR;
+const isUnseen = ({ users: [user] }, now) => now - user?.seenAt >= DAY;
 
 async function noteUse(db, sessions, now) {
-  const unused = sessions.filter(({ lastUsedAt }) => now - lastUsedAt >= HOUR);
-  const unseen = sessions.flatMap(({ users }) => users).filter(({ seenAt }) => now - seenAt >= DAY);
+  const unused = sessions.filter((session) => isUnused(session, now));
+  const unseen = sessions.filter((session) => isUnseen(session, now)).flatMap(({ users }) => users);
   await Promise.all([
     unused.length > 0 && db.sessions.noteUse(idsOf(unused), now),
     unseen.length > 0 && db.lastSeen.note(idsOf(unseen), now),
@@ -25,8 +27,13 @@ export const createSessionLookup = ({ db, clock }) =>
     const now = clock.now();
     const found = await db.sessions.withUsers(ids);
     const sessions = found.filter(({ lastUsedAt }) => now - lastUsedAt < LIFETIMES.idleSession);
-    await noteUse(db, sessions, now);
-    return ids.map((id) => sessions.find((session) => session._id === id));
+    // The write can wait on a rider whom a transaction holds, so only the calls that need it wait too.
+    const noted = noteUse(db, sessions, now);
+    return ids.map((id) => {
+      const session = sessions.find(({ _id }) => _id === id);
+      const needsNote = session && (isUnused(session, now) || isUnseen(session, now));
+      return needsNote ? noted.then(() => session) : session;
+    });
   });
 
 export async function openSession({ db, clock }, { authId, email, role = 'rider' }) {

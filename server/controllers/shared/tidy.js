@@ -1,4 +1,5 @@
 import { DAY, LIFETIMES, todayIn } from '../../../rules/index.js';
+import { idsOf } from '../../models/record.js';
 import { zoneNamed } from '../../services/zones.js';
 import { inTransaction } from './transactions.js';
 
@@ -30,7 +31,6 @@ export async function dropExpiredRecords({ db, clock }) {
 
 export async function forgetDeletedRiders(world) {
   const { db, clock } = world;
-  const idsOf = (riders) => riders.map(({ _id }) => _id);
   // A day early, so that nothing outlasts its 30 days between two runs.
   const lately = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.evidence - DAY));
   await db.reports.forgetAccused(idsOf(lately));
