@@ -45,7 +45,8 @@ const NO_WORLD_IN_TRANSACTION = {
 };
 const NO_RIDER_WRITES = {
   selector: 'CallExpression[callee.property.name=/^(insert|update|replace|delete|bulkWrite)/]',
-  message: 'Riders, marks and trips are written in riderWrites.js, which keeps Find current.',
+  message:
+    'Riders, marks, trips and requests are written through riderWrites, which keeps Find current.',
 };
 
 const NO_SPELLED_KEYS = {
@@ -121,7 +122,7 @@ export default defineConfig([
   },
   forbid(['server/controllers/**'], NO_BARE_DRIVER, NO_OPERATORS, NO_WORLD_IN_TRANSACTION),
   forbid(
-    ['server/{routes,jobs,middleware,commands}/**', 'server/models/!(index|table).js'],
+    ['server/{routes,jobs,middleware,commands}/**', 'server/models/!(index|table|jointReads).js'],
     NO_BARE_DRIVER,
   ),
   forbid(['mobile/src/{screens,hooks,context}/**'], NO_SPELLED_KEYS),
@@ -135,5 +136,5 @@ export default defineConfig([
       ],
     },
   },
-  forbid(['server/models/{user,calendar}.js'], NO_BARE_DRIVER, NO_RIDER_WRITES),
+  forbid(['server/models/{user,calendar,request}.js'], NO_BARE_DRIVER, NO_RIDER_WRITES),
 ]);

@@ -4,14 +4,14 @@ import { createRosters } from './controllers/calendar/rosters.js';
 import { createDelivery } from './controllers/chats/delivery.js';
 import { createAfterMarkSave } from './controllers/find/afterMarkSaves.js';
 import { createPinScan } from './controllers/nearby/mapClusters.js';
+import { createSharedTransactions } from './controllers/shared/groupCommit.js';
 import { createMailQueue } from './controllers/shared/mailQueue.js';
 import { createSmallPhotoCache } from './controllers/shared/photos.js';
 import { createSessionLookup } from './controllers/shared/sessions.js';
-import { createTieLookup } from './controllers/shared/visibility.js';
 import { openDeployment } from './migrations/index.js';
 import { createCatalogue, seedResorts } from './models/catalogue.js';
 import { openModels } from './models/index.js';
-import { createRiderLookup, createScheduleLookup } from './models/riderCache.js';
+import { createRiderLookup, createScheduleLookup, createTieLookup } from './models/riderCache.js';
 import { createAdmission } from './services/admission.js';
 import { createApple } from './services/apple.js';
 import { createBackground } from './services/background.js';
@@ -45,7 +45,7 @@ export function createWorld({ secret, ...given }) {
     locks: new AsyncLock({ maxPending: Infinity }),
     keyedHash: keyedHashWith(secret),
     scanPins: createPinScan(given),
-    lookUpTies: createTieLookup(given),
+    lookUpTies: createTieLookup(db),
     lookUpRiders: createRiderLookup(db),
     lookUpSchedules: createScheduleLookup(db),
     lookUpSession: createSessionLookup(given),
@@ -53,6 +53,7 @@ export function createWorld({ secret, ...given }) {
   return Object.assign(world, {
     rosters: createRosters(world),
     mailQueue: createMailQueue(world),
+    inSharedTransaction: createSharedTransactions(world),
     deliver: createDelivery(world),
     afterMarkSave: createAfterMarkSave(world),
   });

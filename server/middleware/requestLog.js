@@ -13,7 +13,7 @@ export const requestLog =
         status: response.statusCode,
       };
       metrics.calls.observe(call, ms / SECOND);
-      log.info({ ...call, ms: Math.round(ms) });
+      log.info({ ms: Math.round(ms), ...call });
     });
     next();
   };

@@ -19,6 +19,6 @@ export const blockQueries = (blocks) => ({
       { $setOnInsert: { _id: newId(), createdAt } },
       { upsert: true },
     ),
-  remove: (blockerId, blockedId) => blocks.deleteOne({ blockerId, blockedId }),
+  remove: (blockerId, blockedId) => blocks.deleteIfThere({ blockerId, blockedId }),
   removeInvolving: (ids) => blocks.deleteMany(byOrAgainst(ids)),
 });

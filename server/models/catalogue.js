@@ -2,6 +2,7 @@ import { inBatches } from '../services/batches.js';
 import { bundledResortsDigest, readBundledResorts } from '../services/bundledData.js';
 import { zoneOf } from '../services/zones.js';
 import { modelsIn } from './index.js';
+import { directLink } from './links.js';
 
 /** Writes the bundled list into the database, when it has changed. Never removes a resort. */
 export async function seedResorts(db) {
@@ -14,7 +15,7 @@ export async function seedResorts(db) {
 /** Adds all of these resorts or none, and leaves alone any that is there already. */
 export const addImportedResorts = (connection, resorts) =>
   connection.transaction(async (session) => {
-    const db = modelsIn(session, connection);
+    const db = modelsIn(directLink(session), connection);
     await db.resorts.addMissing(resorts);
     await db.resortList.moveVersion({ hasImports: true });
   });

@@ -3,6 +3,7 @@ import { Availability, markQueries, Trip, tripQueries } from './calendar.js';
 import { Chat, chatQueries } from './chats.js';
 import { Entitlement, entitlementQueries } from './entitlement.js';
 import { Event, eventQueries } from './events.js';
+import { directLink, jointLink } from './links.js';
 import { Message, messageQueries } from './messages.js';
 import { Notice, noticeQueries } from './notice.js';
 import { personalDataQueries } from './personalData.js';
@@ -61,23 +62,28 @@ const MAKERS = Object.fromEntries(
 );
 
 /** A transaction uses few of the models, so each one's queries are made at their first use. */
-function queriesOf(makers, connection, session) {
-  const tableOf = (model) => new Table(connection.models[model], session);
+function queriesOf(makers, connection, link) {
+  const tableOf = (model) => new Table(connection.models[model], link);
   return new Proxy({}, { get: (made, name) => (made[name] ??= makers[name]?.(tableOf)) });
 }
+
+const OUTSIDE_TRANSACTION = {
+  ...MAKERS,
+  personalData: personalDataQueries,
+  lastSeen: lastSeenWrites,
+};
+const IN_TRANSACTION = { ...MAKERS, riderWrites };
 
 /** Puts the collections and indexes in place, and returns `db`: every query, by model. */
 export async function openModels(connection) {
   await Promise.all(
     Object.entries(MODELS).map(([name, [schema]]) => connection.model(name, schema).init()),
   );
-  return queriesOf(
-    { ...MAKERS, personalData: personalDataQueries, lastSeen: lastSeenWrites },
-    connection,
-  );
+  return queriesOf(OUTSIDE_TRANSACTION, connection, directLink());
 }
 
-const IN_TRANSACTION = { ...MAKERS, riderWrites };
+/** The same queries for one call that makes many reads at once. */
+export const jointModels = (connection) => queriesOf(OUTSIDE_TRANSACTION, connection, jointLink());
 
-/** The same queries inside a session's transaction. Only this `db` has `riderWrites`. */
-export const modelsIn = (session, connection) => queriesOf(IN_TRANSACTION, connection, session);
+/** The same queries over a link that is inside a transaction. Only this `db` has `riderWrites`. */
+export const modelsIn = (link, connection) => queriesOf(IN_TRANSACTION, connection, link);

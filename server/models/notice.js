@@ -58,9 +58,8 @@ function listQueries(notices) {
     unlisted: { $ne: true },
     createdAt: { $gt: since },
   });
-  const markRead = async (filter) =>
-    (await notices.updateMany({ ...filter, unlisted: { $ne: true } }, { $set: { read: true } }))
-      .modifiedCount;
+  const markRead = (filter) =>
+    notices.updateAndCount({ ...filter, unlisted: { $ne: true } }, { $set: { read: true } });
 
   return {
     pageFor: (riderId, since, page) =>
@@ -80,9 +79,9 @@ const mailQueries = (notices) => ({
     return [...new Set(due.map(({ riderId }) => riderId))];
   },
 
-  /** Takes a rider's due mails from every other process. They fall due again at `until`. */
-  async claimMails(riderId, now, until) {
-    const mailClaim = newId();
+  /** Takes these riders' due mails from every other process. They fall due again at `until`. */
+  async claimMails(riderIds, now, until) {
+    const [riderId, mailClaim] = [{ $in: riderIds }, newId()];
     await notices.updateMany(
       { riderId, mailAt: { $lte: now } },
       { $set: { mailAt: until, mailClaim }, $inc: { mailTries: 1 } },

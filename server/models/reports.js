@@ -94,11 +94,11 @@ const mailQueries = (reports) => ({
   /** Takes the unmailed reports from every other process. They fall due again at `until`. */
   async claimUnmailed(now, until) {
     const mailClaim = newId();
-    const claimed = await reports.updateMany(
+    const count = await reports.updateAndCount(
       { mailAt: { $lte: now } },
       { $set: { mailAt: until, mailClaim } },
     );
-    return { mailClaim, count: claimed.modifiedCount };
+    return { mailClaim, count };
   },
 
   noteMailed: (mailClaim) =>
@@ -157,6 +157,12 @@ export const reportQueries = (reports) => ({
 export const evidencePhotoQueries = (photos) => ({
   byId: (_id) => photos.findOne({ _id }),
   idsAmong: (ids) => photos.distinct('_id', { _id: { $in: ids } }),
-  save: (_id, fields) => photos.updateOne({ _id }, { $setOnInsert: fields }, { upsert: true }),
+  /** Sent by itself, since several photos could outgrow one command. */
+  save: (_id, fields) =>
+    photos.updateAndGet(
+      { _id },
+      { $setOnInsert: fields },
+      { upsert: true, projection: { _id: 1 } },
+    ),
   removeOf: (accusedIds) => photos.deleteMany({ accusedId: { $in: accusedIds } }),
 });

@@ -33,6 +33,13 @@ export const Request = recordSchema(
   ],
 );
 
+export const otherRiderIn = ({ fromId, toId }, me) => (fromId === me._id ? toId : fromId);
+
+export const expiryOf = ({ createdAt }) => new Date(+createdAt + LIFETIMES.request);
+
+export const stateAt = (request, now) =>
+  request.state === 'pending' && expiryOf(request) <= now ? 'expired' : request.state;
+
 const ROW_FIELDS = { livePair: 0, clientKey: 0 };
 
 const TIE_FIELDS = { fromId: 1, toId: 1, state: 1, createdAt: 1, chatId: 1, ride: 1 };
@@ -40,7 +47,7 @@ const TIE_FIELDS = { fromId: 1, toId: 1, state: 1, createdAt: 1, chatId: 1, ride
 const expiryCutoff = (now) => new Date(now - LIFETIMES.request);
 const stillPending = (now) => ({ state: 'pending', createdAt: { $gt: expiryCutoff(now) } });
 const overdue = (now) => ({ state: 'pending', createdAt: { $lte: expiryCutoff(now) } });
-const involving = (riderId) => ({ $or: [{ fromId: riderId }, { toId: riderId }] });
+export const involving = (riderId) => ({ $or: [{ fromId: riderId }, { toId: riderId }] });
 
 const BOXES = {
   incoming: (riderId, now) => ({ toId: riderId, ...stillPending(now) }),
@@ -72,18 +79,16 @@ function contactsOf(riderId, since) {
   ];
 }
 
+/** Reads only. The writes are in requestWrites.js. */
 export const requestQueries = (requests) => ({
   byId: (_id) => requests.findOne({ _id }),
   byClientKey: (clientKey) => requests.findOne({ clientKey }),
   between: (oneId, otherId) => requests.find({ pair: pairOf(oneId, otherId) }),
   ofPairs: (pairs) => requests.find({ pair: { $in: pairs } }),
-  pendingOrConnected(riderIds, now) {
+  pendingOrConnected(riderIds) {
     const live = { state: { $in: ['pending', 'accepted'] } };
     const theirs = ['fromId', 'toId'].map((side) => ({ [side]: { $in: riderIds }, ...live }));
-    return requests.find(
-      { $or: theirs, endedBy: null, $nor: [overdue(now)] },
-      { projection: TIE_FIELDS },
-    );
+    return requests.find({ $or: theirs, endedBy: null }, { projection: TIE_FIELDS });
   },
   pendingOf: (riderId) => requests.find({ ...involving(riderId), state: 'pending' }),
   overdueAt: (now) => requests.find(overdue(now)),
@@ -92,34 +97,4 @@ export const requestQueries = (requests) => ({
     pageByDate(requests, BOXES[box](riderId, now), { createdAt: -1 }, page, ROW_FIELDS),
   pageOfContacts: (riderId, since, page) =>
     pageByOffset(requests, contactsOf(riderId, since), page),
-
-  add(fields) {
-    const pair = pairOf(fields.fromId, fields.toId);
-    return requests.insertOne({ ...fields, pair, livePair: pair });
-  },
-
-  /** Returns the request in its new state, or null if it had ended already. */
-  settle: (_id, state, fields) =>
-    requests.updateAndGet(
-      { _id, state: 'pending' },
-      { $set: { state, ...fields }, ...(state !== 'accepted' && { $unset: { livePair: 1 } }) },
-    ),
-
-  /** Closes a rider's pending requests, or only that with one rider, and takes them off every list. */
-  voidPending(riderId, withId) {
-    const theirs = withId ? { pair: pairOf(riderId, withId) } : involving(riderId);
-    const state = { $cond: [{ $eq: ['$fromId', riderId] }, 'withdrawn', 'declined'] };
-    return requests.updateMany({ ...theirs, state: 'pending' }, [
-      { $set: { state, voided: true, livePair: '$$REMOVE' } },
-    ]);
-  },
-
-  endConnections: (pairs, endedBy, endedAt) =>
-    requests.updateMany(
-      { livePair: { $in: pairs } },
-      { $set: { endedBy, endedAt }, $unset: { livePair: 1 } },
-    ),
-
-  setNoteHidden: (_id, noteHidden) => requests.updateAndGet({ _id }, { $set: { noteHidden } }),
-  removeInvolving: (riderIds) => requests.deleteMany(involving({ $in: riderIds })),
 });

@@ -8,6 +8,7 @@ import { byId } from './record.js';
 // transaction that concerns them, so a copy can be checked without being read again.
 
 const MOST_RIDERS = 30_000;
+const MOST_TIES = 150_000;
 
 /** A function from rider ids to their current profile fields, by id, in one query. */
 export function createRiderLookup(db) {
@@ -48,5 +49,30 @@ export function createScheduleLookup(db) {
       held.set(schedule._id, schedule);
     }
     return held;
+  };
+}
+
+/** A function from a rider to their pending and connected requests, as of their stamp. */
+export function createTieLookup(db) {
+  const copies = new LRUCache({
+    maxSize: MOST_TIES,
+    sizeCalculation: ({ ties }) => ties.length + 1,
+    ttl: HOUR,
+  });
+
+  const load = inBatches(async (riderIds) => {
+    const ties = new Map(riderIds.map((id) => [id, []]));
+    for (const request of await db.requests.pendingOrConnected(riderIds)) {
+      for (const id of [request.fromId, request.toId]) ties.get(id)?.push(request);
+    }
+    return riderIds.map((id) => ties.get(id));
+  });
+
+  return async ({ _id, stamp }) => {
+    const held = copies.get(_id);
+    if (held?.stamp === stamp) return held.ties;
+    const ties = await load(_id);
+    copies.set(_id, { stamp, ties });
+    return ties;
   };
 }

@@ -1,24 +1,35 @@
 import { markIdOf } from './calendar.js';
 import { newId } from './record.js';
+import { requestWrites } from './requestWrites.js';
 import { rosterLogQueries } from './rosterLog.js';
 import { sameMailboxAs } from './user.js';
 
 /**
- * The one door for writes to a rider, a mark or a trip. Lists keep copies of riders, and Find keeps
+ * The one door for writes to a rider, mark, trip or request. Lists keep copies of riders, and Find keeps
  * rosters, so a write that either could show moves the rider's stamp and logs them at their resorts.
  */
 export function riderWrites(tableOf) {
   const [users, marks, trips] = ['User', 'Availability', 'Trip'].map(tableOf);
-  const lockedIds = new Set();
+  const newStamps = new Map();
 
-  /** Moves the stamp, and returns the rider. Any other transaction on them now waits its turn. */
-  function lock(_id) {
-    lockedIds.add(_id);
-    return users.updateAndGet({ _id }, { $set: { stamp: newId() } });
+  /** Any other transaction that writes to one of these riders now goes before or after this one. */
+  async function moveStamps(ids) {
+    for (const _id of ids.filter((id) => !newStamps.has(id))) {
+      newStamps.set(_id, newId());
+      await users.updateOne({ _id }, { $set: { stamp: newStamps.get(_id) } });
+    }
+  }
+
+  /** Moves their stamps, and returns the riders in order. One that does not exist is null. */
+  async function lock(ids) {
+    const riders = await users.find({ _id: { $in: ids } });
+    await moveStamps(ids);
+    for (const rider of riders) rider.stamp = newStamps.get(rider._id);
+    return ids.map((id) => riders.find(({ _id }) => _id === id) ?? null);
   }
 
   async function relist(riderId, resortIds) {
-    if (!lockedIds.has(riderId)) await lock(riderId);
+    await moveStamps([riderId]);
     await rosterLogQueries(tableOf('RosterLog')).add(riderId, resortIds);
   }
 
@@ -29,6 +40,7 @@ export function riderWrites(tableOf) {
 
   return {
     ...privateWrites(users),
+    ...requestWrites(tableOf('Request'), moveStamps),
     lock,
     add: (fields) => users.insertOne(fields),
 

@@ -49,7 +49,7 @@ export const codeQueries = (codes) => ({
   spendTry: (_id, now) =>
     codes.updateAndGet({ _id, expiresAt: { $gt: now } }, { $inc: { triesLeft: -1 } }),
   /** Says whether the hash was that of the code, which then cannot be used again. */
-  redeem: (_id, hash) => codes.deleteOne({ _id, hash }),
+  redeem: (_id, hash) => codes.deleteIfThere({ _id, hash }),
   removeExpired: (now) => codes.deleteMany({ expiresAt: { $lte: now } }),
 });
 

@@ -1,19 +1,21 @@
 /**
- * The calls that a model's queries can make on its collection. Each joins the session's transaction,
- * if there is one, and there is no other way to the driver. Nothing is cast, since casting doubles
- * a query's cost: give real dates, and spell out `$set`.
+ * The calls that a model's queries can make on its collection. Each goes through the link, and so
+ * joins its transaction if it has one, and there is no other way to the driver. Nothing is cast,
+ * since casting doubles a query's cost: give real dates, and spell out `$set`.
  */
 export class Table {
   #model;
-  #session;
+  #collection;
+  #link;
 
-  constructor(model, session) {
+  constructor(model, link) {
     this.#model = model;
-    this.#session = session;
+    this.#collection = model.collection.collection;
+    this.#link = link;
   }
 
   #call(method, args, options) {
-    return this.#model.collection[method](...args, { ...options, session: this.#session });
+    return this.#link.call(this.#collection, method, args, options);
   }
 
   /** A record with its schema's defaults, not yet stored. */
@@ -22,42 +24,25 @@ export class Table {
   }
 
   find(filter, options) {
-    return this.#call('find', [filter], options).toArray();
+    return this.#link.read({ collection: this.#collection, filter, options });
   }
 
-  findOne(filter, options) {
-    return this.#call('findOne', [filter], options);
+  async findOne(filter, options) {
+    const [record = null] = await this.find(filter, { limit: 1, ...options });
+    return record;
+  }
+
+  aggregate(pipeline) {
+    return this.#link.read({ collection: this.#collection, pipeline });
+  }
+
+  async count(filter) {
+    const [counted] = await this.aggregate([{ $match: filter }, { $count: 'total' }]);
+    return counted?.total ?? 0;
   }
 
   distinct(field, filter) {
     return this.#call('distinct', [field, filter]);
-  }
-
-  count(filter) {
-    return this.#call('countDocuments', [filter]);
-  }
-
-  aggregate(pipeline) {
-    return this.#call('aggregate', [pipeline]).toArray();
-  }
-
-  /** Stores a record, and returns it with its schema's defaults. */
-  async insertOne(fields) {
-    const record = this.draft(fields);
-    await this.#call('insertOne', [record]);
-    return record;
-  }
-
-  insertMany(records) {
-    return this.#call('insertMany', [records]);
-  }
-
-  updateOne(filter, update, options) {
-    return this.#call('updateOne', [filter, update], options);
-  }
-
-  updateMany(filter, update) {
-    return this.#call('updateMany', [filter, update]);
   }
 
   /** Returns the record as it is afterwards, or null. */
@@ -68,20 +53,50 @@ export class Table {
     });
   }
 
-  replaceOne(filter, record) {
-    return this.#call('replaceOne', [filter, record]);
+  /** Says how many records it changed. */
+  async updateAndCount(filter, update) {
+    return (await this.#call('updateMany', [filter, update])).modifiedCount;
   }
 
   /** Says whether there was such a record. */
-  async deleteOne(filter) {
+  async deleteIfThere(filter) {
     return (await this.#call('deleteOne', [filter])).deletedCount > 0;
   }
 
-  deleteMany(filter) {
-    return this.#call('deleteMany', [filter]);
-  }
+  // The writes below have no answer, so a transaction sends them together.
 
   async bulkWrite(writes) {
-    if (writes.length > 0) await this.#call('bulkWrite', [writes]);
+    if (writes.length > 0) await this.#link.write(this.#collection, writes);
+  }
+
+  /** Stores a record, and returns it with its schema's defaults. */
+  async insertOne(fields) {
+    const record = this.draft(fields);
+    await this.insertMany([record]);
+    return record;
+  }
+
+  insertMany(records) {
+    return this.bulkWrite(records.map((document) => ({ insertOne: { document } })));
+  }
+
+  updateOne(filter, update, options) {
+    return this.bulkWrite([{ updateOne: { filter, update, ...options } }]);
+  }
+
+  updateMany(filter, update) {
+    return this.bulkWrite([{ updateMany: { filter, update } }]);
+  }
+
+  replaceOne(filter, replacement) {
+    return this.bulkWrite([{ replaceOne: { filter, replacement } }]);
+  }
+
+  deleteOne(filter) {
+    return this.bulkWrite([{ deleteOne: { filter } }]);
+  }
+
+  deleteMany(filter) {
+    return this.bulkWrite([{ deleteMany: { filter } }]);
   }
 }

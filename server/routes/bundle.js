@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { LIMITS, Refusal } from '../../rules/index.js';
 import { refusalFor } from '../middleware/refusals.js';
+import { jointModels } from '../models/index.js';
 import { refusal, shape } from './answers.js';
 
 const input = z.object({
@@ -34,9 +35,10 @@ export function bundleRouteOver(routes) {
 
   async function run(world, me, { path: addresses }) {
     const refuse = (error) => ({ error: refusalFor(error, world.log) });
+    const joint = { ...world, db: jointModels(world.connection) };
     return {
       answers: await Promise.all(
-        addresses.map((address) => read(world, me, address).catch(refuse)),
+        addresses.map((address) => read(joint, me, address).catch(refuse)),
       ),
     };
   }

@@ -44,7 +44,9 @@ test('a rider whose record is held delays only their own chat, which keeps its o
     createGate(),
     createGate(),
   ];
-  const holding = lockingRiders(world, [ana.id], () => {
+  const holding = lockingRiders(world, [ana.id], async (tx) => {
+    // The read sends the write that holds her.
+    await tx.db.riders.byId(ana.id);
     held.open();
     return gate.opened;
   });

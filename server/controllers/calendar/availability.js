@@ -8,11 +8,11 @@ import {
   windowFrom,
 } from '../../../rules/index.js';
 import { requireResort, resortView } from '../shared/resorts.js';
-import { actingAs } from '../shared/transactions.js';
+import { actingAs, requireStillActive, riderKeyOf } from '../shared/transactions.js';
 import { loadCalendars } from './calendars.js';
 
-async function loadMarks({ db }, userId, resortId, today) {
-  const marks = await db.marks.from(userId, resortId, today);
+async function loadMarks({ db, clock }, userId, resort) {
+  const marks = await db.marks.from(userId, resort.id, todayIn(resort, clock.now()));
   return new Map(marks.map((mark) => [mark.date, mark]));
 }
 
@@ -23,9 +23,10 @@ function windowView(me, resortId, today, marks, now) {
 }
 
 export async function showAvailability(world, me, { resortId = me.homeResortId }) {
+  const resort = await requireResort(world, resortId);
+  const marks = await loadMarks(world, me._id, resort);
   const now = world.clock.now();
-  const today = todayIn(await requireResort(world, resortId), now);
-  return windowView(me, resortId, today, await loadMarks(world, me._id, resortId, today), now);
+  return windowView(me, resortId, todayIn(resort, now), marks, now);
 }
 
 /** My free days at every resort, trip days included. */
@@ -47,7 +48,8 @@ async function checkRoomForResort(tx, me, today) {
   if (resortIds.length >= LIMITS.markedResorts) throw new Refusal('too_many_resorts');
 }
 
-async function applyEdits(tx, me, resort, edits) {
+/** `before` holds my marks at the resort, by date. */
+async function applyEdits(tx, me, resort, before, edits) {
   const now = tx.clock.now();
   const resortId = resort.id;
   const today = todayIn(resort, now);
@@ -57,7 +59,6 @@ async function applyEdits(tx, me, resort, edits) {
     throw new Refusal('limit_resort');
   }
 
-  const before = await loadMarks(tx, me._id, resortId, today);
   const marks = new Map(before);
   for (const { date, slot, editedAt } of edits.filter(inWindow)) {
     const mark = { date, slot, editedAt: timeOfEdit(editedAt, marks.get(date)?.editedAt, now) };
@@ -83,7 +84,13 @@ async function applyEdits(tx, me, resort, edits) {
 
 export async function saveAvailability(world, { _id }, { resortId, days }) {
   const resort = await requireResort(world, resortId);
-  return actingAs(world, [_id], (tx, me) => applyEdits(tx, me, resort, days));
+  return world.inSharedTransaction(riderKeyOf(_id), async (tx) => {
+    const [[me], marks] = await Promise.all([
+      tx.db.riderWrites.lock([_id]),
+      loadMarks(tx, _id, resort),
+    ]);
+    return applyEdits(tx, requireStillActive(me), resort, marks, days);
+  });
 }
 
 /** Moves my marks from a former home resort to the present one. Days marked there stay. */
@@ -91,20 +98,16 @@ export async function moveMarksHome(world, { _id }, { fromResortId }) {
   const from = await requireResort(world, fromResortId, 'fromResortId');
 
   return actingAs(world, [_id], async (tx, me) => {
-    const now = tx.clock.now();
     const home = await requireResort(tx, me.homeResortId);
-    const marksAt = (resort) => loadMarks(tx, _id, resort.id, todayIn(resort, now));
-    const atHome = await marksAt(home);
-    const moving = from.id === home.id ? [] : [...(await marksAt(from)).values()];
+    const [atHome, atFormer] = await Promise.all(
+      [home, from].map((resort) => loadMarks(tx, _id, resort)),
+    );
+    const moving = from.id === home.id ? [] : [...atFormer.values()];
     const marked = moving.filter(({ slot }) => slot).map(({ date, slot }) => ({ date, slot }));
 
-    await applyEdits(
-      tx,
-      me,
-      from,
-      marked.map(({ date }) => ({ date, slot: null })),
-    );
+    const cleared = marked.map(({ date }) => ({ date, slot: null }));
+    await applyEdits(tx, me, from, atFormer, cleared);
     const unmarkedAtHome = marked.filter(({ date }) => !atHome.get(date)?.slot);
-    return applyEdits(tx, me, home, unmarkedAtHome);
+    return applyEdits(tx, me, home, atHome, unmarkedAtHome);
   });
 }

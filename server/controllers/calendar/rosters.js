@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import { fortnightOf, INTERESTS, perksOf, tierOf, todayIn } from '../../../rules/index.js';
+import { jointModels } from '../../models/index.js';
 import { RosterTable } from '../../models/rosterTable.js';
 import { inBatches } from '../../services/batches.js';
 import { resortIdsInScope } from '../../services/bundledData.js';
@@ -37,7 +38,8 @@ function listingOf(rider, schedule, { resortIds, today }, now) {
 }
 
 /** The listings of some riders, or without `riderIds` of everyone. */
-async function loadListings({ db }, roster, now, riderIds) {
+async function loadListings({ connection }, roster, now, riderIds) {
+  const db = jointModels(connection);
   const [schedules, named] = await Promise.all([
     db.marks.schedulesAt(roster.resortIds, roster.today, riderIds),
     riderIds && db.riders.forListing(riderIds),

@@ -35,11 +35,7 @@ export async function endConnections(tx, me, chats) {
     stillOpen.map((chat) => chat._id),
     me._id,
   );
-  await tx.db.requests.endConnections(
-    stillOpen.map((chat) => chat.pair),
-    me._id,
-    tx.clock.now(),
-  );
+  await tx.db.riderWrites.endConnections(stillOpen, me._id, tx.clock.now());
   for (const chat of stillOpen) announceChat(tx, chat);
 }
 

@@ -1,16 +1,13 @@
-import { Refusal, SECOND, spendRate } from '../../../rules/index.js';
+import { Refusal, spendRate } from '../../../rules/index.js';
 import { messageIdOf } from '../../models/messages.js';
 import { byId, newId } from '../../models/record.js';
-import { inBatches, settled } from '../../services/batches.js';
 import { isCoarse } from '../../services/wordFilter.js';
+import { createGroupCommit } from '../shared/groupCommit.js';
 import { tellNews } from '../shared/news.js';
 import { flagWords } from '../shared/reportQueue.js';
 import { nameOf } from '../shared/riderViews.js';
-import { inTransaction } from '../shared/transactions.js';
 import { isDirect, isMember, isOpen, partnerIdIn, tellChat } from './chatAccess.js';
 import { checkRoomMessage } from './roomRules.js';
-
-const RETRY_FOR_MS = 5 * SECOND;
 
 export const messageView = (message, sender) => ({
   id: message._id,
@@ -31,7 +28,7 @@ function appendTo(tx, chat, sender, draft) {
   const now = tx.clock.now();
   chat.lastSeq += 1;
   chat.activeAt = now;
-  const message = { ...draft, seq: chat.lastSeq, createdAt: now };
+  const message = { seq: chat.lastSeq, createdAt: now, ...draft };
   if (isDirect(chat)) {
     const partnerId = partnerIdIn(chat, sender);
     chat.lastMessage = message;
@@ -86,9 +83,12 @@ function admit(tx, draft, { senders, chats, stored, fresh, news }) {
 const idsOf = (messages, field) => [...new Set(messages.map((message) => message[field]))];
 
 async function storeAll(tx, drafts) {
-  const senders = byId(await tx.db.riders.forDelivery(idsOf(drafts, 'senderId')));
-  const chats = byId(await tx.db.chats.forDelivery(idsOf(drafts, 'chatId')));
-  const stored = byId(await tx.db.messages.byIds(idsOf(drafts, '_id')));
+  const found = await Promise.all([
+    tx.db.riders.forDelivery(idsOf(drafts, 'senderId')),
+    tx.db.chats.forDelivery(idsOf(drafts, 'chatId')),
+    tx.db.messages.byIds(idsOf(drafts, '_id')),
+  ]);
+  const [senders, chats, stored] = found.map(byId);
   const [fresh, news] = [[], []];
 
   const results = drafts.map((draft) => {
@@ -119,38 +119,11 @@ async function storeAll(tx, drafts) {
   return results;
 }
 
-/**
- * Stores and delivers messages in the order they arrive. Those that arrive together share a commit.
- 
- * That is tried once. After a conflict each of its chats goes on in a lane of its own until it has
- * caught up, and the next commit does not wait for them.
- */
-export function createDelivery(world) {
-  const commit = (drafts, retryForMs) =>
-    inTransaction(world, (tx) => storeAll(tx, drafts), retryForMs);
-  const laneOf = (chatId) => `delivery:${chatId}`;
-
-  return inBatches(async (drafts) => {
-    const together = drafts.filter(({ chatId }) => !world.locks.isBusy(laneOf(chatId)));
-    const outcomes = together.length > 0 ? await commit(together, 0).catch(() => []) : [];
-    const results = new Map(outcomes.map((outcome, index) => [together[index], outcome]));
-
-    const left = drafts.filter((draft) => !results.has(draft));
-    for (const chatId of idsOf(left, 'chatId')) {
-      const own = left.filter((draft) => draft.chatId === chatId);
-      const committed = world.locks.acquire(laneOf(chatId), () => commit(own, RETRY_FOR_MS));
-      own.forEach((draft, index) =>
-        results.set(
-          draft,
-          committed.then((all) => settled(all[index])),
-        ),
-      );
-    }
-    return drafts.map((draft) => results.get(draft));
-  });
-}
+/** Stores and delivers messages in the order they arrive. A conflict delays only its own chat. */
+export const createDelivery = (world) =>
+  createGroupCommit(world, storeAll, ({ chatId }) => `delivery:${chatId}`);
 
 export function sendMessage(world, senderId, input) {
-  const draft = { ...input, senderId };
+  const draft = { senderId, ...input };
   return world.deliver({ _id: messageIdOf(draft), ...draft });
 }

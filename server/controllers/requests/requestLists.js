@@ -1,16 +1,11 @@
 import { dailyReset, perksOf, usedOf } from '../../../rules/index.js';
+import { expiryOf, otherRiderIn, stateAt } from '../../models/request.js';
 import { zoneOf } from '../../services/zones.js';
 import { commonGroundOf, loadCalendars } from '../calendar/calendars.js';
 import { resortView } from '../shared/resorts.js';
 import { cardOf } from '../shared/riderViews.js';
 import { shutsOut, withVisibleRiders } from '../shared/visibility.js';
-import {
-  expiryOf,
-  otherRiderIn,
-  resortsOfRequests,
-  stateAt,
-  stateSeenBy,
-} from './requestStates.js';
+import { resortsOfRequests, stateSeenBy } from './requestStates.js';
 
 export function requestAllowanceOf(me, now) {
   const tally = me.tallies.requestsToday;

@@ -1,4 +1,5 @@
 import { LIFETIMES, LIMITS } from '../../../rules/index.js';
+import { stateAt } from '../../models/request.js';
 import { retractNews } from '../shared/news.js';
 
 /** Only a pending request moves. Time makes the fourth move, to `expired`. */
@@ -9,13 +10,6 @@ export const MOVES = {
 };
 
 const NO_STANDING = { state: 'none' };
-
-export const otherRiderIn = ({ fromId, toId }, me) => (fromId === me._id ? toId : fromId);
-
-export const expiryOf = ({ createdAt }) => new Date(+createdAt + LIFETIMES.request);
-
-export const stateAt = (request, now) =>
-  request.state === 'pending' && expiryOf(request) <= now ? 'expired' : request.state;
 
 /** The sender cannot tell a decline from an expiry. */
 export function stateSeenBy(riderId, request, now) {
@@ -33,11 +27,11 @@ export function announceRequest({ live, clock }, request) {
 }
 
 /** Ends a pending request and tells both riders. Does nothing if it has already ended. */
-export async function settle(world, { _id }, state, fields) {
-  const settled = await world.db.requests.settle(_id, state, fields);
+export async function settle(tx, request, state, fields) {
+  const settled = await tx.db.riderWrites.settleRequest(request, state, fields);
   if (!settled) return;
-  announceRequest(world, settled);
-  await retractNews(world, { riderId: settled.toId, requestId: _id });
+  announceRequest(tx, settled);
+  await retractNews(tx, { riderId: settled.toId, requestId: settled._id });
 }
 
 /** Where I stand with a rider, from our pending or connected request if there is one. */

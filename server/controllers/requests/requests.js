@@ -1,5 +1,6 @@
 import { endOfRide, perksOf, Refusal, spendRate, withOneMore } from '../../../rules/index.js';
 import { clientKeyOf } from '../../models/record.js';
+import { expiryOf, otherRiderIn, stateAt } from '../../models/request.js';
 import { isCoarse } from '../../services/wordFilter.js';
 import { readCalendars } from '../calendar/calendars.js';
 import { openDirectChat } from '../chats/connections.js';
@@ -9,19 +10,10 @@ import { createOnce } from '../shared/creation.js';
 import { tellNews } from '../shared/news.js';
 import { flagWords } from '../shared/reportQueue.js';
 import { findResort } from '../shared/resorts.js';
-import { actingAs } from '../shared/transactions.js';
+import { actingAs, inTransaction } from '../shared/transactions.js';
 import { canSee, requireVisible } from '../shared/visibility.js';
 import { requestAllowanceOf, viewRequests } from './requestLists.js';
-import {
-  announceRequest,
-  askAgainAt,
-  expiryOf,
-  MOVES,
-  otherRiderIn,
-  settle,
-  standingOf,
-  stateAt,
-} from './requestStates.js';
+import { announceRequest, askAgainAt, MOVES, settle, standingOf } from './requestStates.js';
 import { refusersAmong } from './standings.js';
 
 const REFUSAL_BY_STANDING = {
@@ -95,8 +87,8 @@ export async function sendRequest(world, caller, { toId, note, ride, clientId })
     if (note && !perksOf(me, now).note) throw new Refusal('limit_note');
     await countRequest(tx, me, now);
 
-    const fields = { fromId: me._id, toId, note, ride, clientKey };
-    const request = await tx.db.requests.add({ ...fields, createdAt: now });
+    const fields = { fromId: me._id, toId, note, ride, clientKey, createdAt: now };
+    const request = await tx.db.riderWrites.addRequest(fields);
     announceRequest(tx, request);
     await tellOfRequest(tx, me, request);
     if (note && isCoarse(note)) await flagWords(tx, me, { note, noteRequestIds: [request._id] });
@@ -165,6 +157,6 @@ export async function recallRequest(world, caller, { clientId }) {
 
 export async function expireRequests(world) {
   for (const request of await world.db.requests.overdueAt(world.clock.now())) {
-    await settle(world, request, 'expired');
+    await inTransaction(world, (tx) => settle(tx, request, 'expired'));
   }
 }

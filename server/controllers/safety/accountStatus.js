@@ -1,8 +1,8 @@
+import { otherRiderIn } from '../../models/request.js';
 import { endConnections, thawChats } from '../chats/connections.js';
 import { endRidesQuietly } from '../chats/rides.js';
 import { leaveEvents } from '../nearby/eventSeats.js';
 import { removePin, resetPin } from '../nearby/pins.js';
-import { otherRiderIn } from '../requests/requestStates.js';
 import { retractNews } from '../shared/news.js';
 import { removeDiscardedPhotos } from '../shared/photos.js';
 import { endSessionsOf } from '../shared/sessions.js';
@@ -27,7 +27,7 @@ async function tellThoseAround(tx, rider, event, payload) {
 async function takeOutOfView(tx, rider) {
   await tellThoseAround(tx, rider, 'rider:gone', { id: rider._id });
 
-  await tx.db.requests.voidPending(rider._id);
+  await tx.db.riderWrites.voidRequests(rider._id);
   await endRidesQuietly(tx, rider);
   await leaveEvents(tx, rider._id);
   await retractNews(tx, { aboutId: rider._id }, {});

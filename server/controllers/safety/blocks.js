@@ -24,7 +24,7 @@ async function part(tx, blocker, { _id: blockedId }) {
   const blockerId = blocker._id;
   await tx.db.blocks.add(blockerId, blockedId, tx.clock.now());
   await tx.db.riderWrites.setHidden(bothWays(blockerId, blockedId), true);
-  await tx.db.requests.voidPending(blockerId, blockedId);
+  await tx.db.riderWrites.voidRequests(blockerId, blockedId);
   await tx.db.chats.freeze(`block:${blockerId}`, blockerId, blockedId);
 
   await endRidesQuietly(tx, blocker, blockedId);

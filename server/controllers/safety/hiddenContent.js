@@ -36,7 +36,7 @@ async function setEventHidden(tx, id, hidden) {
 }
 
 async function setNoteHidden(tx, requestId, hidden) {
-  const request = await tx.db.requests.setNoteHidden(requestId, hidden);
+  const request = await tx.db.riderWrites.setNoteHidden(requestId, hidden);
   if (!request) return false;
   if (request.state === 'pending') announceRequest(tx, request);
   const { fromId: senderId, chatId } = request;

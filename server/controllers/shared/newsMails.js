@@ -92,8 +92,7 @@ async function mailTogether(world, rider, kind, claimed) {
 }
 
 /** Deals with the notices that the queue has claimed for a rider. */
-export async function mailNotices(world, riderId, claimed) {
-  const rider = await world.db.riders.byId(riderId);
+export async function mailNotices(world, rider, claimed) {
   const ofKind = (kind) => claimed.filter((notice) => NEWS_KINDS[notice.kind].mail === kind);
   await Promise.all(MAIL_KINDS.map((kind) => mailTogether(world, rider, kind, ofKind(kind))));
 }

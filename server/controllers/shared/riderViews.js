@@ -63,19 +63,18 @@ export function cardTextOf(rider, now, beside) {
   return closedWith(held.opening, beside);
 }
 
-export const profileOf = (rider, now) => ({
-  ...cardOf(rider, now),
-  homeResortId: rider.homeResortId,
-  passIds: rider.passIds,
-  languages: rider.languages,
-  interests: rider.interests,
-  nationality: rider.nationality,
-  experience: rider.experience,
-});
+export const profileOf = (rider, now) =>
+  cardOf(rider, now, {
+    homeResortId: rider.homeResortId,
+    passIds: rider.passIds,
+    languages: rider.languages,
+    interests: rider.interests,
+    nationality: rider.nationality,
+    experience: rider.experience,
+  });
 
 /** What only the rider gets. */
 export const ownRecordOf = (me, now) => ({
-  ...profileOf(me, now),
   email: me.email,
   birthDate: me.birthDate,
   gender: me.gender,
@@ -96,4 +95,5 @@ export const ownRecordOf = (me, now) => ({
   hiddenPhotos: me.photoIds.length - shownPhotoIds(me).length,
   sample: Boolean(me.sample),
   createdAt: me.createdAt,
+  ...profileOf(me, now),
 });

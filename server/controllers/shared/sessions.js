@@ -62,7 +62,7 @@ export async function requireSession(world, token) {
   if (user?.suspended && session.role === 'rider') {
     throw new Refusal('signed_out', { message: suspensionWords(world), suspended: true });
   }
-  return { ...session, rider: user?.status === 'active' ? user : undefined };
+  return Object.assign(session, { rider: user?.status === 'active' ? user : undefined });
 }
 
 export async function requireAccount(world, token) {

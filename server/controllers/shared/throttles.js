@@ -1,13 +1,10 @@
 import { spendRate } from '../../../rules/index.js';
-import { inTransaction } from './transactions.js';
 
 /** Spends from a rate that is counted under a key, not on a rider's record. */
-export function throttle(world, key, rate) {
-  const spend = async ({ db, clock }) => {
+export const throttle = (world, key, rate) =>
+  world.inSharedTransaction(key, async ({ db, clock }) => {
     await db.throttles.save(key, spendRate(await db.throttles.byKey(key), rate, clock.now()));
-  };
-  return world.locks.acquire(key, () => inTransaction(world, spend));
-}
+  });
 
 /** Runs `work` within a rate, and counts it only if it succeeds. */
 export async function withinRate(world, key, rate, work) {

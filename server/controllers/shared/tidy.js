@@ -35,7 +35,7 @@ export async function forgetDeletedRiders(world) {
   const lately = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.evidence - DAY));
   await db.reports.forgetAccused(idsOf(lately));
   await db.evidencePhotos.removeOf(idsOf(lately));
-  await db.requests.removeInvolving(idsOf(lately));
+  await inTransaction(world, (tx) => tx.db.riderWrites.dropRequestsOf(idsOf(lately)));
 
   const longAgo = await db.riders.deletedBy(ago(clock.now(), LIFETIMES.deletedAccountTrace));
   await db.appleLinks.removeOfAccounts(longAgo.map(({ authId }) => authId));

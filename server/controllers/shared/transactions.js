@@ -1,5 +1,6 @@
 import { Refusal, SECOND } from '../../../rules/index.js';
 import { modelsIn } from '../../models/index.js';
+import { transactionLink } from '../../models/links.js';
 
 const RETRY_FOR_MS = 15 * SECOND;
 
@@ -23,40 +24,47 @@ export async function inTransaction(world, work, retryForMs = RETRY_FOR_MS) {
   const effects = [];
   let tries = 0;
 
-  const result = await connection.getClient().withSession((session) =>
+  const client = connection.getClient();
+  const result = await client.withSession((session) =>
     session.withTransaction(async () => {
       if (tries++ > 0 && performance.now() > deadline) throw new Refusal('unavailable');
       effects.length = 0;
-      return work({
-        ...shared,
-        db: modelsIn(session, connection),
+      const link = transactionLink(client, session);
+      const outcome = await work({
+        db: modelsIn(link, connection),
         live: postponed(world.live, effects),
         afterCommit: (task) => effects.push(() => world.background.run(() => task(world))),
+        ...shared,
       });
+      await link.flush();
+      return outcome;
     }),
   );
   for (const effect of effects) effect();
   return result;
 }
 
+export const riderKeyOf = (id) => `rider:${id}`;
+
 /**
  * A transaction that has these riders to itself, and is handed their current records. Writing to
- * them first makes any other such transaction, in any process, go before or after this one.
+ * them makes any other such transaction, in any process, go before or after this one.
  */
 export function lockingRiders(world, riderIds, work) {
-  const lockAndWork = async (tx) => {
-    const riders = [];
-    for (const id of riderIds) riders.push(await tx.db.riderWrites.lock(id));
-    return work(tx, ...riders);
-  };
+  const lockAndWork = async (tx) => work(tx, ...(await tx.db.riderWrites.lock(riderIds)));
   // Queueing within the process spares the database the conflicts. Sorted keys cannot deadlock.
-  const keys = [...new Set(riderIds)].sort().map((id) => `rider:${id}`);
+  const keys = [...new Set(riderIds)].sort().map(riderKeyOf);
   return world.locks.acquire(keys, () => inTransaction(world, lockAndWork));
 }
 
-/** `lockingRiders` for a call by the first of them, who may have been suspended since it arrived. */
+/** A caller may have been suspended since their call arrived. */
+export function requireStillActive(me) {
+  if (me?.status !== 'active') throw new Refusal('signed_out');
+  return me;
+}
+
+/** `lockingRiders` for a call by the first of them. */
 export const actingAs = (world, riderIds, work) =>
-  lockingRiders(world, riderIds, (tx, me, ...others) => {
-    if (me?.status !== 'active') throw new Refusal('signed_out');
-    return work(tx, me, ...others);
-  });
+  lockingRiders(world, riderIds, (tx, me, ...others) =>
+    work(tx, requireStillActive(me), ...others),
+  );

@@ -1,5 +1,5 @@
 import { Refusal } from '../../../rules/index.js';
-import { inBatches } from '../../services/batches.js';
+import { otherRiderIn, stateAt } from '../../models/request.js';
 
 // Who may see whom. A blocked, suspended, deleted or unknown rider all look the same: absent.
 
@@ -17,23 +17,20 @@ export function requireVisible(viewer, rider) {
 export const shutsOut = ({ whoCanAsk }, viewer) =>
   whoCanAsk === 'nobody' || (whoCanAsk === 'women' && viewer.gender !== 'woman');
 
-/** Looks up a rider's pending and connected requests, by the other rider's id. */
-export const createTieLookup = ({ db, clock }) =>
-  inBatches(async (riderIds) => {
-    const ties = new Map(riderIds.map((id) => [id, new Map()]));
-    for (const request of await db.requests.pendingOrConnected(riderIds, clock.now())) {
-      ties.get(request.fromId)?.set(request.toId, request);
-      ties.get(request.toId)?.set(request.fromId, request);
-    }
-    return riderIds.map((id) => ties.get(id));
-  });
+/** A rider's pending and connected requests, by the other rider's id. */
+async function tiesOf(world, me) {
+  const requests = await world.lookUpTies(me);
+  const now = world.clock.now();
+  const live = requests.filter((request) => stateAt(request, now) !== 'expired');
+  return new Map(live.map((request) => [otherRiderIn(request, me), request]));
+}
 
 /**
  * A viewer's `ties`, and whether their lists and counts have a rider: `finds`. Someone who shuts
  * them out is found only through a tie.
  */
 export async function sightOf(world, viewer) {
-  const ties = await world.lookUpTies(viewer._id);
+  const ties = await tiesOf(world, viewer);
   const unlisted = new Set(unlistedFor(viewer));
   const finds = (rider) =>
     !unlisted.has(rider._id) && (!shutsOut(rider, viewer) || ties.has(rider._id));
