@@ -80,10 +80,4 @@ export class Refusal extends Error {
   }
 }
 
-export const tooBusy = () =>
-  new Refusal('unavailable', {
-    message: 'Ski Buddy is very busy. Please try again in a moment.',
-    retryAfter: 3,
-  });
-
 export const opensPaywall = (code) => Boolean(code?.startsWith('limit_'));

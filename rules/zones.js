@@ -33,6 +33,7 @@ export function instantIn(zone, { date, time }) {
   const [byOldOffset, byNewOffset] = [wanted - DAY, wanted + DAY].map(
     (probe) => wanted - offsetAt(zone, probe),
   );
+  if (byOldOffset === byNewOffset) return new Date(byOldOffset);
   const exact = [byOldOffset, byNewOffset].find((at) => at + offsetAt(zone, at) === wanted);
   return new Date(exact ?? byOldOffset);
 }

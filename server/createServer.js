@@ -11,6 +11,7 @@ import { securityHeaders } from './middleware/securityHeaders.js';
 import { mountWebPages } from './middleware/webPages.js';
 import { mountRoutes } from './routes/mount.js';
 import { describeApi } from './routes/openapi.js';
+import { addAcceptors } from './services/acceptors.js';
 import { httpServerFor } from './services/httpServer.js';
 import { createLive } from './services/live.js';
 import { mountSockets } from './sockets/index.js';
@@ -71,7 +72,7 @@ export async function createServer({
   const http = httpServerFor(createApp(world));
   io.attach(http);
   mountSockets(io, world);
-  let stopJobs;
+  let stopJobs, stopAcceptors;
 
   return {
     world,
@@ -81,6 +82,7 @@ export async function createServer({
       await once(http.listen({ port, host, backlog: WAITING_CONNECTIONS }), 'listening');
       settings.publicUrl ??= `http://localhost:${http.address().port}`;
       stopJobs = startJobs(world);
+      stopAcceptors = await addAcceptors(http, WAITING_CONNECTIONS);
       return http.address().port;
     },
 
@@ -89,7 +91,7 @@ export async function createServer({
       stopJobs?.();
       const cutOff = setTimeout(() => http.closeAllConnections(), GRACE_MS);
       const sweep = setInterval(() => http.closeIdleConnections(), 50);
-      await io.close();
+      await Promise.all([io.close(), stopAcceptors?.()]);
       clearTimeout(cutOff);
       clearInterval(sweep);
       await world.background.settled();

@@ -35,7 +35,7 @@ export function createWorld({ secret, ...given }) {
   const world = {
     ...given,
     metrics,
-    admit: createAdmission((rank) => metrics.shed.inc({ rank })),
+    admission: createAdmission((rank) => metrics.shed.inc({ rank })),
     smallPhotos: createSmallPhotoCache(),
     catalogue: createCatalogue(db),
     photoFiles: createPhotoFiles(connection),

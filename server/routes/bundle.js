@@ -12,13 +12,10 @@ const input = z.object({
   path: z.preprocess((paths) => [paths].flat(), z.array(z.string()).max(LIMITS.bundledCalls)),
 });
 
-/** One call that makes several of these routes' reads. Each succeeds or is refused by itself. */
+/** One call that makes several of these routes' reads. Each is answered or refused by itself. */
 export function bundleRouteOver(routes) {
   const reads = routes
-    .filter(
-      ({ method, access, answer, itemsAreText }) =>
-        method === 'get' && access === 'rider' && answer && !itemsAreText,
-    )
+    .filter(({ rank, access, answer }) => rank === 'reading' && access === 'rider' && answer)
     .map((route) => ({ ...route, matches: match(route.path) }));
 
   async function read(world, me, address) {
@@ -44,8 +41,7 @@ export function bundleRouteOver(routes) {
   }
 
   return {
-    summary:
-      'Several reads in one call. Give each `path` with its query. Lists of riders cannot be bundled',
+    summary: 'Several reads of my own lists and chats in one call. Give each `path` with its query',
     input,
     answer: shape({ answers: z.array(z.union([refusal, shape({ body: z.unknown() })])) }),
     run,

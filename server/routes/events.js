@@ -37,6 +37,7 @@ export const eventRoutes = {
   },
   'GET /me/events': {
     summary: 'The events at which I have a seat',
+    rank: 'reading',
     input: pageQuery,
     answer: listOf(event),
     run: listOwnEvents,

@@ -63,7 +63,6 @@ const SINGLE_ROUTES = Object.entries(GROUPS).flatMap(([group, routes]) =>
  * `input` checks the query of a GET or DELETE or else the body, and `answer` describes the reply (none: 204).
  * A route that `creates` gets `{ isNew, answer }` from its controller, for 201 or 200.
  * With `itemsAreText`, the controller gives a page whose items are JSON text already.
- 
  * Its `rank` says how soon it is turned away under load, and `patience` shortens its deadline.
  */
 export const ROUTES = [

@@ -11,7 +11,7 @@ import {
   requireRiderSession,
   requireSession,
 } from '../controllers/shared/sessions.js';
-import { createFloodGuard } from '../services/admission.js';
+import { createFloodGuard, createTurns } from '../services/admission.js';
 import { pageTextOf } from '../services/jsonText.js';
 import { ROUTES } from './index.js';
 
@@ -63,8 +63,8 @@ function senderFor({ send, creates, answer, itemsAreText }) {
 }
 
 /**
- * Every call goes the same way: guard, validation, controller, reply. A body arrives between two
- * admissions, so that a slow upload takes no room.
+ * Every call goes the same way: admission, guard, validation, controller, reply. A call does not
+ * count as under way while its body arrives, so a slow upload takes no room.
  */
 export function mountRoutes(app, world) {
   const countWrite = createFloodGuard(
@@ -72,6 +72,9 @@ export function mountRoutes(app, world) {
     world.clock,
     'That is a lot of changes at once. Wait a moment.',
   );
+
+  const inTurn = createTurns();
+  const { admission } = world;
 
   for (const route of ROUTES) {
     const guard = GUARDS[route.access];
@@ -81,16 +84,17 @@ export function mountRoutes(app, world) {
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       response.setHeader('Server-Time', world.clock.now().getTime());
-      const caller = await world.admit(route.rank, async () =>
-        guard(world, tokenOf(request), request),
-      );
+      const token = tokenOf(request);
+      admission.requireRoom(route.rank, token);
+      const caller = await admission.run(async () => guard(world, token, request));
       if (route.method !== 'get' && caller.authId) countWrite(caller.authId);
       const input = { ...(await readInput(request, response)), ...request.params };
-      if (request.socket.destroyed) return;
-      send(
-        response,
-        await world.admit(route.rank, async () => route.run(world, caller, input), route.patience),
-      );
+      async function answer() {
+        if (request.socket.destroyed) return;
+        const run = async () => route.run(world, caller, input);
+        send(response, await admission.run(run, route.patience));
+      }
+      await (caller?.authId ? inTurn(caller.authId, answer) : answer());
     });
   }
 }

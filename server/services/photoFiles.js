@@ -6,7 +6,8 @@ import AsyncLock from 'async-lock';
 import { mongo } from 'mongoose';
 import sharp from 'sharp';
 
-import { LIMITS, Refusal, tooBusy } from '../../rules/index.js';
+import { LIMITS, Refusal } from '../../rules/index.js';
+import { TOO_BUSY } from './admission.js';
 
 const SIZES = {
   large: { width: 1440, height: 1440, fit: 'inside', withoutEnlargement: true },
@@ -47,7 +48,7 @@ let queuedBytes = 0;
 
 /** One picture at a time, since decoding a large one takes hundreds of megabytes. */
 export async function renderPhoto(bytes) {
-  if (queuedBytes > LONGEST_QUEUE) throw tooBusy();
+  if (queuedBytes > LONGEST_QUEUE) throw TOO_BUSY;
   queuedBytes += bytes.length;
   return decoder
     .acquire('picture', () => render(bytes))

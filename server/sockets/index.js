@@ -59,7 +59,8 @@ export function mountSockets(io, world) {
 
   io.use(async (socket, next) => {
     try {
-      const session = await world.admit('reading', () => sessionOf(socket));
+      world.admission.requireRoom('reading', String(socket.handshake.auth.token));
+      const session = await world.admission.run(() => sessionOf(socket));
       takeSeat(session.rider._id, socket.conn);
       admitted.set(socket, session);
       next();

@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { after, test } from 'node:test';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import { lockingRiders } from '../controllers/shared/transactions.js';
+import { addAcceptors } from '../services/acceptors.js';
+import { VISIT } from '../services/admission.js';
 import { createClient, refused } from './support/client.js';
 import { createGate } from './support/gate.js';
-import { connectRiders } from './support/riders.js';
+import { connectRiders, markDays } from './support/riders.js';
 import { startTestServer } from './support/testServer.js';
 
 const metricsToken = 'a-token-for-the-operator';
@@ -12,27 +18,61 @@ const server = await startTestServer({ settings: { metricsToken } });
 after(server.stop);
 const { world } = server;
 
-test('under load browsing is turned away first, and writes and messages last', async () => {
-  const [ana, ben] = await server.newRiders(2);
+const bundleOf = (paths) => `/bundle?${new URLSearchParams(paths.map((path) => ['path', path]))}`;
+
+test('under load browsing is turned away first, a visit goes on as it began, and writes go last', async () => {
+  const [ana, ben, browsing, reading, late, afterwards] = await server.newRiders(6);
   const [chatId, socket, gate] = [await connectRiders(ana, ben), await ana.connect(), createGate()];
   const occupy = (count) =>
-    Array.from({ length: count }, () => world.admit('writing', () => gate.opened));
+    Array.from({ length: count }, () => world.admission.run(() => gate.opened));
+  await sleep(VISIT + 50);
 
-  occupy(100);
-  assert.equal((await refused(ana.get('/find'), 'unavailable')).retryAfter, 3);
-  await ana.get('/chats');
-  occupy(100);
-  await refused(ana.get('/chats'), 'unavailable');
-  await ana.patch('/me', { experience: 3 });
+  occupy(400);
+  assert.equal((await refused(browsing.get('/find'), 'unavailable')).retryAfter, 3);
+  await refused(browsing.get('/chats'), 'unavailable');
+  await reading.get('/chats');
+  occupy(200);
+  await reading.get('/find');
+  await refused(late.get('/chats'), 'unavailable');
+  await late.patch('/me', { experience: 3 });
   await socket.say(chatId, 'Still here');
   gate.open();
-  await ana.get('/find');
+  await afterwards.get('/find');
 
   await refused(ana.get('/metrics'), 'signed_out');
   const figures = String(await createClient(server.url, metricsToken).get('/metrics'));
   assert.match(figures, /shed_calls_total\{rank="browsing"\} 1\n/);
   assert.match(figures, /call_seconds_count\{method="GET",route="\/find",status="503"\} 1\n/);
   assert.match(figures, /ski_buddy_sockets 1\n/);
+});
+
+test('a rider with hundreds of calls waiting takes no room from the others', async () => {
+  const [ana, ben] = await server.newRiders(2);
+  const gate = createGate();
+  const holding = lockingRiders(world, [ana.id], () => gate.opened);
+  Array.from({ length: 300 }, () => world.admission.run(() => gate.opened));
+  const edits = Array.from({ length: 200 }, () => ana.patch('/me', { experience: 3 }));
+  await sleep(VISIT + 50);
+
+  await ben.get('/find').finally(gate.open);
+  await Promise.all([holding, ...edits]);
+});
+
+test('a burst of connections is accepted several in a turn of the event loop', async () => {
+  const http = createServer().listen(0, '127.0.0.1');
+  await once(http, 'listening');
+  const stopAcceptors = await addAcceptors(http, 64);
+  let accepted = 0;
+  http.on('connection', () => (accepted += 1));
+
+  // This process stands still until all of them are waiting.
+  const connectAll = `for (let n = 0; n < 10; n++) net.connect(${http.address().port}, '127.0.0.1', function () { this.destroy() })`;
+  execFileSync(process.execPath, ['-e', connectAll]);
+  await once(http, 'connection');
+  await setImmediate();
+  const inOneTurn = accepted;
+  await Promise.all([once(http.close(), 'close'), stopAcceptors()]);
+  assert.equal(inOneTurn, 10);
 });
 
 test('a rider whose record is held delays only their own chat, which keeps its order', async () => {
@@ -67,13 +107,47 @@ test('a rider whose record is held delays only their own chat, which keeps its o
 
 test('a bundle answers each read as it would be answered alone', async () => {
   const rider = await server.newRider();
-  const paths = ['/me', '/requests?box=outgoing', '/requests?box=other', '/riders/none', '/find'];
-  const { answers } = await rider.get(
-    `/bundle?${new URLSearchParams(paths.map((path) => ['path', path]))}`,
-  );
+  const paths = [
+    '/me',
+    '/requests?box=outgoing',
+    '/requests?box=other',
+    '/chats/none',
+    '/find/days',
+  ];
+  const { answers } = await rider.get(bundleOf(paths));
   assert.deepEqual(
     answers.map(({ body, error }) => body ?? error.code),
     [await rider.get(paths[0]), await rider.get(paths[1]), 'invalid', 'not_found', 'not_found'],
+  );
+});
+
+test("a launch's lists are the same when they are read together", async () => {
+  const [ana, ben, cleo, dan] = await server.newRiders(4);
+  const dates = await markDays(ana, { 2: 'all' });
+  const chatId = await connectRiders(ben, ana, {
+    ride: { resortId: 'zermatt', date: dates[2], slot: 'am' },
+  });
+  await (await ben.connect()).say(chatId, '$text');
+  await cleo.post('/requests', { toId: ana.id });
+  await ana.post('/requests', { toId: dan.id });
+  await ana.post('/rooms/join', { type: 'resort', refId: 'zermatt' });
+
+  const paths = [
+    '/me/badges',
+    '/me/calendar',
+    '/me/rides',
+    '/chats',
+    '/notices',
+    '/requests?box=incoming',
+    '/requests?box=outgoing',
+    '/me/contacts',
+    `/chats/${chatId}`,
+    `/chats/${chatId}/messages?limit=1`,
+  ];
+  const { answers } = await ana.get(bundleOf(paths));
+  assert.deepEqual(
+    answers.map(({ body }) => body),
+    await Promise.all(paths.map((path) => ana.get(path))),
   );
 });
 

@@ -10,6 +10,7 @@ import { SERVER_URL } from '../config/serverUrl';
 // NetInfo's verdict is Android's own, which is about reaching Google.
 
 const CHECK_AGAIN_AFTER = 3 * SECOND;
+const ANSWER_EXPECTED_IN = 1.5 * SECOND;
 
 const health = create({ baseURL: SERVER_URL, timeout: 6 * SECOND });
 let check = null;
@@ -46,6 +47,13 @@ async function checkServer() {
   nextCheck = setTimeout(checkServer, CHECK_AGAIN_AFTER);
 }
 
+/** Any answer that comes first saves the check, as a launch's own calls do. */
+function checkSoon({ isConnected }) {
+  if (!isConnected || check) return checkServer();
+  clearTimeout(nextCheck);
+  nextCheck = setTimeout(checkServer, ANSWER_EXPECTED_IN);
+}
+
 /** One lost call may be bad luck, so the health check has the last word. */
 export function noteSilence() {
   if (!check) checkServer();
@@ -53,7 +61,7 @@ export function noteSilence() {
 
 export function watchConnectivity() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const stopNetInfo = NetInfo.addEventListener(checkServer);
+  const stopNetInfo = NetInfo.addEventListener(checkSoon);
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );

@@ -1,7 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
 import { fortnightOf, INTERESTS, perksOf, tierOf, todayIn } from '../../../rules/index.js';
-import { jointModels } from '../../models/index.js';
 import { RosterTable } from '../../models/rosterTable.js';
 import { inBatches } from '../../services/batches.js';
 import { resortIdsInScope } from '../../services/bundledData.js';
@@ -38,8 +37,7 @@ function listingOf(rider, schedule, { resortIds, today }, now) {
 }
 
 /** The listings of some riders, or without `riderIds` of everyone. */
-async function loadListings({ connection }, roster, now, riderIds) {
-  const db = jointModels(connection);
+async function loadListings({ db }, roster, now, riderIds) {
   const [schedules, named] = await Promise.all([
     db.marks.schedulesAt(roster.resortIds, roster.today, riderIds),
     riderIds && db.riders.forListing(riderIds),
