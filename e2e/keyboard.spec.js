@@ -67,8 +67,15 @@ test('Tab follows the rows of a list whose cells have been reused', async ({
   openPhone,
 }) => {
   const { page, cards, cardAt, scrollTo } = await openCrowdedFind(server, openPhone, 100);
+  // A cell can be reused between finding the cards and reading them, so their order is read afresh.
   const rowsInPage = () =>
-    cards.evaluateAll((all) => all.map((card) => Number(card.ariaLabel.split(' ')[1])));
+    cards.evaluateAll((all) =>
+      all
+        .sort((one, other) =>
+          one.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_FOLLOWING ? -1 : 1,
+        )
+        .map((card) => Number(card.ariaLabel.split(' ')[1])),
+    );
   for (const row of [3, 6, 9, 40, 37]) {
     await scrollTo(row);
     const rows = await rowsInPage();

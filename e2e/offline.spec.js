@@ -1,5 +1,5 @@
 import { anaAndBen, bubble, storedTexts, write } from './support/chat.js';
-import { expectOnDisk, onDisk } from './support/disk.js';
+import { expectKept, expectOnDisk, onDisk } from './support/disk.js';
 import { expect, test } from './support/fixtures.js';
 import { button, press, shown, tab } from './support/locators.js';
 import { LISTS, setScene } from './support/scene.js';
@@ -26,12 +26,17 @@ test('every list opens from the cache after an offline restart, with the banner'
   test.slow();
   const { ana, paths } = await setScene(server);
   const lists = Object.entries(LISTS).map(([screen, words]) => [paths[screen], words]);
-  const { page, signal, visit } = await openPhone({ rider: ana, path: '/settings' });
+  const { page, signal, visit } = await openPhone({
+    rider: ana,
+    path: '/settings',
+    serviceWorkers: 'allow',
+  });
 
   for (const [path, words] of lists) {
     await visit(path);
     await expect(shown(page, words).first(), path).toBeVisible();
   }
+  await expectKept(page);
   await signal.cut();
   for (const [path, words] of lists) {
     await visit(path);
@@ -74,8 +79,9 @@ test('a 503 at launch leaves the rider signed in on cached screens, until the se
 }) => {
   const { ana, say } = await anaAndBen(server);
   await say('First lift?');
-  const { page, signal } = await openPhone({ rider: ana, path: '/chats' });
+  const { page, signal } = await openPhone({ rider: ana, path: '/chats', serviceWorkers: 'allow' });
   await expectOnDisk(page, 'First lift?');
+  await expectKept(page);
 
   await signal.answerUnavailable();
   await say('Or the second?');
@@ -88,9 +94,37 @@ test('a 503 at launch leaves the rider signed in on cached screens, until the se
   await expect(banner(page)).toHaveCount(0);
 });
 
+test('a server that stays busy past every retry leaves the stored screen, which then catches up by itself', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, say } = await anaAndBen(server);
+  await say('First lift?');
+  const { page, context, signal } = await openPhone({ rider: ana, path: '/chats' });
+  await expectOnDisk(page, 'First lift?');
+  await signal.cut();
+  await say('Or the second?');
+
+  let refusals = 0;
+  const busy = { status: 503, json: { error: { code: 'unavailable', retryAfter: 3 } } };
+  await page.route(
+    ({ searchParams }) => searchParams.getAll('path').includes('/chats'),
+    (call) => (++refusals <= 5 ? call.fulfill(busy) : call.fallback()),
+  );
+  await signal.restore();
+  await expect.poll(() => refusals).toBeGreaterThan(0);
+  await expect(shown(page, 'First lift?')).toBeVisible();
+
+  await expect(async () => {
+    await context.clock.fastForward(5000);
+    await expect(shown(page, 'Or the second?')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
 test('a server that hangs counts as offline', async ({ openPhone }) => {
-  const { page, signal } = await openPhone({ path: '/chats' });
+  const { page, signal } = await openPhone({ path: '/chats', serviceWorkers: 'allow' });
   await expect(shown(page, 'No chats yet')).toBeVisible();
+  await expectKept(page);
 
   signal.hang();
   await page.reload();

@@ -1,5 +1,5 @@
 import { anaAndBen, messageBox, storedTexts, write } from './support/chat.js';
-import { expectOnDisk, onDisk } from './support/disk.js';
+import { expectKept, expectOnDisk, onDisk } from './support/disk.js';
 import { expect, test } from './support/fixtures.js';
 import { buildNextRelease, startFront } from './support/front.js';
 import { button, press, shown } from './support/locators.js';
@@ -8,9 +8,6 @@ import { SCREENS, setScene } from './support/scene.js';
 import { bytesLoadedBy } from './support/weight.js';
 
 const KB = 1000;
-
-const expectKept = (page) =>
-  expect.poll(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller))).toBe(true);
 
 const scriptsOf = (page) =>
   page.locator('script[src]').evaluateAll((scripts) => scripts.map(({ src }) => src));
@@ -99,6 +96,7 @@ test('an open tab moves to a new release whole, with its outbox and its draft', 
   await messageBox(page).fill('Half a thought');
   await expectOnDisk(page, 'Half a thought');
 
+  await context.route(/\/app\//, (call) => call.continue());
   front.release(await buildNextRelease(testInfo.outputPath('next')));
   if (EARLIER_BUILD) await page.reload();
   else {

@@ -5,10 +5,21 @@ import { DAY, MINUTE } from './limits.js';
 // far clocks are ahead of UTC, up to an instant. The server supplies them, because the zone data of
 // a phone or of Node can be years old.
 
-function offsetAt({ utcOffsets }, instant) {
-  const inForce = utcOffsets.find(({ until }) => instant < Date.parse(until)) ?? utcOffsets.at(-1);
-  return inForce.minutes * MINUTE;
+const parsedEnds = new WeakMap();
+
+/** The place in a zone's offsets of the one that is in force at an instant. */
+export function offsetIndexAt({ utcOffsets }, instant) {
+  if (!parsedEnds.has(utcOffsets))
+    parsedEnds.set(
+      utcOffsets,
+      utcOffsets.map(({ until }) => Date.parse(until)),
+    );
+  const time = +instant;
+  const index = parsedEnds.get(utcOffsets).findIndex((end) => time < end);
+  return index < 0 ? utcOffsets.length - 1 : index;
 }
+
+const offsetAt = (zone, instant) => zone.utcOffsets[offsetIndexAt(zone, instant)].minutes * MINUTE;
 
 // A list asks about the same minute for each of its riders.
 const lastReadings = new WeakMap();
@@ -33,7 +44,6 @@ export function instantIn(zone, { date, time }) {
   const [byOldOffset, byNewOffset] = [wanted - DAY, wanted + DAY].map(
     (probe) => wanted - offsetAt(zone, probe),
   );
-  if (byOldOffset === byNewOffset) return new Date(byOldOffset);
   const exact = [byOldOffset, byNewOffset].find((at) => at + offsetAt(zone, at) === wanted);
   return new Date(exact ?? byOldOffset);
 }

@@ -3,7 +3,7 @@ import { paceTaps } from './thumb.js';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
-  // A worker would answer in place of the tests' routes. startUp.spec.js turns it on.
+  // A worker would answer in place of the tests' routes. Tests of opening without signal turn it on.
   serviceWorkers: 'block',
   locale: 'en-GB',
   timezoneId: 'Europe/Zurich',
@@ -28,7 +28,7 @@ export async function openPhone(browser, server, { rider, path = '/', ...options
   });
   await context.clock.install({ time: server.clock.now() });
   await paceTaps(context);
-  const signal = await controlSignal(context);
+  const signal = await controlSignal(context, options);
   const page = await context.newPage();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));

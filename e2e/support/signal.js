@@ -5,17 +5,19 @@ import { Refusal } from '../../rules/index.js';
 const UNAVAILABLE = { status: 503, json: { error: new Refusal('unavailable') } };
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 
-// A phone holds its own code, so these stay reachable. startUp.spec.js takes them away too.
 const isAppFile = (url) => url.pathname.startsWith('/app/');
 
-/** Stands between a browser and the server, and returns the controls of its signal. */
-export async function controlSignal(context) {
+/**
+ * Stands between a browser and the server, and returns the controls of its signal. Without a service
+ * worker the app's own files stay reachable, as an installed app's would.
+ */
+export async function controlSignal(context, { serviceWorkers }) {
   let state = 'good';
   const sockets = new Set();
   const held = new Set();
 
   await context.route(
-    (url) => !LOOPBACK.includes(url.hostname) || !isAppFile(url),
+    (url) => !LOOPBACK.includes(url.hostname) || !isAppFile(url) || serviceWorkers === 'allow',
     async (route) => {
       const { hostname } = new URL(route.request().url());
       if (!LOOPBACK.includes(hostname) || state === 'cut') return route.abort();

@@ -10,7 +10,7 @@ export const DIST = path.join(MOBILE, 'dist');
 const STAMP = path.join(DIST, '.sources');
 
 const NOT_SOURCES = /^(\..*|android|dist|generated|ios|node_modules|tests)$/;
-const COMPRESSIBLE = /\.(css|html|js|json|svg)$/;
+const COMPRESSIBLE = /\.(css|html|ico|js|json|svg)$/;
 
 function hashOfSources() {
   const sources = [MOBILE, path.join(ROOT, 'rules'), import.meta.dirname].flatMap((dir) =>

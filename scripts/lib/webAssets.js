@@ -17,6 +17,7 @@ async function writeManifest() {
     const src = `icon-${size}.png`;
     await sharp(path.join(MOBILE, 'assets/icon.png'))
       .resize(size)
+      .png({ palette: true })
       .toFile(path.join(GENERATED, src));
     icons.push({ src, sizes: `${size}x${size}`, type: 'image/png' });
   }

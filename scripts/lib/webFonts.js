@@ -48,7 +48,7 @@ export async function writeWebFonts(folder) {
     const font = await subsetFont(
       readFileSync(require.resolve(source)),
       String.fromCodePoint(...points),
-      { targetFormat: 'woff2', noLayoutClosure: true },
+      { targetFormat: 'woff2', noLayoutClosure: true, noHinting: true },
     );
     writeFileSync(path.join(folder, file), font);
     rules.push(`@font-face{font-family:${family};src:url(${file});${descriptors}}`);

@@ -35,7 +35,8 @@ export function createHeldWrites(client, session) {
 
     hold({ namespace }, writes) {
       if (!namespaces.includes(namespace)) namespaces.push(namespace);
-      for (const [kind, details] of writes.flatMap(Object.entries)) {
+      // A copy, since the caller may change its records before they are sent.
+      for (const [kind, details] of structuredClone(writes).flatMap(Object.entries)) {
         operations.push(OPERATIONS[kind](namespaces.indexOf(namespace), details));
       }
     },

@@ -21,10 +21,7 @@ export const directLink = (session) => ({
 /** Reads that are started together share a trip. Make one for each call, so that none waits for another's. */
 export const jointLink = () => Object.assign(directLink(), { read: gathering(readAll) });
 
-/**
- * Reads as `jointLink` does. Writes wait until `flush`, or until their collection is asked something,
- * so what was given to a write must not be changed afterwards.
- */
+/** Reads as `jointLink` does. Writes wait until `flush`, or until their collection is asked something. */
 export function transactionLink(client, session) {
   const held = createHeldWrites(client, session);
   let last = Promise.resolve();

@@ -125,6 +125,20 @@ export const noticeQueries = (notices) => ({
       })),
     ),
 
+  rename(aboutId, from, to) {
+    const renamed = (input) => ({
+      $cond: [
+        // A sentence that names its rider starts with the name.
+        { $eq: [{ $indexOfCP: [input, { $literal: `${from} ` }] }, 0] },
+        { $replaceOne: { input, find: { $literal: from }, replacement: { $literal: to } } },
+        input,
+      ],
+    });
+    return notices.updateMany({ aboutId }, [
+      { $set: { text: renamed('$text'), mailText: renamed('$mailText') } },
+    ]);
+  },
+
   neutralise: (having) =>
     notices.updateMany({ ...having, neutralText: { $type: 'string' } }, [
       { $set: { text: '$neutralText' } },

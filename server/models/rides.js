@@ -31,7 +31,12 @@ export const rideQueries = (rides) => ({
     rides.find({ ...having, memberIds: { $in: ids }, date: { $gte: from } }),
   confirmedOn: (riderId, date) => rides.find({ memberIds: riderId, date, confirmed: true }),
   add: (fields) => rides.insertOne(fields),
-  revise: (_id, fields) => rides.updateAndGet({ _id }, { $set: fields, $inc: { sequence: 1 } }),
+  /** Returns the fields that have changed. */
+  async revise({ _id, sequence }, fields) {
+    const changed = { sequence: sequence + 1, ...fields };
+    await rides.updateOne({ _id }, { $set: changed });
+    return changed;
+  },
   remove: (_id) => rides.deleteOne({ _id }),
   removeOn: (chatId, date) => rides.deleteOne({ chatId, date }),
   removeBefore: (date) => rides.deleteMany({ date: { $lt: date } }),

@@ -7,7 +7,8 @@ import {
   wearingSchema,
 } from '../../rules/index.js';
 import { rideCalendarFile } from '../controllers/chats/rideCalendarFile.js';
-import { callOffRide, confirmRide, proposeRide, sayWearing } from '../controllers/chats/rides.js';
+import { callOffRide } from '../controllers/chats/rideEndings.js';
+import { confirmRide, proposeRide, sayWearing } from '../controllers/chats/rides.js';
 import { listOwnRides } from '../controllers/chats/rideViews.js';
 import { card, listOf, plan } from './answers.js';
 

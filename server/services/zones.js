@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { DAY, LIMITS } from '../../rules/index.js';
+import { DAY, LIMITS, offsetIndexAt } from '../../rules/index.js';
 
 // The IANA data comes from moment-timezone, because Node's is as old as Node.
 
@@ -42,8 +42,8 @@ export function zoneNamed(name) {
 export const zoneOf = ({ timeZone }) => zoneNamed(timeZone) ?? UTC;
 
 /** As many of a zone's offsets as cover every date that the app can show or pick. */
-export function offsetsAround({ utcOffsets }, now) {
-  const indexAt = (instant) =>
-    utcOffsets.findIndex(({ until }) => !until || instant < Date.parse(until));
-  return utcOffsets.slice(indexAt(now - SENT_BEHIND), indexAt(+now + SENT_AHEAD) + 1);
-}
+export const offsetsAround = (zone, now) =>
+  zone.utcOffsets.slice(
+    offsetIndexAt(zone, now - SENT_BEHIND),
+    offsetIndexAt(zone, +now + SENT_AHEAD) + 1,
+  );

@@ -60,7 +60,9 @@ const WALK = {
   'GET /find/nearby': both(200, { query: { ...DAY_AT, resortId: 'saas-fee' } }),
   'GET /riders/:id': hiddenByBlock(200, { ...onOwner, inCompany }),
   'GET /bundle': listsOwner({
+    inCompany,
     query: [
+      ['path', `/chats/${roomId}/messages`],
       ['path', `/events/${event.id}`],
       ['path', `/chats/${chatId}`],
       ['path', '/moderation/reports'],

@@ -20,6 +20,19 @@ const { world } = server;
 
 const bundleOf = (paths) => `/bundle?${new URLSearchParams(paths.map((path) => ['path', path]))}`;
 
+/** Keeps a rider's record in an open transaction. Returns the way to let go. */
+async function hold({ id }) {
+  const [held, gate] = [createGate(), createGate()];
+  const holding = lockingRiders(world, [id], async (tx) => {
+    // The read sends the write that holds them.
+    await tx.db.riders.byId(id);
+    held.open();
+    return gate.opened;
+  });
+  await held.opened;
+  return () => Promise.all([gate.open(), holding]);
+}
+
 test('under load browsing is turned away first, a visit goes on as it began, and writes go last', async () => {
   const [ana, ben, browsing, reading, late, afterwards] = await server.newRiders(6);
   const [chatId, socket, gate] = [await connectRiders(ana, ben), await ana.connect(), createGate()];
@@ -78,31 +91,29 @@ test('a burst of connections is accepted several in a turn of the event loop', a
 test('a rider whose record is held delays only their own chat, which keeps its order', async () => {
   const [ana, ben, cleo] = await server.newRiders(3);
   const chatIds = [await connectRiders(ana, cleo), await connectRiders(ben, cleo)];
-  const [anas, bens, held, gate] = [
-    await ana.connect(),
-    await ben.connect(),
-    createGate(),
-    createGate(),
-  ];
-  const holding = lockingRiders(world, [ana.id], async (tx) => {
-    // The read sends the write that holds her.
-    await tx.db.riders.byId(ana.id);
-    held.open();
-    return gate.opened;
-  });
-  await held.opened;
+  const [anas, bens] = [await ana.connect(), await ben.connect()];
+  const release = await hold(ana);
 
   const waiting = [];
   for (const text of ['One', 'Two', 'Three']) {
     waiting.push(anas.say(chatIds[0], text));
     await bens.say(chatIds[1], text);
   }
-  gate.open();
-  await holding;
+  await release();
   assert.deepEqual(
     (await Promise.all(waiting)).map(({ seq }) => seq),
     [1, 2, 3],
   );
+});
+
+test("a held rider's first call of the day delays nobody else's", async () => {
+  const [ana, ben] = await server.newRiders(2);
+  await server.db.User.updateOne({ _id: ana.id }, { seenAt: new Date(0) });
+  const release = await hold(ana);
+  const anas = ana.get('/me');
+  for (let calls = 0; calls < 3; calls += 1) assert.equal((await ben.get('/me')).id, ben.id);
+  await release();
+  assert.equal((await anas).id, ana.id);
 });
 
 test('a bundle answers each read as it would be answered alone', async () => {

@@ -94,6 +94,21 @@ test('each part is hidden by itself, both riders are told, and an undo says what
   assert.equal((await rider.get('/me')).displayName, 'Rudeboy');
 });
 
+test('a hidden name leaves the news that others have had, and comes back with the undo', async () => {
+  const [rider, reader] = [
+    await server.newRider({ displayName: '$Rudeboy' }),
+    await server.newRider(),
+  ];
+  await rider.post('/requests', { toId: reader.id });
+  const path = await report(reader, rider);
+
+  await moderator.put(`${path}/hide-name`);
+  assert.match(await newsOf(reader), /Rider would like to ride with you/);
+  assert.doesNotMatch((await server.dump()).notices, /Rudeboy/);
+  await moderator.delete(`${path}/hide-name`);
+  assert.match(await newsOf(reader), /\$Rudeboy would like to ride with you/);
+});
+
 test('a moderator who has not seen the last action is shown it first', async () => {
   const path = await report(...(await server.newRiders(2)));
   await moderator.put(`${path}/suspend`, { seen: 0 });

@@ -23,6 +23,15 @@ test('a transaction reads its own writes, in order, and nobody else does before 
   assert.equal(await countUnder('own'), 3);
 });
 
+test('a write stores its record as it was then', async () => {
+  await inTransaction(world, async ({ db }) => {
+    const tally = { count: 1 };
+    await db.throttles.save('then', tally);
+    tally.count = 2;
+  });
+  assert.equal(await countUnder('then'), 1);
+});
+
 test('a write that fails undoes the others and their effects', async () => {
   let effects = 0;
   const failing = inTransaction(world, async ({ db, afterCommit }) => {

@@ -49,7 +49,7 @@ async function checkServer() {
 
 /** Any answer that comes first saves the check, as a launch's own calls do. */
 function checkSoon({ isConnected }) {
-  if (!isConnected || check) return checkServer();
+  if (!isConnected || !isOnline()) return checkServer();
   clearTimeout(nextCheck);
   nextCheck = setTimeout(checkServer, ANSWER_EXPECTED_IN);
 }

@@ -1,4 +1,5 @@
 import { COUNTRY_NAMES } from '@ski-buddy/rules';
+import { useEffect } from 'react';
 
 import { dotted } from '../utils/words';
 import { SearchSheet } from './overlays/PickerSheet';
@@ -26,7 +27,8 @@ export function ResortSheet({
   onPick,
   ...sheet
 }) {
-  const { search, setSearch, query } = finder;
+  const { search, setSearch, noteOpen, query } = finder;
+  useEffect(() => noteOpen(sheet.open), [noteOpen, sheet.open]);
   const found = (query.data ?? []).map((resort) => ({ resort }));
   const entries = search.trim() ? found : [...suggested.filter(({ resort }) => resort), ...found];
   const options = entries

@@ -8,9 +8,14 @@ const itemsOf = (page) => page.items;
 /** The resort, or undefined until it is known. */
 export const useResort = (id) => useQuery({ ...resortQuery(id), enabled: Boolean(id) }).data;
 
-export function useResortSearch(typed) {
+export function useResortSearch(typed, enabled) {
   const q = useDebounced(typed.trim());
-  return useQuery({ ...resortSearchQuery(q), select: itemsOf, placeholderData: keepPreviousData });
+  return useQuery({
+    ...resortSearchQuery(q),
+    enabled,
+    select: itemsOf,
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function usePasses() {

@@ -2,7 +2,8 @@ import { isCoarse } from '../../services/wordFilter.js';
 import { actingAs } from '../shared/transactions.js';
 import { announceChat, partnerIdIn, requireDirectChat } from './chatAccess.js';
 import { postMessage } from './delivery.js';
-import { dropRide, startWithRide } from './rides.js';
+import { dropRide } from './rideEndings.js';
+import { startWithRide } from './rides.js';
 import { ridesIn } from './rideViews.js';
 
 // A connection runs from an accepted request until one of the riders ends it.

@@ -2,7 +2,7 @@ import { Refusal, spendRate } from '../../../rules/index.js';
 import { messageIdOf } from '../../models/messages.js';
 import { byId, newId } from '../../models/record.js';
 import { isCoarse } from '../../services/wordFilter.js';
-import { createGroupCommit } from '../shared/groupCommit.js';
+import { createGroupCommit, orRefusal } from '../shared/groupCommit.js';
 import { tellNews } from '../shared/news.js';
 import { flagWords } from '../shared/reportQueue.js';
 import { nameOf } from '../shared/riderViews.js';
@@ -91,14 +91,9 @@ async function storeAll(tx, drafts) {
   const [senders, chats, stored] = found.map(byId);
   const [fresh, news] = [[], []];
 
-  const results = drafts.map((draft) => {
-    try {
-      return admit(tx, draft, { senders, chats, stored, fresh, news });
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
-  });
+  const results = drafts.map((draft) =>
+    orRefusal(() => admit(tx, draft, { senders, chats, stored, fresh, news })),
+  );
   if (fresh.length === 0) return results;
 
   // A block, suspension or ending writes to these same records, so it lands before or after.

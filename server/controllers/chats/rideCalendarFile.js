@@ -2,16 +2,20 @@ import ical from 'ical-generator';
 
 import { Refusal } from '../../../rules/index.js';
 import { nameOf } from '../shared/riderViews.js';
+import { loadRiders } from '../shared/visibility.js';
 import { whenWords } from '../shared/words.js';
 import { partnerIdIn, requireDirectChat } from './chatAccess.js';
 import { rideOn, ridesIn } from './rideViews.js';
 
 /** A ride as iCalendar. Its UID stays through every move, so a second import updates the first. */
 export async function rideCalendarFile(world, me, { id, date }) {
-  const chat = await requireDirectChat(world, me, id);
-  const ride = rideOn((await ridesIn(world, [id])).toCome, date);
+  const [chat, { toCome }] = await Promise.all([
+    requireDirectChat(world, me, id),
+    ridesIn(world, [id]),
+  ]);
+  const ride = rideOn(toCome, date);
   if (!ride) throw new Refusal('not_found');
-  const partner = await world.db.riders.byId(partnerIdIn(chat, me));
+  const partner = (await loadRiders(world, chat.memberIds)).get(partnerIdIn(chat, me));
 
   const event = {
     id: `${ride._id}@ski-buddy`,

@@ -15,12 +15,11 @@ export async function sortRides({ catalogue, clock }, records) {
   const rides = records
     .map((ride) => {
       const resort = resorts.get(ride.resortId);
-      return {
-        ...ride,
+      return Object.assign(ride, {
         resort,
         startsAt: startOfRide(ride, resort),
         endsAt: endOfRide(ride, resort),
-      };
+      });
     })
     .sort((one, other) => one.startsAt - other.startsAt);
   return {
@@ -86,15 +85,16 @@ export async function viewRides({ db, clock }, me, rides) {
 
 export async function listOwnRides(world, me, input) {
   const { items, nextCursor } = pageOfList(await ridesToComeOf(world, [me._id]), input);
-  const entries = await withVisibleRiders(world, me, items, (ride) => partnerIdIn(ride, me));
-  const views = await viewRides(
-    world,
-    me,
-    entries.map(({ row }) => row),
-  );
+  const [entries, views] = await Promise.all([
+    withVisibleRiders(world, me, items, (ride) => partnerIdIn(ride, me)),
+    viewRides(world, me, items),
+  ]);
   const now = world.clock.now();
   return {
-    items: views.map((view, index) => ({ ...view, rider: cardOf(entries[index].rider, now) })),
+    items: entries.map(({ row, rider }) => ({
+      rider: cardOf(rider, now),
+      ...views[items.indexOf(row)],
+    })),
     nextCursor,
   };
 }

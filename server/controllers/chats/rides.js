@@ -10,15 +10,14 @@ import {
   windowFrom,
 } from '../../../rules/index.js';
 import { linkedIdsOf } from '../../services/bundledData.js';
-import { retractNews, tellNews } from '../shared/news.js';
 import { reminderTimeFor } from '../shared/reminders.js';
 import { findResort, requireResort } from '../shared/resorts.js';
 import { oneMoreChangeTo } from '../shared/throttles.js';
-import { actingAs } from '../shared/transactions.js';
 import { dayWords } from '../shared/words.js';
-import { announceChat, isOpen, partnerIdIn, requireDirectChat } from './chatAccess.js';
+import { announceChat } from './chatAccess.js';
 import { postMessage } from './delivery.js';
-import { rideOn, ridesIn, ridesToComeOf, sortRides, viewRides } from './rideViews.js';
+import { tellStep, withPair } from './rideSteps.js';
+import { rideOn, ridesToComeOf, sortRides } from './rideViews.js';
 import { proposalWords, rideWords } from './rideWords.js';
 
 const WHEN_AND_WHERE = ['resortId', 'date', 'slot', 'time'];
@@ -48,23 +47,6 @@ export async function checkRide(tx, riderIds, ride, fieldPrefix = '') {
     throw refusal('time', `That time has passed at ${resort.name}.`);
 }
 
-/** Writes a step into the chat, and gives the other rider the news. */
-async function tellStep(tx, { me, chat }, ride, kind, { full, forMail, neutralText }) {
-  await postMessage(tx, chat, me, { kind: 'plan', text: full });
-  const news = {
-    riderId: partnerIdIn(chat, me),
-    kind,
-    text: `${me.displayName} ${full}`,
-    ...(forMail && { mailText: `${me.displayName} ${forMail}` }),
-    ...(neutralText && { neutralText }),
-    aboutId: me._id,
-    chatId: chat._id,
-    rideId: ride._id,
-    mailUntil: ride.endsAt,
-  };
-  await tellNews(tx, [news]);
-}
-
 const withResort = async (tx, record) => (await sortRides(tx, [record])).toCome[0];
 
 /** Stores a ride, in place of `before` if that is given. */
@@ -79,20 +61,9 @@ async function storeRide(tx, chat, before, fields) {
   // A ride that is over may still hold the date.
   if (before?.date !== fields.date) await tx.db.rides.removeOn(chat._id, fields.date);
   const stored = before
-    ? await tx.db.rides.revise(before._id, record)
+    ? { ...before, ...(await tx.db.rides.revise(before, record)) }
     : await tx.db.rides.add({ ...record, chatId: chat._id, memberIds: chat.memberIds });
   return withResort(tx, stored);
-}
-
-/** Runs `work` on `{ me, chat, rides }`. Every step writes to the chat, so two riders take turns. */
-async function withPair(world, caller, chatId, work) {
-  const ride = await actingAs(world, [caller._id], async (tx, me) => {
-    const chat = await requireDirectChat(tx, me, chatId);
-    if (!isOpen(chat)) throw new Refusal('chat_closed');
-    announceChat(tx, chat);
-    return work(tx, { me, chat, rides: (await ridesIn(tx, [chatId])).toCome });
-  });
-  return ride && (await viewRides(world, caller, [ride]))[0];
 }
 
 /** A line can hold a rider's own words, so it counts as one of their messages. */
@@ -158,7 +129,7 @@ export const confirmRide = (world, caller, { id, date, version }) =>
       throw Refusal.ofField('version', 'It is for the other rider to confirm your plan.');
     if (seen.confirmed) return seen;
 
-    const ride = { ...seen, ...(await tx.db.rides.revise(seen._id, { confirmed: true })) };
+    const ride = { ...seen, ...(await tx.db.rides.revise(seen, { confirmed: true })) };
     await tellStep(tx, pair, ride, 'ride_confirmed', { full: `confirmed ${rideWords(ride)}.` });
     return ride;
   });
@@ -178,50 +149,9 @@ export const sayWearing = (world, caller, { id, date, wearing }) =>
       });
     return {
       ...ride,
-      ...(await tx.db.rides.revise(ride._id, { wearing: { ...ride.wearing, [me._id]: wearing } })),
+      ...(await tx.db.rides.revise(ride, { wearing: { ...ride.wearing, [me._id]: wearing } })),
     };
   });
-
-const offWords = (ride) => `Your ride on ${rideWords(ride)} is off.`;
-
-async function removeRide(tx, { _id: rideId, memberIds }) {
-  await tx.db.rides.remove(rideId);
-  for (const riderId of memberIds) await retractNews(tx, { riderId, rideId });
-}
-
-/** One rider calls a ride off in the open. */
-export async function dropRide(tx, pair, ride) {
-  await removeRide(tx, ride);
-  await tellStep(tx, pair, ride, 'ride_off', {
-    full: `called off ${rideWords(ride)}.`,
-    neutralText: offWords(ride),
-  });
-}
-
-export const callOffRide = (world, caller, { id, date, rideId }) =>
-  withPair(world, caller, id, async (tx, pair) => {
-    const ride = rideId ? pair.rides.find(({ _id }) => _id === rideId) : rideOn(pair.rides, date);
-    if (ride) await dropRide(tx, pair, ride);
-  });
-
-/**
- * Ends a rider's rides, or only those with one partner, after a block, suspension or deletion. The
- * partner gets the same words for all three, with no name and no cause.
- */
-export async function endRidesQuietly(tx, rider, withId) {
-  const all = await ridesToComeOf(tx, [rider._id]);
-  const rides = all.filter(({ memberIds }) => !withId || memberIds.includes(withId));
-  for (const ride of rides) await removeRide(tx, ride);
-  await tellNews(
-    tx,
-    rides.map((ride) => ({
-      riderId: partnerIdIn(ride, rider),
-      kind: 'ride_off',
-      text: offWords(ride),
-      mailUntil: ride.endsAt,
-    })),
-  );
-}
 
 /** Tells both riders of each ride that falls on a changed day to look again. */
 export async function flagRidesOn(world, saves) {

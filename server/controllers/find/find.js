@@ -98,7 +98,8 @@ export async function findLocals(world, me, query) {
     world,
     (rider) => !slotAt(fortnightFor(rider), dayIndex) && seen.shows({ rider }),
     limit + 1,
-    (count) => world.db.riders.locals(among, count),
+    // Many are free that day, so twice as many usually saves a second look.
+    (count) => world.db.riders.locals(among, 2 * count),
   );
   const { items, nextCursor } = cutPage(
     found.map(({ rider }) => rider),

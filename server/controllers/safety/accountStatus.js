@@ -1,6 +1,6 @@
 import { otherRiderIn } from '../../models/request.js';
 import { endConnections, thawChats } from '../chats/connections.js';
-import { endRidesQuietly } from '../chats/rides.js';
+import { endRidesQuietly } from '../chats/rideEndings.js';
 import { leaveEvents } from '../nearby/eventSeats.js';
 import { removePin, resetPin } from '../nearby/pins.js';
 import { retractNews } from '../shared/news.js';

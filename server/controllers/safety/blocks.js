@@ -1,7 +1,7 @@
 import { Refusal } from '../../../rules/index.js';
 import { mapPage } from '../../models/pages.js';
 import { thawChats } from '../chats/connections.js';
-import { endRidesQuietly } from '../chats/rides.js';
+import { endRidesQuietly } from '../chats/rideEndings.js';
 import { leaveEvents } from '../nearby/eventSeats.js';
 import { retractNews } from '../shared/news.js';
 import { nameOf } from '../shared/riderViews.js';

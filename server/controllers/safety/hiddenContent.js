@@ -4,6 +4,7 @@ import { announceChat, isDirect, tellChat } from '../chats/chatAccess.js';
 import { noteClientIdOf } from '../chats/connections.js';
 import { tellOfHiding } from '../nearby/eventNews.js';
 import { announceRequest } from '../requests/requestStates.js';
+import { renameInNews } from '../shared/news.js';
 import { tellAccused } from './moderationNews.js';
 
 async function refreshDigest(tx, chat) {
@@ -63,8 +64,9 @@ const setPhotoHidden = (tx, id, hidden, riderId) =>
 
 const STAND_IN_NAME = 'Rider';
 
-function setNameHidden(tx, name, hidden, riderId) {
+async function setNameHidden(tx, name, hidden, riderId) {
   const [from, to] = hidden ? [name, STAND_IN_NAME] : [STAND_IN_NAME, name];
+  await renameInNews(tx, riderId, from, to);
   const change = { displayName: to, hiddenName: hidden ? name : null };
   return changeRider(tx, riderId, ({ displayName }) => displayName === from && change);
 }

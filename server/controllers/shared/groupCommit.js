@@ -1,8 +1,18 @@
-import { SECOND } from '../../../rules/index.js';
+import { Refusal, SECOND } from '../../../rules/index.js';
 import { inBatches, settled } from '../../services/batches.js';
 import { inTransaction } from './transactions.js';
 
 const RETRY_FOR_MS = 5 * SECOND;
+
+/** Makes a refusal one item's result, so that the others are still stored. Nothing may be written before it. */
+export function orRefusal(attempt) {
+  try {
+    return attempt();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
 
 /**
  * Stores items in the order they arrive, and those that arrive together in one transaction.

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { MINUTE } from '../../../rules/index.js';
 import { byId } from '../../models/record.js';
 import { inBatches } from '../../services/batches.js';
@@ -7,6 +9,7 @@ import { mailNotices } from './newsMails.js';
 const CLAIM_FOR = MINUTE;
 // Few, so that a long queue leaves the process to riders' calls.
 const RIDERS_AT_ONCE = 8;
+const GATHER_MS = 50;
 
 /** Works through the mails that are due. Every process does, and a claim gives each mail to one. */
 export function createMailQueue(world) {
@@ -31,7 +34,7 @@ export function createMailQueue(world) {
   }
 
   return {
-    sendDue: inBatches(sendAllDue),
+    sendDue: inBatches(sendAllDue, () => sleep(GATHER_MS)),
     open: () => void (isOpen = true),
     close: () => void (isOpen = false),
   };

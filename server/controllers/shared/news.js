@@ -61,6 +61,12 @@ export async function retractNews(tx, having, keeping) {
   announceChange(tx, riderIds);
 }
 
+/** Changes a rider's name in the news about them, and in its mails that are still to go. */
+export async function renameInNews(tx, aboutId, from, to) {
+  await tx.db.notices.rename(aboutId, from, to);
+  announceChange(tx, await tx.db.notices.readerIdsOf({ aboutId }));
+}
+
 export async function listNews({ db, clock }, me, input) {
   const since = new Date(clock.now() - LIFETIMES.notice);
   const page = await db.notices.pageFor(me._id, since, input);

@@ -1,9 +1,11 @@
 import { spendRate } from '../../../rules/index.js';
+import { orRefusal } from './groupCommit.js';
 
 /** Spends from a rate that is counted under a key, not on a rider's record. */
 export const throttle = (world, key, rate) =>
   world.inSharedTransaction(key, async ({ db, clock }) => {
-    await db.throttles.save(key, spendRate(await db.throttles.byKey(key), rate, clock.now()));
+    const tally = await db.throttles.byKey(key);
+    return orRefusal(() => db.throttles.save(key, spendRate(tally, rate, clock.now())));
   });
 
 /** Runs `work` within a rate, and counts it only if it succeeds. */

@@ -1,2 +1,2 @@
-export { DragFrom, SlidingPanel } from './gestures';
+export { SlidingPanel } from './gestures';
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';

@@ -3,15 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { lazyPart } from '../../services/lazyPart';
 
-// Taps work without the libraries. Sliding and dragging start once they are here.
+// Sheets open without the libraries, and slide once they are here.
 const useGestures = lazyPart(() => import('./gestures'));
 
 export const GestureRoot = View;
-
-export function DragFrom(props) {
-  const { part } = useGestures();
-  return part ? <part.DragFrom {...props} /> : props.children;
-}
 
 function StillPanel({ style, handleComponent: Handle, backgroundComponent: Ground, children }) {
   return (

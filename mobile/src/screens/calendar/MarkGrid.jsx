@@ -3,11 +3,14 @@ import { View } from 'react-native';
 
 import { Column } from '../../components';
 import { WeekdayNames, WeekRows } from '../../components/calendar/WeekGrid';
-import { DragFrom } from '../../components/gestures';
 import { FIRST_WEEKDAY } from '../../utils/dates';
 import { dateAtPoint, WEEK, weeksOf } from '../../utils/fortnight';
 import { DayCell } from './DayCell';
+import { DragFrom } from './DragFrom';
 import { useBrush } from './useMarkEditor';
+
+// How far a finger may slide before it is dragging.
+const SLACK = 14;
 
 /**
  * The fortnight, to tap or drag across. A drag up or down scrolls the screen, unless it starts on
@@ -30,6 +33,7 @@ export function MarkGrid({ editor, days }) {
         date={date}
         editor={editor}
         brushing={brushing}
+        slack={SLACK}
         onMove={(point) => editor.dragTo(dateAtPoint(weeks, inGrid(point)), dates)}
       >
         <DayCell editor={editor} {...days[dates.indexOf(date)]} />
