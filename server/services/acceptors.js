@@ -5,7 +5,7 @@ import { createServer } from 'node:net';
 // Node accepts one connection for each listening handle in a turn of the event loop (nodejs/node#57364).
 // Under load the rest would time out in the system's queue, where they can be neither served nor refused.
 // With many more handles than this, the turns grow long and chat slows.
-const COPIES = 11;
+const COPIES = 15;
 
 /** The only way to copy a handle in Node is to send it to another process. */
 async function copiesOf(handle) {

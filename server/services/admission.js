@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { Refusal, SECOND, spendRate } from '../../rules/index.js';
 
 // How many calls may be under way before one of each rank is turned away.
-const ROOM_FOR = { browsing: 384, reading: 576, writing: 2048 };
+const ROOM_FOR = { browsing: 320, reading: 576, writing: 2048 };
 const ROOM_IN_A_VISIT = 1024;
 // Long enough for a launch, and shorter than the wait that a refusal asks for.
 export const VISIT = 2 * SECOND;
