@@ -15,11 +15,15 @@ const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 // A browser fetches a subset only when a page has one of its letters. Other scripts get the system's font.
 const SUBSETS = {
   latin: [
-    [0x20, 0xff],
+    [0x20, 0xa0],
+    [0xb7, 0xb7],
+    [0xc0, 0xff],
     [0x2013, 0x2026],
     [0x20ac, 0x20ac],
   ],
   extended: [
+    [0xa1, 0xb6],
+    [0xb8, 0xbf],
     [0x100, 0x17f],
     [0x218, 0x21b],
   ],

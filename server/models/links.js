@@ -6,8 +6,11 @@ import { readAll, readAlone } from './jointReads.js';
 // A link takes a table's queries to MongoDB. A round trip costs far more than what it carries, so
 // links differ in how many queries share one.
 
+// MongoDB refuses a query that joins several hundred.
+const READS_AT_ONCE = 50;
+
 function gathering(handleAll) {
-  const loader = new DataLoader(handleAll, { cache: false });
+  const loader = new DataLoader(handleAll, { cache: false, maxBatchSize: READS_AT_ONCE });
   return (read) => loader.load(read);
 }
 

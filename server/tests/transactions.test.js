@@ -78,6 +78,18 @@ test('work that fails in a shared transaction leaves nothing, and the rest is st
   assert.deepEqual(await Promise.all(['a', 'b', 'c'].map(countUnder)), [2, undefined, 1]);
 });
 
+test('hundreds of pieces of work fit in shared transactions, each at its first try', async () => {
+  let tries = 0;
+  const add = (_, n) =>
+    world.inSharedTransaction(`many:${n}`, async ({ db }) => {
+      tries += 1;
+      await Promise.all([db.throttles.byKey(`many:${n}`), db.riders.byId('none')]);
+      await db.throttles.save(`many:${n}`, { count: n });
+    });
+  await Promise.all(Array.from({ length: 300 }, add));
+  assert.deepEqual([tries, await countUnder('many:299')], [300, 299]);
+});
+
 test('Find forgets a request that a suspension closed, though its sender did nothing since', async () => {
   const [[ana, ben, cleo], moderator] = [await server.newRiders(3), await server.signInModerator()];
   const dates = await markDays(ben, { 2: 'all' });

@@ -114,9 +114,14 @@ async function storeAll(tx, drafts) {
   return results;
 }
 
-/** Stores and delivers messages in the order they arrive. A conflict delays only its own chat. */
-export const createDelivery = (world) =>
-  createGroupCommit(world, storeAll, ({ chatId }) => `delivery:${chatId}`);
+/** Stores and delivers a chat's messages in the order they arrive. A conflict delays only its own chat. */
+export function createDelivery(world) {
+  // Chats fall into two halves by their id, so that one is worked on while the other waits for the disk.
+  const halves = [0, 1].map(() =>
+    createGroupCommit(world, storeAll, ({ chatId }) => `delivery:${chatId}`),
+  );
+  return (draft) => halves[draft.chatId.charCodeAt(0) & 1](draft);
+}
 
 export function sendMessage(world, senderId, input) {
   const draft = { senderId, ...input };

@@ -66,9 +66,14 @@ const STAND_IN_NAME = 'Rider';
 
 async function setNameHidden(tx, name, hidden, riderId) {
   const [from, to] = hidden ? [name, STAND_IN_NAME] : [STAND_IN_NAME, name];
-  await renameInNews(tx, riderId, from, to);
   const change = { displayName: to, hiddenName: hidden ? name : null };
-  return changeRider(tx, riderId, ({ displayName }) => displayName === from && change);
+  const wasThere = await changeRider(
+    tx,
+    riderId,
+    ({ displayName }) => displayName === from && change,
+  );
+  if (hidden || wasThere) await renameInNews(tx, riderId, from, to);
+  return wasThere;
 }
 
 // An event's host is told with its guests.
