@@ -31,11 +31,11 @@ export const rideQueries = (rides) => ({
     rides.find({ ...having, memberIds: { $in: ids }, date: { $gte: from } }),
   confirmedOn: (riderId, date) => rides.find({ memberIds: riderId, date, confirmed: true }),
   add: (fields) => rides.insertOne(fields),
-  /** Returns the fields that have changed. */
-  async revise({ _id, sequence }, fields) {
-    const changed = { sequence: sequence + 1, ...fields };
-    await rides.updateOne({ _id }, { $set: changed });
-    return changed;
+  /** Returns the ride as it is afterwards. */
+  async revise(ride, fields) {
+    const changed = { sequence: ride.sequence + 1, ...fields };
+    await rides.updateOne({ _id: ride._id }, { $set: changed });
+    return { ...ride, ...changed };
   },
   remove: (_id) => rides.deleteOne({ _id }),
   removeOn: (chatId, date) => rides.deleteOne({ chatId, date }),

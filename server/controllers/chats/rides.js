@@ -61,7 +61,7 @@ async function storeRide(tx, chat, before, fields) {
   // A ride that is over may still hold the date.
   if (before?.date !== fields.date) await tx.db.rides.removeOn(chat._id, fields.date);
   const stored = before
-    ? { ...before, ...(await tx.db.rides.revise(before, record)) }
+    ? await tx.db.rides.revise(before, record)
     : await tx.db.rides.add({ ...record, chatId: chat._id, memberIds: chat.memberIds });
   return withResort(tx, stored);
 }
@@ -129,7 +129,7 @@ export const confirmRide = (world, caller, { id, date, version }) =>
       throw Refusal.ofField('version', 'It is for the other rider to confirm your plan.');
     if (seen.confirmed) return seen;
 
-    const ride = { ...seen, ...(await tx.db.rides.revise(seen, { confirmed: true })) };
+    const ride = await tx.db.rides.revise(seen, { confirmed: true });
     await tellStep(tx, pair, ride, 'ride_confirmed', { full: `confirmed ${rideWords(ride)}.` });
     return ride;
   });
@@ -147,10 +147,7 @@ export const sayWearing = (world, caller, { id, date, wearing }) =>
         kind: 'plan',
         text: `will wear on ${dayWords(ride.date)}: ${wearing}`,
       });
-    return {
-      ...ride,
-      ...(await tx.db.rides.revise(ride, { wearing: { ...ride.wearing, [me._id]: wearing } })),
-    };
+    return tx.db.rides.revise(ride, { wearing: { ...ride.wearing, [me._id]: wearing } });
   });
 
 /** Tells both riders of each ride that falls on a changed day to look again. */
